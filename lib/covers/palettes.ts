@@ -1,0 +1,55 @@
+const DAY_COLORS = {
+  skyTop: "#b5def5", skyBottom: "#eef7ea", sun: "#fffbe3", cloud: "#ffffff", star: "none",
+  farRidge: "#a3cbc8", nearRidge: "#6ba89f", ground: "#8fc48c", foliage: "#3f8f6f", foliageLight: "#79b977",
+  rock: "#e2dccd", rockShade: "#a9b0aa", water: "#58b4d4", deepWater: "#3595c0", foam: "#ffffff", sand: "#f4e2b4",
+  ink: "#1e474a", wall: "#f9efdd", stone: "#e1d1b8", wood: "#b97d52",
+  accent: "#cc4631", trim: "#2b8c7d", glow: "#ffe3a3", gold: "#f5b53f", blossom: "#f5a3b5",
+};
+
+export type CoverColors = typeof DAY_COLORS;
+export type CoverColorRole = keyof CoverColors;
+
+export const COVER_PALETTES = {
+  day: DAY_COLORS,
+  dawn: { ...DAY_COLORS,
+    skyTop: "#bfc3f0", skyBottom: "#ffe1cf", sun: "#fff6e0", cloud: "#fff1ee",
+    farRidge: "#b4abd9", nearRidge: "#8587be", ground: "#8fb0ae", foliage: "#4d7489", foliageLight: "#7ba3a6",
+    rock: "#f3d9d6", rockShade: "#a99dc2", water: "#8fb0e0", deepWater: "#6b8bc9", foam: "#fff8f6", sand: "#f7dfcb",
+    ink: "#2d325c", stone: "#dfcdc8", wood: "#a8756b", accent: "#d4524c" },
+  sunset: { ...DAY_COLORS,
+    skyTop: "#fcd3b8", skyBottom: "#f79d88", sun: "#fff4dc", cloud: "#ffe9da",
+    farRidge: "#d98a96", nearRidge: "#b06c8b", ground: "#85577f", foliage: "#633f6b", foliageLight: "#94608a",
+    rock: "#f7cdb6", rockShade: "#c58c96", water: "#8a86bd", deepWater: "#6566a5", foam: "#fff5ee", sand: "#f8d9b8",
+    ink: "#3c284d", stone: "#e5cfbb", wood: "#a9655c", accent: "#c23f31" },
+  golden: { ...DAY_COLORS,
+    skyTop: "#ffebc2", skyBottom: "#fdc886", sun: "#fffbea", cloud: "#fff7e3",
+    farRidge: "#e6b673", nearRidge: "#bf9757", ground: "#b3ad5c", foliage: "#667a42", foliageLight: "#97a350",
+    rock: "#f8e0b5", rockShade: "#c79f72", water: "#63b1ad", deepWater: "#3d9196", foam: "#fffcf2", sand: "#f9e0a8",
+    ink: "#45322a", wall: "#fff5e1", stone: "#e8cfa6", wood: "#ad6c3f", gold: "#f0a22b" },
+  night: { ...DAY_COLORS,
+    skyTop: "#1b2252", skyBottom: "#6d4a8c", sun: "#fff1be", cloud: "none", star: "#fff6d8",
+    farRidge: "#4b3d83", nearRidge: "#352e6b", ground: "#2b2b5c", foliage: "#25446a", foliageLight: "#39648a",
+    rock: "#9b92c4", rockShade: "#665e9c", water: "#324a8f", deepWater: "#243570", foam: "#f3efff", sand: "#9a8bb3",
+    ink: "#14142f", wall: "#e9dcdc", stone: "#ab9cba", wood: "#7c5273",
+    accent: "#e0544c", trim: "#2fa39a", glow: "#ffdb7a", blossom: "#f08fbd" },
+  spring: { ...DAY_COLORS,
+    skyTop: "#cfe8f7", skyBottom: "#ffe9ee", sun: "#fffdf0",
+    farRidge: "#f0c3d2", nearRidge: "#a2c9a6", ground: "#b9db9b", foliage: "#e884a6", foliageLight: "#fab9cd",
+    rock: "#f3e6df", rockShade: "#bdaeb6", water: "#86cbda", deepWater: "#5eb0ca", ink: "#463a55", wall: "#fff8ec", blossom: "#f58fae" },
+  summer: { ...DAY_COLORS,
+    skyTop: "#66c2ef", skyBottom: "#dcf6f5", sun: "#fff4b0",
+    farRidge: "#7fcbb7", nearRidge: "#42a583", ground: "#8fd06f", foliage: "#1f8459", foliageLight: "#57b65e",
+    water: "#35c2d1", deepWater: "#149cc4", sand: "#fdebb7", ink: "#15434c", accent: "#e5503a", gold: "#ffc233" },
+  autumn: { ...DAY_COLORS,
+    skyTop: "#ffe6c4", skyBottom: "#fdcf9c", sun: "#fffaea", cloud: "#fff5e4",
+    farRidge: "#f0a263", nearRidge: "#d66c40", ground: "#e3ac55", foliage: "#b5392a", foliageLight: "#f2a530",
+    rock: "#f9e0c2", rockShade: "#c8977a", water: "#5aa5ae", deepWater: "#3a8497", foam: "#fffaf0",
+    ink: "#52251f", wall: "#fff3de", stone: "#e8cba5", wood: "#9c5a37", accent: "#b93a28" },
+  winter: { ...DAY_COLORS,
+    skyTop: "#bfd5f3", skyBottom: "#eef0fa", sun: "#ffffff", cloud: "none", star: "#ffffff",
+    farRidge: "#b1c2e3", nearRidge: "#8399c7", ground: "#eef3fc", foliage: "#4c6699", foliageLight: "#dfe9f9",
+    rock: "#f4f7fd", rockShade: "#a2b3d8", water: "#86b1dc", deepWater: "#5e8dc4", sand: "#f1f1f6",
+    ink: "#293a63", wall: "#fbf8f3", stone: "#d3d7e4", wood: "#97766f" },
+} satisfies Record<string, CoverColors>;
+
+export type CoverPalette = keyof typeof COVER_PALETTES;
