@@ -33,7 +33,7 @@ export function drawHalls(frameRole: CoverColorRole, ...halls: HallPosition[]): 
 /** An open hexagonal pavilion. */
 export function drawPavilion(x: number, bottom: number): Layer[] {
   return [
-    fillPaths("accent", drawRow(x - 22, x + 18.5, 4, bottom - 32, "h3.500v28h-3.500z"), drawRect(x - 26, bottom - 13, 52, 2), drawRow(x - 26, x + 24.5, 9, bottom - 13, "h1.500v9h-1.500z")),
+    fillPaths("accent", drawRow(x - 22, x + 18.5, 4, bottom - 32, "h3.5v28h-3.5z"), drawRect(x - 26, bottom - 13, 52, 2), drawRow(x - 26, x + 24.5, 9, bottom - 13, "h1.5v9h-1.5z")),
     fillPaths("wall", drawRect(x - 30, bottom - 5, 60, 6, 1)),
     fillPaths("trim", formatPath`M${x - 28} ${bottom - 36}h56l-5 7h-46z`),
     fillPaths("ink", formatPath`M${x - 42} ${bottom - 43}q26 3 39-17l3-8 3 8q13 20 39 17q-6 10-24 10h-36q-18 0-24-10z`),

@@ -20,7 +20,7 @@ export function drawSky(sunX = 56, sunY = 31, sunRadius = 15): Layer[] {
     strokePaths("star", 1.5, drawCopies(STAR_POINTS, "h.1")),
     tintPaths("sun", 0.22, drawCircle(sunX, sunY, sunRadius * 1.4)),
     fillPaths("sun", drawCircle(sunX, sunY, sunRadius)),
-    tintPaths("cloud", 0.75, drawCopies("-86,30 104,40 -158,44", "a5 5 0 0 1 5-6a9 9 0 0 1 17-3a6 6 0 0 1 9 3.500a4 4 0 0 1 5 5.500z")),
+    tintPaths("cloud", 0.75, drawCopies("-86,30 104,40 -158,44", "a5 5 0 0 1 5-6a9 9 0 0 1 17-3a6 6 0 0 1 9 3.5a4 4 0 0 1 5 5.5z")),
   ];
 }
 

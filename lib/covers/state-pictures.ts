@@ -13,7 +13,7 @@ function drawShaded(...paths: string[]): StateLayer[] {
 
 const STATE_PICTURES = {
   offline: (): StateLayer[] => [
-    ...drawShaded("M-30 88a18 18 0 0 1-3-35.500a27 27 0 0 1 52-8a22 22 0 0 1 9 43.500z"),
+    ...drawShaded("M-30 88a18 18 0 0 1-3-35.5a27 27 0 0 1 52-8a22 22 0 0 1 9 43.5z"),
     strokePaths("primary", 2.5, "M-22 63q5 5 10 0M2 63q5 5 10 0M-8 75h6M-26 96l-2 6M-12 96l-2 6M2 96l-2 6"),
     fillPaths("soft", drawCircle(35, 86, 21)),
     fillPaths("primary", drawCircle(35, 86, 18)),

@@ -21,7 +21,7 @@ export function drawSeoulTower(): Layer[] {
   return [
     ...drawBackdrop(72),
     fillPaths("foliage", "M-130 160C-70 150-50 116 0 116s70 34 130 44z"),
-    fillPaths("foam", "M-3.5 66h7l2.5 52h-12z", "M-2.5 50l1.7-34h1.600l1.7 34z", "M-8 47h16l4 6v13l-7 7h-10l-7-7v-13z", drawRect(-16, 113, 32, 8, 2)),
+    fillPaths("foam", "M-3.5 66h7l2.5 52h-12z", "M-2.5 50l1.7-34h1.6l1.7 34z", "M-8 47h16l4 6v13l-7 7h-10l-7-7v-13z", drawRect(-16, 113, 32, 8, 2)),
     fillPaths("stone", "M1 73h3l2 40h-4z", "M-12 66h24l-7 7h-10z"),
     fillPaths("trim", drawRect(-12, 55, 24, 4), drawRect(-12, 61, 24, 2)),
     fillPaths("accent", drawRect(-1.5, 22, 3, 6), drawRect(-2.2, 34, 4.4, 6), drawCircle(0, 15, 1.8)),
