@@ -1,0 +1,5 @@
+from nadeuri.core.settings import EnvironmentSettings
+
+
+class AuthSettings(EnvironmentSettings):
+    """Environment variables of sign-in."""

@@ -1,0 +1,6 @@
+from email.message import EmailMessage
+from typing import Protocol
+
+
+class Mailer(Protocol):
+    async def send_message(self, message: EmailMessage) -> None: ...

@@ -1,0 +1,13 @@
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Connection
+
+from nadeuri.core.settings import SERVER_DIRECTORY
+
+
+def upgrade_schema(connection: Connection) -> None:
+    """Apply the pending migrations inside the transaction of `connection`."""
+    config = Config(
+        toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"connection": connection}
+    )
+    command.upgrade(config, "head")

@@ -1,0 +1,26 @@
+from enum import StrEnum
+
+from nadeuri.core.schemas import CamelModel
+
+
+class ChipKind(StrEnum):
+    REGION = "region"
+    CATEGORY = "category"
+    TAG = "tag"
+    SEASON = "season"
+    SETTING = "setting"
+    FREE = "free"
+    OPEN_NOW = "open-now"
+    WEEKDAY = "weekday"
+    NEAR = "near"
+    THEME = "theme"
+
+
+class Chip(CamelModel):
+    """One constraint understood from q. Passing its id in ignore removes the constraint."""
+
+    id: str
+    kind: ChipKind
+    value: str
+    label: str
+    is_negated: bool
