@@ -9,6 +9,7 @@ interface CategoryMotifs {
 const FALLBACK_MOTIFS: CategoryMotifs = { variants: ["park", "lake", "mountain"] };
 const CABLE_CAR_PATTERN = [/cable-?car/, "cable-car"] as const;
 const LIGHTHOUSE_PATTERN = [/lighthouse/, "lighthouse"] as const;
+const PAVILION_PATTERN = [/pavilion|jeong$/, "hilltop"] as const;
 const AQUARIUM_PATTERN = [/aquarium|aqua-planet|sea-life/, "aquarium"] as const;
 
 const CATEGORY_MOTIFS = new Map<string, CategoryMotifs>([
@@ -16,7 +17,7 @@ const CATEGORY_MOTIFS = new Map<string, CategoryMotifs>([
   ["temple", { variants: ["temple", "pagoda"] }],
   ["hanok", { variants: ["hanok"] }],
   ["fortress", { variants: ["fortress"] }],
-  ["heritage", { variants: ["heritage"], idPatterns: [[/church|cathedral/, "church"], [/tomb|[nr]eung$/, "tomb"], [/house/, "hanok"], LIGHTHOUSE_PATTERN] }],
+  ["heritage", { variants: ["heritage"], idPatterns: [[/church|cathedral/, "church"], [/tomb|[nr]eung$/, "tomb"], [/\bhouse/, "hanok"], LIGHTHOUSE_PATTERN, PAVILION_PATTERN] }],
   ["museum", { variants: ["museum", "ceramics", "gallery"], idPatterns: [[/science|observatory|space/, "science"], [/\barts?\b|gallery|mmca/, "gallery"], [/ceramic|craft|folk/, "ceramics"], [/memorial/, "museum"]] }],
   ["market", { variants: ["market", "market-arcade"] }],
   ["food", { variants: ["food", "stew", "noodles"], idPatterns: [[/noodle|guksu|myeon\b|myeonok/, "noodles"], [/soup|gukbap|tang\b|dubu|jjigae/, "stew"]] }],
@@ -29,9 +30,9 @@ const CATEGORY_MOTIFS = new Map<string, CategoryMotifs>([
   ["beach", { variants: ["beach", "cove"], idPatterns: [[/surf/, "surf"]] }],
   ["harbor", { variants: ["harbor", "lighthouse"], idPatterns: [LIGHTHOUSE_PATTERN] }],
   ["island", { variants: ["island"] }],
-  ["mountain", { variants: ["mountain"], idPatterns: [CABLE_CAR_PATTERN] }],
+  ["mountain", { variants: ["mountain", "trail"], idPatterns: [CABLE_CAR_PATTERN] }],
   ["waterfall", { variants: ["waterfall"] }],
-  ["viewpoint", { variants: ["viewpoint"], idPatterns: [CABLE_CAR_PATTERN, LIGHTHOUSE_PATTERN] }],
+  ["viewpoint", { variants: ["viewpoint"], idPatterns: [PAVILION_PATTERN, CABLE_CAR_PATTERN, LIGHTHOUSE_PATTERN] }],
   ["theme-park", { variants: ["theme-park"], idPatterns: [CABLE_CAR_PATTERN, AQUARIUM_PATTERN, [/folk-village/, "hanok"]] }],
   ["entertainment", { variants: ["entertainment"], idPatterns: [CABLE_CAR_PATTERN, AQUARIUM_PATTERN] }],
   ["spa", { variants: ["spa"] }],

@@ -24,6 +24,7 @@ interface CoverCollection {
 }
 
 const SEASON_PALETTES: readonly CoverPalette[] = ["spring", "summer", "autumn", "winter"];
+const LETTERED_MOTIFS: readonly CoverMotif[] = ["market-arcade", "shopping-street"];
 const FALLBACK_REGION_MOTIF: CoverMotif = "mountain";
 // A distance of 2 also separates vertical neighbors in a two-column grid.
 const NEIGHBOR_DISTANCE_ROWS = 2;
@@ -47,7 +48,7 @@ function createHashedCover(motif: CoverMotif, id: string): CoverArt {
   return {
     motif,
     palette: selectByHash<CoverPalette>(MOTIF_PALETTES[motif], `palette:${id}`),
-    isMirrored: selectByHash([false, true], `mirror:${id}`),
+    isMirrored: !LETTERED_MOTIFS.includes(motif) && selectByHash([false, true], `mirror:${id}`),
   };
 }
 
@@ -90,4 +91,9 @@ export function separateNeighborCovers(covers: readonly CoverArt[]): CoverArt[] 
     separatedCovers.push(separateCover(cover, separatedCovers.slice(-NEIGHBOR_DISTANCE_ROWS)));
   }
   return separatedCovers;
+}
+
+/** True when a status bar drawn over the cover needs light content. */
+export function isDarkCover({ palette }: CoverArt): boolean {
+  return palette === "night";
 }

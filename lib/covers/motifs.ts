@@ -17,15 +17,15 @@ export const MOTIF_PALETTES = {
   palace: HISTORIC, temple: HISTORIC, pagoda: HISTORIC, hanok: HISTORIC, fortress: HISTORIC, heritage: HISTORIC, tomb: NATURE, church: HISTORIC,
   museum: HISTORIC, ceramics: TABLETOP, gallery: HISTORIC, science: SKYLINE,
   market: CITY, "market-arcade": CITY, shopping: CITY, "shopping-street": CITY, neighborhood: CITY,
-  food: TABLETOP, noodles: TABLETOP, stew: TABLETOP, cafe: TABLETOP, "cafe-terrace": CITY, teahouse: TABLETOP,
+  food: TABLETOP, noodles: TABLETOP, stew: TABLETOP, grill: TABLETOP, seafood: ["day", "golden", "dawn", "summer"], bakery: TABLETOP, cafe: TABLETOP, "cafe-terrace": CITY, teahouse: TABLETOP,
   park: NATURE, picnic: NATURE, forest: NATURE, garden: NATURE, "flower-field": NATURE, waterside: HISTORIC, lake: HISTORIC,
   beach: COAST, cove: COAST, surf: ["summer", "sunset", "day", "golden"], harbor: COAST, lighthouse: COAST, island: COAST,
-  mountain: ALPINE, waterfall: NATURE, viewpoint: CITY, "cable-car": ALPINE,
+  mountain: ALPINE, trail: NATURE, hilltop: HISTORIC, waterfall: NATURE, viewpoint: CITY, "cable-car": ALPINE,
   "theme-park": CITY, entertainment: SKYLINE, aquarium: ["summer", "night", "dawn"], spa: ["winter", "dawn", "sunset", "autumn"],
   airport: COAST, train: HISTORIC, coach: NATURE,
   gwanghwamun: ["sunset", "day", "autumn", "dawn"], "seoul-tower": SKYLINE, "lotte-tower": ["dawn", "night", "sunset"], ddp: SKYLINE,
   "gwangan-bridge": SKYLINE, gamcheon: COAST, hwaseong: ["golden", "day", "spring", "sunset"], chinatown: CITY, songdo: ["dawn", "night", "day"],
-  "expo-bridge": ["spring", "night", "day"], "hanbit-tower": SKYLINE, whale: ["summer", "dawn", "golden"], daewangam: ["golden", "day", "dawn"],
+  "expo-bridge": ["spring", "golden", "day"], "hanbit-tower": SKYLINE, whale: ["summer", "dawn", "golden"], daewangam: ["golden", "day", "dawn"],
   naksansa: SUNRISE, gyeongpo: ["spring", "night", "day"], jeongdongjin: ["sunset", "dawn", "golden"], ulsanbawi: ALPINE,
 } satisfies Record<string, PaletteList>;
 

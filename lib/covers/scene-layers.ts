@@ -3,11 +3,11 @@ import type { CoverMotif } from "@/lib/covers/motifs";
 import { drawHwaseong, drawChinatown, drawSongdo } from "@/lib/covers/scenes/capital-area";
 import { drawBeach, drawCove, drawSurf, drawHarbor, drawLighthouse, drawIsland } from "@/lib/covers/scenes/coast";
 import { drawExpoBridge, drawHanbitTower } from "@/lib/covers/scenes/daejeon";
-import { drawFood, drawNoodles, drawStew, drawCafe, drawTeahouse } from "@/lib/covers/scenes/dining";
+import { drawFood, drawNoodles, drawStew, drawCafe, drawTeahouse, drawGrill, drawSeafood, drawBakery } from "@/lib/covers/scenes/dining";
 import { drawNaksansa, drawGyeongpo, drawJeongdongjin, drawUlsanbawi } from "@/lib/covers/scenes/gangwon";
 import { drawPalace, drawTemple, drawPagoda, drawHanok, drawFortress, drawHeritage, drawTomb, drawChurch } from "@/lib/covers/scenes/historic";
 import { drawThemePark, drawEntertainment, drawAquarium, drawSpa } from "@/lib/covers/scenes/leisure";
-import { drawMountain, drawWaterfall, drawViewpoint, drawCableCar } from "@/lib/covers/scenes/mountains";
+import { drawMountain, drawWaterfall, drawViewpoint, drawCableCar, drawTrail, drawHilltop } from "@/lib/covers/scenes/mountains";
 import { drawMuseum, drawCeramics, drawGallery, drawScience } from "@/lib/covers/scenes/museums";
 import { drawPark, drawPicnic, drawForest, drawGarden, drawFlowerField, drawWaterside, drawLake } from "@/lib/covers/scenes/parks";
 import { drawGwanghwamun, drawSeoulTower, drawLotteTower, drawDdp } from "@/lib/covers/scenes/seoul";
@@ -36,6 +36,9 @@ const SCENES: Record<CoverMotif, () => Layer[]> = {
 "food": drawFood,
 "noodles": drawNoodles,
 "stew": drawStew,
+"grill": drawGrill,
+"seafood": drawSeafood,
+"bakery": drawBakery,
 "cafe": drawCafe,
 "cafe-terrace": drawCafeTerrace,
 "teahouse": drawTeahouse,
@@ -53,6 +56,8 @@ const SCENES: Record<CoverMotif, () => Layer[]> = {
 "lighthouse": drawLighthouse,
 "island": drawIsland,
 "mountain": drawMountain,
+"trail": drawTrail,
+"hilltop": drawHilltop,
 "waterfall": drawWaterfall,
 "viewpoint": drawViewpoint,
 "cable-car": drawCableCar,

@@ -6,8 +6,8 @@ function drawShore(): Layer[] {
   return [
     ...drawSky(),
     ...drawSea(88),
-    fillPaths("foam", "M-172 112c50-8 70 8 120 4s70 10 120 8 70 10 100 6v30H-172z"),
-    fillPaths("sand", "M-172 117c60-4 70 8 120 5s70 10 120 9 70 8 100 6v23H-172z"),
+    fillPaths("foam", "M-172 112c50-8 70 8 120 4s70 10 120 8 70 10 104 6v30H-172z"),
+    fillPaths("sand", "M-172 117c60-4 70 8 120 5s70 10 120 9 70 8 104 6v23H-172z"),
   ];
 }
 
@@ -75,7 +75,7 @@ export function drawLighthouse(): Layer[] {
   return [
     ...drawSky(),
     ...drawSea(104),
-    tintPaths("sun", 0.55, "M0 54L-130 30v44z"),
+    tintPaths("sun", 0.55, "M0 54L-172 22v54z"),
     fillPaths("stone", "M-34 128H172v16H-40z"),
     fillPaths("wall", drawRect(-36, 125, 208, 5)),
     fillPaths("accent", "M-10 66h20l7 60h-34zM-13 46L0 32l13 14z"),

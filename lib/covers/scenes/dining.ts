@@ -1,6 +1,8 @@
 import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
 import { drawBand, drawBackdrop, drawSteam } from "@/lib/covers/scenery";
-import { drawRect, drawEllipse, drawCircle, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
+import { drawRect, drawEllipse, drawCircle, drawArch, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
+import type { CoverColorRole } from "@/lib/covers/palettes";
+
 import type { CoverColorRole } from "@/lib/covers/palettes";
 
 function drawTable(): Layer[] {
@@ -95,5 +97,49 @@ export function drawTeahouse(): Layer[] {
     strokePaths("ink", 1.4, "M-46 130q20-4 38-22M-28 123l16 5"),
     fillPaths("blossom", drawRing(-32, 117, 4, 5, (x, y) => drawCircle(x, y, 3)), drawRing(-8, 108, 3.5, 5, (x, y) => drawCircle(x, y, 2.6)), drawCircle(-10, 128, 3)),
     drawSteam("42,82 62,114"),
+  ];
+}
+
+export function drawGrill(): Layer[] {
+  const meatPoints = "-44,94 -22,84 -14,104 8,92";
+  return [
+    ...drawTable(),
+    ...drawSideDishes("trim", "accent"),
+    fillPaths("wall", "M-52 106H52l-10 42h-84z"),
+    fillPaths("ink", drawEllipse(0, 96, 62, 26), drawRect(-72, 92, 144, 7, 3), drawArch(0, 146, 34, 20)),
+    { ...strokePaths("foam", 1.2, drawEllipse(0, 95, 55, 21), "M-40 81h80M-52 88H52M-55 95H55M-52 102H52M-40 109h80"), opacity: 0.3 },
+    fillPaths("accent", drawCopies(meatPoints, "q-4-5 3-7l16-3q7 0 9 7q0 4-6 5l-14 3q-5 0-8-5z")),
+    strokePaths("wall", 1.6, drawCopies(meatPoints, "m3-1q10 0 21-5")),
+    fillPaths("gold", drawCopies("-7,145 6,145", "c-10-2-4-10 0-15c4 5 10 13 0 15z"), drawEllipse(28, 105, 4, 3), drawEllipse(-30, 106, 4, 3), drawEllipse(20, 109, 4, 3)),
+    strokePaths("trim", 4, "M38 101q9-2 10-10"),
+    drawSteam("-24,62 0,56 24,62"),
+  ];
+}
+
+export function drawSeafood(): Layer[] {
+  return [
+    ...drawTable(),
+    ...drawSideDishes("gold", "trim"),
+    fillPaths("foam", drawEllipse(0, 126, 72, 23)),
+    strokePaths("water", 1.5, drawEllipse(0, 125, 64, 18)),
+    fillPaths("trim", drawCopies("-44,134 -30,139", "q8-14 26-8q-8 14-26 8z")),
+    strokePaths("accent", 5.5, "M-26 102l-26-6-12 18M-28 110l-20 2-8 16M-22 118l-14 6-3 12M26 102l26-6 12 18M28 110l20 2 8 16M22 118l14 6 3 12M-20 96l-20-10 2-10M20 96l20-10-2-10"),
+    fillPaths("accent", drawEllipse(0, 107, 33, 23), "M-38 80c-16-8-8-30 8-30l-5 16 14-8c4 14-5 24-17 22zM38 80c-12 2-21-8-17-22l14 8-5-16c16 0 24 22 8 30z"),
+    tintPaths("foam", 0.35, "M-24 102q8-16 30-13q-20 2-30 13z", drawCircle(-10, 108, 2), drawCircle(0, 103, 2), drawCircle(10, 108, 2), drawCircle(0, 114, 2)),
+    fillPaths("ink", drawCircle(-8, 83, 2.5), drawCircle(8, 83, 2.5)),
+    fillPaths("gold", "M10 136l24-4a12 11 0 0 1-24 4z"),
+  ];
+}
+
+export function drawBakery(): Layer[] {
+  return [
+    ...drawTable(),
+    ...drawSideDishes("gold", "blossom"),
+    fillPaths("trim", drawRect(-60, 122, 120, 7, 3), "M-8 128H8q0 14 18 20h-52q18-6 18-20z"),
+    fillPaths("gold", drawRect(-46, 78, 92, 44, 3)),
+    fillPaths("blossom", drawRect(-46, 106, 92, 7)),
+    fillPaths("foam", "M-48 82q0-10 10-10h76q10 0 10 10v8h-96z", drawRow(-32, 48, 6, 89, "a8 9 0 0 1-16 0z"), repeatShape(-16, 16, 2, (x) => drawCircle(x, 71, 6))),
+    fillPaths("accent", drawRow(-39, 23, 3, 72, "c-2-8 4-18 8-18s10 10 8 18q-8 5-16 0z")),
+    strokePaths("glow", 1.3, drawRow(-31, 31, 3, 61, "h.1m-3 6h.1m6 0h.1")),
   ];
 }

@@ -106,8 +106,9 @@ export function drawTomb(): Layer[] {
     ...drawBackdrop(52),
     drawPines([-56, 122, 1.3], [62, 122, 1.1], [-116, 128, 1], [124, 128, 1.2]),
     drawMeadow(120),
-    fillPaths("ground", "M-54 126C-44 66 44 66 54 126z"),
+    fillPaths("foliageLight", "M-54 126C-44 66 44 66 54 126z"),
     tintPaths("ink", 0.14, "M4 81c24 1 45 16 50 45H28c2-20-8-38-24-45z"),
+    tintPaths("ink", 0.3, drawRect(-54, 121, 108, 9)),
     fillPaths("stone", drawRect(-56, 119, 112, 3), "M-14 140h28l14 20h-56z", drawRect(-12, 134, 24, 7)),
     fillPaths("wall", repeatShape(-54, 54, 9, (x) => drawArch(x, 130, 4, 16)), drawRect(-18, 130, 36, 6, 1), repeatShape(-64, 64, 2, (x) => drawArch(x, 154, 13, 23) + drawCircle(x, 128, 5) + drawRect(x - 4, 119, 8, 7, 1))),
   ];

@@ -1,6 +1,7 @@
+import { drawPavilion } from "@/lib/covers/buildings";
 import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawBand, drawBackdrop, drawWater, drawBirds, drawPines, drawTrees, drawFir } from "@/lib/covers/scenery";
-import { drawRect, drawEllipse, drawCircle, repeatShape, drawRow, drawCopies } from "@/lib/covers/shapes";
+import { drawBand, drawBackdrop, drawMeadow, drawWater, drawBirds, drawPines, drawTrees, drawFir } from "@/lib/covers/scenery";
+import { drawRect, drawEllipse, drawCircle, repeatShape, drawRow } from "@/lib/covers/shapes";
 
 export function drawMountain(): Layer[] {
   return [
@@ -32,17 +33,16 @@ export function drawWaterfall(): Layer[] {
 
 export function drawViewpoint(): Layer[] {
   return [
-    ...drawBackdrop(72),
+    ...drawBackdrop(78),
     fillPaths("foliage", "M-172 130q60-16 130 0t214-6v36H-172z"),
     drawPines([-118, 146, 1.6], [132, 146, 1.2]),
     fillPaths("wood", drawBand(144), drawBand(116, 4), drawBand(130, 2), drawRow(-162, 158, 11, 112, "h4v34h-4z")),
-    fillPaths("ink", drawRect(-4, 98, 8, 50), drawRect(-18, 146, 36, 6, 3)),
-    strokePaths("ink", 4, "M-31 72v10q0 20 31 20t31-20V72"),
-    fillPaths("foam", "M-26 66c0-30 52-30 52 0v10c0 26-52 26-52 0z"),
-    fillPaths("ink", drawCircle(-12, 67, 10), drawCircle(12, 67, 10), drawRect(-6, 63, 12, 6)),
-    fillPaths("water", drawCircle(-12, 67, 6.5), drawCircle(12, 67, 6.5)),
-    strokePaths("foam", 1.5, drawCopies("-15,66 9,66", "q1-3 4-3")),
-    fillPaths("accent", drawCircle(0, 85, 4)),
+    strokePaths("ink", 4, "M-4 80v20M-28 152l24-52 24 52M-4 100v48"),
+    fillPaths("ink", "M-58 93l14-6 4 9-14 6z"),
+    fillPaths("foam", "M-46 85l30-13 7 15-30 13z"),
+    fillPaths("accent", "M-21 70l48-23 11 25-49 21z"),
+    fillPaths("gold", "M24 46l8-3.5 13 29-8 3.5z", drawCircle(-4, 92, 6)),
+    { ...strokePaths("foam", 2, "M-12 72l30-14"), opacity: 0.5 },
     drawBirds("-62,54 -50,44"),
   ];
 }
@@ -59,5 +59,33 @@ export function drawCableCar(): Layer[] {
     fillPaths("ink", drawRect(-30, 62, 40, 6, 3)),
     fillPaths("glow", drawRect(-36, 75, 15, 21, 4), drawRect(-18, 75, 16, 21, 3), drawRect(1, 75, 15, 21, 4)),
     fillPaths("foam", drawRect(-42, 102, 64, 4)),
+  ];
+}
+
+export function drawTrail(): Layer[] {
+  return [
+    ...drawBackdrop(62),
+    fillPaths("foliage", "M-130 150C-70 128-44 46-10 46S50 120 130 146v14H-130z"),
+    tintPaths("ink", 0.2, "M-10 46C24 46 50 120 130 146v14H30C36 120 14 60-10 46z"),
+    strokePaths("sand", 2.5, "M-10 49c14 12-26 12-18 22s44 6 38 18-54 6-46 20 44 8 44 22"),
+    drawMeadow(130),
+    fillPaths("sand", "M2 126h12c4 14-22 18-8 34H-32c-4-18 34-22 34-34z"),
+    fillPaths("ink", drawRect(-11, 28, 1.6, 20), drawRect(35, 116, 3, 36), drawFir(-62, 154, 54), drawFir(-96, 146, 40), drawFir(-140, 156, 62), drawFir(74, 146, 40), drawFir(116, 156, 60), drawFir(150, 146, 42)),
+    fillPaths("accent", "M-9.5 28l16 5-16 5z"),
+    fillPaths("wall", "M24 119h24l6 5-6 5H24zM48 132v9H26l-5-4.5 5-4.5z"),
+    drawBirds("-62,56 -50,46"),
+  ];
+}
+
+export function drawHilltop(): Layer[] {
+  return [
+    ...drawBackdrop(72),
+    fillPaths("ground", "M-150 160C-80 146-66 94 0 94s80 52 150 66z"),
+    tintPaths("ink", 0.14, "M20 95c50 10 66 52 130 65H60c0-26-14-52-40-65z"),
+    ...drawPavilion(0, 96),
+    fillPaths("wall", repeatShape(100, 155, 9, (y, index) => drawRect(-8 - index * 1.5, y, 16 + index * 3, 4.5, 1))),
+    drawPines([-58, 136, 1.1], [118, 160, 1.2]),
+    ...drawTrees([56, 150, 0.9], [-112, 166, 1.1], [-152, 166, 0.8]),
+    drawBirds("-46,40 -34,32"),
   ];
 }

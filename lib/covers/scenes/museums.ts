@@ -1,5 +1,5 @@
 import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawBand, drawBackdrop, drawMeadow, drawTrees } from "@/lib/covers/scenery";
+import { drawBand, drawSky, drawRidges, drawBackdrop, drawMeadow, drawTrees } from "@/lib/covers/scenery";
 import { drawRect, drawEllipse, drawCircle, drawArch, drawSparkle, drawRow, drawCopies } from "@/lib/covers/shapes";
 
 function drawForecourt(): Layer[] {
@@ -20,7 +20,7 @@ export function drawMuseum(): Layer[] {
 
 export function drawCeramics(): Layer[] {
   return [
-    ...drawBackdrop(72),
+    ...drawSky(30, 52, 12), ...drawRidges(72),
     fillPaths("ink", "M-172 0H172V160H-172zM-74 140H74V86a74 74 0 0 0-148 0z"),
     fillPaths("wall", drawRect(-142, 34, 36, 76), drawRect(106, 34, 36, 76)),
     fillPaths("nearRidge", drawCopies("-138,98 110,98", "l9-34 7 18 5-10 7 26z")),
@@ -45,7 +45,8 @@ export function drawGallery(): Layer[] {
     fillPaths("trim", "M-51 101V69a32 32 0 0 1 32 32z"),
     fillPaths("gold", drawCircle(-14, 80, 9), drawCircle(48, 105, 5)),
     fillPaths("blossom", "M-35 101l16-16 16 16z"),
-    strokePaths("accent", 6, "M34 148c30-6 32-34 14-34s-16 28 14 34"),
+    strokePaths("accent", 7, drawCircle(48, 125, 12)),
+ fillPaths("ink", "M48 138l13 13H35z"),
   ];
 }
 

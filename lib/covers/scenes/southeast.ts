@@ -4,12 +4,14 @@ import { drawBand, drawSky, drawBackdrop, drawWater, drawSea, drawBirds, drawPin
 import { formatPath, drawCircle, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
 import type { CoverColorRole } from "@/lib/covers/palettes";
 
+import type { CoverColorRole } from "@/lib/covers/palettes";
+
 export function drawGwanganBridge(): Layer[] {
   const hangers = repeatShape(-32, 32, 9, (x) => formatPath`M${x} 108V${94 - (x * x) / 42}`);
   const drawBurst = (centerX: number, centerY: number, radius: number): string =>
     drawRing(0, 0, radius, 12, (x, y) => formatPath`M${centerX + x / 2} ${centerY + y / 2}l${x / 2} ${y / 2}`);
   return [
-    ...drawBackdrop(76),
+    ...drawBackdrop(58),
     ...drawSkyline("ink", 126, [84, 76, 16], [104, 62, 18], [126, 72, 16], [146, 88, 20], [-160, 92, 20], [-136, 84, 18]),
     ...drawWater(124),
     strokePaths("blossom", 1.5, drawBurst(-6, 42, 18), drawBurst(-112, 52, 12)),

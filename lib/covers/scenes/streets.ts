@@ -4,6 +4,8 @@ import { drawBand, drawBackdrop, drawTrees } from "@/lib/covers/scenery";
 import { formatPath, drawRect, drawEllipse, drawCircle, drawArch, drawSparkle, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
 import type { CoverColorRole } from "@/lib/covers/palettes";
 
+import type { CoverColorRole } from "@/lib/covers/palettes";
+
 const AWNING_STRIPE_WIDTH = 10;
 
 function drawAwnings(role: CoverColorRole, top: number, stripeCount: number, ...leftEdges: number[]): Layer[] {
@@ -42,8 +44,8 @@ export function drawMarket(): Layer[] {
 export function drawMarketArcade(): Layer[] {
   return [
     ...drawStreet(),
-    fillPaths("wall", drawRect(-160, 84, 320, 60)),
-    fillPaths("ink", drawRect(-164, 80, 328, 5), drawCopies("-150,108 -100,108 58,108 108,108", "h42v36h-42z")),
+    fillPaths("wall", drawBand(84, 60)),
+    fillPaths("ink", drawBand(80, 5), drawCopies("-150,108 -100,108 58,108 108,108", "h42v36h-42z")),
     ...drawAwnings("trim", 98, 11, -156, 46),
     fillPaths("glow", drawArch(0, 144, 96, 102), drawCopies("-144,122 -94,122 64,122 114,122", "h30v12h-30z")),
     strokePaths("gold", 1.5, drawArch(0, 143, 66, 84), "M0 88V44M0 88l-32-32M0 88l32-32"),
@@ -84,7 +86,6 @@ export function drawShoppingStreet(): Layer[] {
     fillPaths("gold", drawRect(-66, 106, 36, 9, 2), drawRect(22, 54, 12, 36, 3)),
     fillPaths("accent", drawRect(30, 106, 36, 9, 2), drawRect(-35, 58, 12, 36, 3)),
     strokePaths("foam", 1.5, drawCopies("-31.5,64 25.5,60", "h5v5h-5zm0 10h5v5m-5 5v5h5"), "M-59 110.5h22M37 110.5h22"),
-    drawPeople("ink", "-96,162 92,161"),
   ];
 }
 
