@@ -94,6 +94,7 @@ export function separateNeighborCovers(covers: readonly CoverArt[]): CoverArt[] 
 }
 
 /** True when a status bar drawn over the cover needs light content. */
-export function isDarkCover({ palette }: CoverArt): boolean {
-  return palette === "night";
+export function isDarkCover({ motif, palette }: CoverArt): boolean {
+  // The ceramics scene has an interior wall in the ink color where other scenes have sky.
+  return palette === "night" || motif === "ceramics";
 }

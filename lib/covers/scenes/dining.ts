@@ -3,8 +3,6 @@ import { drawBand, drawBackdrop, drawSteam } from "@/lib/covers/scenery";
 import { drawRect, drawEllipse, drawCircle, drawArch, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
 import type { CoverColorRole } from "@/lib/covers/palettes";
 
-import type { CoverColorRole } from "@/lib/covers/palettes";
-
 function drawTable(): Layer[] {
   return [
     ...drawBackdrop(66),

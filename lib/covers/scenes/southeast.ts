@@ -4,8 +4,6 @@ import { drawBand, drawSky, drawBackdrop, drawWater, drawSea, drawBirds, drawPin
 import { formatPath, drawCircle, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
 import type { CoverColorRole } from "@/lib/covers/palettes";
 
-import type { CoverColorRole } from "@/lib/covers/palettes";
-
 export function drawGwanganBridge(): Layer[] {
   const hangers = repeatShape(-32, 32, 9, (x) => formatPath`M${x} 108V${94 - (x * x) / 42}`);
   const drawBurst = (centerX: number, centerY: number, radius: number): string =>

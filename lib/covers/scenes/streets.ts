@@ -4,8 +4,6 @@ import { drawBand, drawBackdrop, drawTrees } from "@/lib/covers/scenery";
 import { formatPath, drawRect, drawEllipse, drawCircle, drawArch, drawSparkle, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
 import type { CoverColorRole } from "@/lib/covers/palettes";
 
-import type { CoverColorRole } from "@/lib/covers/palettes";
-
 const AWNING_STRIPE_WIDTH = 10;
 
 function drawAwnings(role: CoverColorRole, top: number, stripeCount: number, ...leftEdges: number[]): Layer[] {
