@@ -9,8 +9,8 @@ from sqlalchemy.exc import OperationalError
 
 from dev.database import get_database_url, prepare_database
 from nadeuri.content.cli import import_content
-from nadeuri.content.service import InvalidContentError
 from nadeuri.core.commands import describe_connection_error, exit_with_error, load_settings
+from nadeuri.core.errors import InputFileError
 from nadeuri.core.settings import SERVER_DIRECTORY, Settings
 
 # A phone on the same network connects through this machine's LAN address.
@@ -30,7 +30,7 @@ def serve_api(
         import_content(settings.content_directory)
     except OperationalError as error:
         exit_with_error(describe_connection_error(settings.database_url, error))
-    except InvalidContentError as error:
+    except InputFileError as error:
         typer.echo(f"{error}\nServing the previously imported content.", err=True)
     source_directories = [str(SERVER_DIRECTORY / name) for name in ("nadeuri", "dev")]
     uvicorn.run(

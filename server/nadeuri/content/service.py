@@ -9,7 +9,7 @@ from nadeuri.content.cache import renew_content_version
 from nadeuri.content.domains import Domain
 from nadeuri.content.rows import TableChanges
 from nadeuri.content.source import ContentProblem, ContentSource
-from nadeuri.content.text_files import load_text_files
+from nadeuri.content.text_files import check_text_files
 from nadeuri.content.texts import import_texts
 from nadeuri.content.translation_checks import check_translations
 from nadeuri.core.enums import Language
@@ -29,12 +29,6 @@ class ContentModule(Protocol):
     def import_content(self, session: Session, source: ContentSource) -> list[TableChanges]: ...
 
 
-class InvalidContentError(InputFileError):
-    def __init__(self, problems: list[ContentProblem]) -> None:
-        super().__init__("\n".join([*map(str, problems), f"Problems found: {len(problems)}"]))
-        self.problems = problems
-
-
 def find_problems(
     source: ContentSource, domain: Domain | None = None, language: Language | None = None
 ) -> list[ContentProblem]:
@@ -49,16 +43,10 @@ def find_problems(
     ]
 
 
-def raise_blocking_problems(source: ContentSource) -> None:
-    problems = [problem for problem in dict.fromkeys(source.problems) if problem.blocks_import]
-    if problems:
-        raise InvalidContentError(problems)
-
-
 def import_all_content(session: Session, source: ContentSource) -> list[TableChanges]:
     """Check and store all content, and return the tables that changed. The caller commits."""
     _check_records(source)
-    raise_blocking_problems(source)
+    source.raise_blocking_problems()
     # Serializes concurrent imports, which would otherwise insert the same rows.
     session.exec(select(func.pg_advisory_xact_lock(IMPORT_ADVISORY_LOCK_KEY)))
     changes = _publish_changes(session, [import_texts(session, source)])
@@ -83,7 +71,7 @@ def _check_records(source: ContentSource, domain: Domain | None = None) -> None:
     # Importing from a mistyped directory would otherwise remove all content.
     if not (source.directory / "text" / Language.EN).is_dir():
         raise InputFileError(f"{source.directory} is not a content directory: it has no text/en/")
-    load_text_files(source)
+    check_text_files(source)
     for module in _import_content_modules():
         if domain is None or domain in module.DOMAINS:
             module.check_content(source)

@@ -11,6 +11,8 @@ from weakref import WeakKeyDictionary
 
 from pydantic import BaseModel, ValidationError
 
+from nadeuri.core.errors import InputFileError
+
 ModelT = TypeVar("ModelT", bound=BaseModel)
 LoadedT = TypeVar("LoadedT")
 
@@ -25,6 +27,12 @@ class ContentProblem:
 
     def __str__(self) -> str:
         return ": ".join(filter(None, (self.file, self.record_id, self.field, self.message)))
+
+
+class InvalidContentError(InputFileError):
+    def __init__(self, problems: list[ContentProblem]) -> None:
+        super().__init__("\n".join([*map(str, problems), f"Problems found: {len(problems)}"]))
+        self.problems = problems
 
 
 class ContentSource:
@@ -44,6 +52,11 @@ class ContentSource:
         blocks_import: bool = True,
     ) -> None:
         self.problems.append(ContentProblem(file, record_id, field, message, blocks_import))
+
+    def raise_blocking_problems(self) -> None:
+        problems = [problem for problem in dict.fromkeys(self.problems) if problem.blocks_import]
+        if problems:
+            raise InvalidContentError(problems)
 
     def list_files(self, pattern: str) -> list[str]:
         paths = self.directory.glob(pattern)

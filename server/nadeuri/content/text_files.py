@@ -1,21 +1,26 @@
 """The files in content/text/<language>/, each shaped {record id: {field: text}}."""
 
 import json
+import unicodedata
+from collections import defaultdict
 from collections.abc import Collection, Iterator
 from pathlib import Path
 from typing import Annotated, NamedTuple
 
-from pydantic import RootModel, StringConstraints
+from pydantic import AfterValidator, Field, RootModel, StringConstraints
 
 from nadeuri.content.domains import Domain
 from nadeuri.content.source import ContentSource, cache_by_source
 from nadeuri.core.enums import Language
-from nadeuri.core.schemas import LongText
 
 TextRecords = dict[str, dict[str, str]]
-TextFields = RootModel[
-    dict[str, Annotated[LongText, StringConstraints(strip_whitespace=True, min_length=1)]]
+# Tab and line feed are the only control characters that both PostgreSQL and XLSX preserve.
+PrintableText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=4000, pattern=r"^[^\x00-\x08\x0b-\x1f]*$"),
+    AfterValidator(lambda text: unicodedata.normalize("NFC", text)),
 ]
+TextFields = RootModel[dict[PrintableText, Annotated[PrintableText, Field(min_length=1)]]]
 
 
 class TextKey(NamedTuple):
@@ -39,6 +44,10 @@ class TextFile(NamedTuple):
         return self._replace(language=language)
 
 
+def get_reviews_file(language: Language) -> str:
+    return f"text/{language}/reviews.json"
+
+
 @cache_by_source
 def load_text_files(source: ContentSource) -> dict[TextFile, TextRecords]:
     return {
@@ -46,14 +55,18 @@ def load_text_files(source: ContentSource) -> dict[TextFile, TextRecords]:
     }
 
 
+def iterate_texts(
+    source: ContentSource, language: Language
+) -> Iterator[tuple[TextFile, TextKey, str]]:
+    for text_file, records in load_text_files(source).items():
+        if text_file.language == language:
+            for record_id, fields in records.items():
+                for field, text in fields.items():
+                    yield text_file, TextKey(text_file.domain, record_id, field), text
+
+
 def load_language_texts(source: ContentSource, language: Language) -> dict[TextKey, str]:
-    return {
-        TextKey(text_file.domain, record_id, field): text
-        for text_file, records in load_text_files(source).items()
-        if text_file.language == language
-        for record_id, fields in records.items()
-        for field, text in fields.items()
-    }
+    return {key: text for _, key, text in iterate_texts(source, language)}
 
 
 def load_domain_texts(source: ContentSource, domain: Domain, language: Language) -> TextRecords:
@@ -63,6 +76,22 @@ def load_domain_texts(source: ContentSource, domain: Domain, language: Language)
         if (text_file.domain, text_file.language) == (domain, language)
         for record_id, fields in records.items()
     }
+
+
+def check_text_files(source: ContentSource) -> None:
+    """Report malformed text, files that would be ignored, and ids repeated within a domain."""
+    files_and_ids = defaultdict(list)
+    known_files = {get_reviews_file(language) for language in Language}
+    for text_file, records in load_text_files(source).items():
+        known_files.add(text_file.path)
+        for record_id in records:
+            files_and_ids[text_file.language, text_file.domain].append((text_file.path, record_id))
+    for domain_files_and_ids in files_and_ids.values():
+        source.check_unique_ids(domain_files_and_ids)
+    for file in source.list_files("text/**/*.json"):
+        if file not in known_files:
+            message = "the path names no known language and domain"
+            source.report_problem(file, None, None, message, blocks_import=False)
 
 
 def check_english_texts(

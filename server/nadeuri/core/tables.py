@@ -3,6 +3,7 @@
 import csv
 import io
 from collections.abc import Iterable, Iterator, Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, time
 from itertools import islice
@@ -43,13 +44,19 @@ def read_table(
     """
     fewest_missing = list(columns)
     for rows in _read_candidates(path, encoding):
-        for _, cells in islice(rows, MAX_HEADER_ROW_NUMBER):
-            header = [_normalize_name(cell) for cell in cells]
+        for header in _iterate_header_candidates(rows):
             missing = [column for column in columns if _normalize_name(column) not in header]
             if not missing:
                 return _map_rows(path, rows, header, [*columns, *optional_columns])
             fewest_missing = min(fewest_missing, missing, key=len)
     raise InputFileError(f"{path}: the header row lacks the columns: {', '.join(fewest_missing)}")
+
+
+def _iterate_header_candidates(rows: NumberedRows) -> Iterator[list[str]]:
+    # Quoted cells are a syntax error under every delimiter but the file's own.
+    with suppress(InputFileError):
+        for _, cells in islice(rows, MAX_HEADER_ROW_NUMBER):
+            yield [_normalize_name(cell) for cell in cells]
 
 
 def _normalize_name(column: str) -> str:
@@ -104,11 +111,14 @@ def _read_candidates(path: Path, encoding: str) -> Iterable[NumberedRows]:
 
 
 def _parse_csv(path: Path, text: str, delimiter: str) -> NumberedRows:
-    reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True)
+    # Without strict, an unclosed quote would merge the following rows into one cell.
+    reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True, strict=True)
     try:
         yield from enumerate(reader, start=1)
     except csv.Error as error:
-        raise InputFileError(f"{path}: line {reader.line_num}: {error}") from error
+        raise InputFileError(
+            f"{path}: line {reader.line_num}: invalid CSV quoting: {error}"
+        ) from error
 
 
 def _read_worksheets(path: Path) -> list[NumberedRows]:

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
@@ -83,8 +84,8 @@ def _find_location_problems(region: Region, record: PlaceRecord) -> Iterator[tup
     extent = REGION_EXTENTS[region]
     if not extent.contains_point(record.lat, record.lng):
         yield "lat", f"lat={record.lat}, lng={record.lng} is outside {region}"
-    # Latin letters do occur in Korean addresses and names, as in APEC로 and N서울타워.
-    if not record.address_ko.startswith(extent.address_prefix):
+    # Only province and district are matched: a street name can hold Latin letters, as APEC로 does.
+    if not re.match(f"{extent.address_prefix}[가-힣]* [가-힣]+[시군구]", record.address_ko):
         yield "addressKo", f"expected a Korean address that starts with {extent.address_prefix}"
     if HANGUL not in detect_scripts(record.get_drop_off()):
         yield "dropOff", "expected Korean text"

@@ -1,13 +1,16 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from fastapi.responses import FileResponse
 
 from nadeuri.core.database import SessionDep
 from nadeuri.core.enums import Language
 from nadeuri.core.schemas import CalendarDate, Page, ShortText
 from nadeuri.places import service
 from nadeuri.places.detail import get_place_detail
+from nadeuri.places.photos import PHOTO_RESPONSES, PhotoFileName, build_photo_response
 from nadeuri.places.schemas import PlaceDetail, PlaceFilter, PlaceList, PlaceMarker, ScheduleDay
+from nadeuri.settings import SettingsDep
 
 router = APIRouter(prefix="/places", tags=["places"])
 
@@ -20,6 +23,12 @@ def list_places(place_filter: Annotated[PlaceFilter, Query()], session: SessionD
 @router.get("/markers")
 def list_markers(session: SessionDep, lang: Language = Language.EN) -> Page[PlaceMarker]:
     return Page[PlaceMarker].from_items(service.list_markers(session, lang))
+
+
+@router.get("/photos/{file_name}", response_class=FileResponse, responses=PHOTO_RESPONSES)
+def get_photo(file_name: PhotoFileName, settings: SettingsDep) -> FileResponse:
+    """Serves an editor's own photo from content/photos/."""
+    return build_photo_response(settings.content_directory, file_name)
 
 
 @router.get("/{place_id}")

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
+from functools import lru_cache
 
 from sqlmodel import Session
 
@@ -7,7 +8,7 @@ from nadeuri.core.clock import get_korea_now, list_dates
 from nadeuri.core.enums import Language
 from nadeuri.core.errors import InvalidRequestError
 from nadeuri.core.schemas import DEFAULT_PAGE_SIZE
-from nadeuri.places.catalog import Place, get_place_catalog
+from nadeuri.places.catalog import Place, PlaceCatalog, get_place_catalog
 from nadeuri.places.open_state import is_open_at
 from nadeuri.places.schemas import PlaceFilter, PlaceList, PlaceMarker, ScheduleDay
 from nadeuri.places.summaries import build_place_summaries, build_schedule_day
@@ -19,7 +20,7 @@ MAX_SCHEDULE_DAYS = 366
 
 def list_places(session: Session, place_filter: PlaceFilter) -> PlaceList:
     candidates, chips = _find_candidates(session, place_filter)
-    places = _filter_places(candidates, place_filter)
+    places = _filter_places(get_place_catalog(session), candidates, place_filter)
     limit = place_filter.limit or len(place_filter.ids) or DEFAULT_PAGE_SIZE
     page = places[place_filter.offset : place_filter.offset + limit]
     items = build_place_summaries(session, page, place_filter.lang)
@@ -71,7 +72,9 @@ def _find_candidates(
     return catalog.places, []
 
 
-def _filter_places(places: Sequence[Place], place_filter: PlaceFilter) -> Sequence[Place]:
+def _filter_places(
+    catalog: PlaceCatalog, places: Sequence[Place], place_filter: PlaceFilter
+) -> Sequence[Place]:
     if region := place_filter.region:
         places = [place for place in places if place.region == region]
     if category := place_filter.category:
@@ -79,6 +82,11 @@ def _filter_places(places: Sequence[Place], place_filter: PlaceFilter) -> Sequen
     if place_filter.free:
         places = [place for place in places if place.price_level == 0]
     if place_filter.open_now:
-        now = get_korea_now()
-        places = [place for place in places if is_open_at(place, now)]
+        open_ids = _find_open_place_ids(catalog, get_korea_now().replace(second=0, microsecond=0))
+        places = [place for place in places if place.id in open_ids]
     return places
+
+
+@lru_cache(maxsize=1)
+def _find_open_place_ids(catalog: PlaceCatalog, minute_start: datetime) -> frozenset[str]:
+    return frozenset(place.id for place in catalog.places if is_open_at(place, minute_start))
