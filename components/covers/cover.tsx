@@ -30,7 +30,9 @@ function CoverScene({ art }: CoverProps): ReactElement {
           </LinearGradient>
         </Defs>
         <Rect {...SCENE_BOUNDS} fill={`url(#${gradientId})`} />
-        <G transform={art.isMirrored ? "scale(-1 1)" : "scale(1 1)"}>{renderLayers(getSceneLayers(art.motif), colors)}</G>
+        <G transform={art.isMirrored ? "scale(-1 1)" : "scale(1 1)"}>
+          {renderLayers(getSceneLayers(art.motif), colors)}
+        </G>
       </Svg>
     </View>
   );
@@ -38,7 +40,11 @@ function CoverScene({ art }: CoverProps): ReactElement {
 
 // Callers derive a new art object on each render, so it is compared by value.
 function arePropsEqual({ art: previous }: CoverProps, { art: next }: CoverProps): boolean {
-  return previous.motif === next.motif && previous.palette === next.palette && previous.isMirrored === next.isMirrored;
+  return (
+    previous.motif === next.motif &&
+    previous.palette === next.palette &&
+    previous.isMirrored === next.isMirrored
+  );
 }
 
 export const Cover = memo(CoverScene, arePropsEqual);

@@ -16,7 +16,11 @@ const WIDTH_POINTS = 168;
 const HEIGHT_POINTS = 128;
 const VIEW_BOX = `${-WIDTH_POINTS / 2} 0 ${WIDTH_POINTS} ${HEIGHT_POINTS}`;
 
-export const StatePicture = memo(function StatePicture({ name, color, softColor }: StatePictureProps): ReactElement {
+export const StatePicture = memo(function StatePicture({
+  name,
+  color,
+  softColor,
+}: StatePictureProps): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={WIDTH_POINTS} height={HEIGHT_POINTS} viewBox={VIEW_BOX}>

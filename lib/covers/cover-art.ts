@@ -1,6 +1,11 @@
 import { getCategoryMotifs } from "@/lib/covers/category-motifs";
 import { LANDMARK_MOTIFS, REGION_MOTIFS } from "@/lib/covers/landmark-motifs";
-import { type CoverMotif, isCoverMotif, MOTIF_PALETTES, type NonEmptyList } from "@/lib/covers/motifs";
+import {
+  type CoverMotif,
+  isCoverMotif,
+  MOTIF_PALETTES,
+  type NonEmptyList,
+} from "@/lib/covers/motifs";
 import type { CoverPalette } from "@/lib/covers/palettes";
 
 export type { CoverMotif, CoverPalette };
@@ -77,10 +82,14 @@ export function getCollectionCover({ id, season, motif }: CoverCollection): Cove
 }
 
 function separateCover(cover: CoverArt, neighbors: readonly CoverArt[]): CoverArt {
-  const isRepeated = neighbors.some(({ motif, palette }) => motif === cover.motif && palette === cover.palette);
+  const isRepeated = neighbors.some(
+    ({ motif, palette }) => motif === cover.motif && palette === cover.palette,
+  );
   if (!isRepeated) return cover;
   const palettes: readonly CoverPalette[] = MOTIF_PALETTES[cover.motif];
-  const unusedPalette = palettes.find((palette) => neighbors.every((neighbor) => neighbor.palette !== palette));
+  const unusedPalette = palettes.find((palette) =>
+    neighbors.every((neighbor) => neighbor.palette !== palette),
+  );
   return { ...cover, palette: unusedPalette ?? cover.palette };
 }
 

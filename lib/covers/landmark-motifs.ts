@@ -1,8 +1,16 @@
 import type { CoverMotif } from "@/lib/covers/motifs";
 
 export const REGION_MOTIFS = new Map<string, CoverMotif>([
-  ["seoul", "gwanghwamun"], ["busan", "gwangan-bridge"], ["gyeonggi", "hwaseong"], ["incheon", "chinatown"], ["daejeon", "expo-bridge"],
-  ["ulsan", "whale"], ["sokcho", "lighthouse"], ["yangyang", "naksansa"], ["gangneung", "jeongdongjin"], ["seoraksan", "ulsanbawi"],
+  ["seoul", "gwanghwamun"],
+  ["busan", "gwangan-bridge"],
+  ["gyeonggi", "hwaseong"],
+  ["incheon", "chinatown"],
+  ["daejeon", "expo-bridge"],
+  ["ulsan", "whale"],
+  ["sokcho", "lighthouse"],
+  ["yangyang", "naksansa"],
+  ["gangneung", "jeongdongjin"],
+  ["seoraksan", "ulsanbawi"],
 ]);
 
 /** Keyed by place id. */
@@ -11,6 +19,7 @@ export const LANDMARK_MOTIFS = new Map<string, CoverMotif>([
   ["n-seoul-tower", "seoul-tower"],
   ["seoul-sky", "lotte-tower"],
   ["dongdaemun-design-plaza", "ddp"],
+  ["insadong", "teahouse"],
   ["sungnyemun", "fortress"],
   ["heunginjimun", "fortress"],
   ["gwangalli-beach", "gwangan-bridge"],
@@ -40,7 +49,6 @@ export const LANDMARK_MOTIFS = new Map<string, CoverMotif>([
   ["surfyy-beach", "surf"],
   ["yangyang-jukdo-beach", "surf"],
   ["gyeongpodae-pavilion", "gyeongpo"],
-  ["gyeongpoho-lake", "gyeongpo"],
   ["jeongdongjin-beach", "jeongdongjin"],
   ["jeongdongjin-station", "jeongdongjin"],
   ["ulsanbawi", "ulsanbawi"],

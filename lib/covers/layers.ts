@@ -13,10 +13,18 @@ export function fillPaths<Role extends string>(role: Role, ...paths: string[]): 
   return { role, path: paths.join("") };
 }
 
-export function tintPaths<Role extends string>(role: Role, opacity: number, ...paths: string[]): Layer<Role> {
+export function tintPaths<Role extends string>(
+  role: Role,
+  opacity: number,
+  ...paths: string[]
+): Layer<Role> {
   return { role, opacity, path: paths.join("") };
 }
 
-export function strokePaths<Role extends string>(role: Role, strokeWidth: number, ...paths: string[]): Layer<Role> {
+export function strokePaths<Role extends string>(
+  role: Role,
+  strokeWidth: number,
+  ...paths: string[]
+): Layer<Role> {
   return { role, strokeWidth, path: paths.join("") };
 }

@@ -9,7 +9,8 @@ export const SCENE_BOUNDS = { x: -172, y: 0, width: 344, height: 160 };
 
 type TreePosition = readonly [x: number, bottom: number, scale: number];
 
-const STAR_POINTS = "-158,22 -140,48 -122,14 -101,36 -84,12 -70,44 -56,20 -38,34 -24,10 18,16 30,40 74,12 88,46 104,22 126,40 144,12 160,34";
+const STAR_POINTS =
+  "-158,22 -140,48 -122,14 -101,36 -84,12 -70,44 -56,20 -38,34 -24,10 18,16 30,40 74,12 88,46 104,22 126,40 144,12 160,34";
 
 export function drawBand(top: number, height = SCENE_BOUNDS.height - top): string {
   return drawRect(SCENE_BOUNDS.x, top, SCENE_BOUNDS.width, height);
@@ -20,14 +21,27 @@ export function drawSky(sunX = 56, sunY = 31, sunRadius = 15): Layer[] {
     strokePaths("star", 1.5, drawCopies(STAR_POINTS, "h.1")),
     tintPaths("sun", 0.22, drawCircle(sunX, sunY, sunRadius * 1.4)),
     fillPaths("sun", drawCircle(sunX, sunY, sunRadius)),
-    tintPaths("cloud", 0.75, drawCopies("-86,30 104,40 -158,44", "a5 5 0 0 1 5-6a9 9 0 0 1 17-3a6 6 0 0 1 9 3.5a4 4 0 0 1 5 5.5z")),
+    tintPaths(
+      "cloud",
+      0.75,
+      drawCopies(
+        "-86,30 118,40 -158,44",
+        "a5 5 0 0 1 5-6a9 9 0 0 1 17-3a6 6 0 0 1 9 3.5a4 4 0 0 1 5 5.5z",
+      ),
+    ),
   ];
 }
 
 export function drawRidges(top = 58): Layer[] {
   return [
-    fillPaths("farRidge", formatPath`M-172 ${top + 24}c20 0 32-22 54-22s30 18 48 18 34-20 60-20 44 22 70 22 34-18 56-18 36 20 56 14V160H-172z`),
-    fillPaths("nearRidge", formatPath`M-172 ${top + 40}c20 8 42-12 74-12s56 22 98 22 62-20 98-20 48 14 74 12V160H-172z`),
+    fillPaths(
+      "farRidge",
+      formatPath`M-172 ${top + 24}c20 0 32-22 54-22s30 18 48 18 34-20 60-20 44 22 70 22 34-18 56-18 36 20 56 14V160H-172z`,
+    ),
+    fillPaths(
+      "nearRidge",
+      formatPath`M-172 ${top + 40}c20 8 42-12 74-12s56 22 98 22 62-20 98-20 48 14 74 12V160H-172z`,
+    ),
   ];
 }
 
@@ -44,7 +58,10 @@ export function drawWater(top: number): Layer[] {
   const ripples = formatPath`M-150 ${top + depth * 0.2}h16m62 2h14m104-2h18m52 2h20M-118 ${top + depth * 0.72}h18m38 4h16m5 0h4m78-3h20m36 3h14m28-5h12`;
   return [
     fillPaths("water", drawBand(top)),
-    fillPaths("deepWater", formatPath`M-172 ${top + depth * 0.55}q43-7 86 0t86 0 86 0 86 0V160H-172z`),
+    fillPaths(
+      "deepWater",
+      formatPath`M-172 ${top + depth * 0.55}q43-7 86 0t86 0 86 0 86 0V160H-172z`,
+    ),
     { ...strokePaths("foam", 1.4, ripples), opacity: 0.6 },
   ];
 }
@@ -52,7 +69,10 @@ export function drawWater(top: number): Layer[] {
 /** Two ridges that fall to an open horizon, and the water below it. */
 export function drawSea(horizon: number): Layer[] {
   return [
-    fillPaths("farRidge", formatPath`M-172 ${horizon + 1}v-30c20-16 36-14 56-2s30-4 52 4 30 22 62 28zM84 ${horizon + 1}c22-4 30-20 50-20s24 8 38 6v14z`),
+    fillPaths(
+      "farRidge",
+      formatPath`M-172 ${horizon + 1}v-30c20-16 36-14 56-2s30-4 52 4 30 22 62 28zM84 ${horizon + 1}c22-4 30-20 50-20s24 8 38 6v14z`,
+    ),
     fillPaths("nearRidge", formatPath`M-172 ${horizon + 1}v-14c24 2 36-12 58-9s40 19 74 23z`),
     ...drawWater(horizon),
   ];
@@ -82,9 +102,15 @@ export function drawTrees(...positions: TreePosition[]): Layer[] {
     drawCircle(x + 2.5 * scale, bottom - 35.5 * scale, 9 * scale),
     drawCircle(x + 11.5 * scale, bottom - 26 * scale, 6.5 * scale),
   ]);
-  const trunks = positions.map(([x, bottom, scale]) =>
-    formatPath`M${x - 1.7 * scale} ${bottom}l${0.5 * scale} ${-14 * scale} ${-6 * scale} ${-9 * scale} ${7 * scale} ${6 * scale} ${5 * scale} ${-10 * scale} ${-3.5 * scale} ${13 * scale} ${0.5 * scale} ${14 * scale}z`);
-  return [fillPaths("foliage", ...crowns), fillPaths("foliageLight", ...highlights), fillPaths("ink", ...trunks)];
+  const trunks = positions.map(
+    ([x, bottom, scale]) =>
+      formatPath`M${x - 1.7 * scale} ${bottom}l${0.5 * scale} ${-14 * scale} ${-6 * scale} ${-9 * scale} ${7 * scale} ${6 * scale} ${5 * scale} ${-10 * scale} ${-3.5 * scale} ${13 * scale} ${0.5 * scale} ${14 * scale}z`,
+  );
+  return [
+    fillPaths("foliage", ...crowns),
+    fillPaths("foliageLight", ...highlights),
+    fillPaths("ink", ...trunks),
+  ];
 }
 
 export function drawFir(x: number, bottom: number, height: number): string {

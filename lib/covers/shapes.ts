@@ -5,16 +5,28 @@ export function formatPath(commands: TemplateStringsArray, ...values: number[]):
   return String.raw({ raw: commands }, ...values.map((value) => Math.round(value * 100) / 100));
 }
 
-export function drawRect(left: number, top: number, width: number, height: number, radius = 0): string {
+export function drawRect(
+  left: number,
+  top: number,
+  width: number,
+  height: number,
+  radius = 0,
+): string {
   if (radius === 0) return formatPath`M${left} ${top}h${width}v${height}h${-width}z`;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;
-  const drawCorner = (signX: number, signY: number): string => formatPath`a${radius} ${radius} 0 0 1 ${signX * radius} ${signY * radius}`;
+  const drawCorner = (signX: number, signY: number): string =>
+    formatPath`a${radius} ${radius} 0 0 1 ${signX * radius} ${signY * radius}`;
   return [
-    formatPath`M${left + radius} ${top}h${innerWidth}`, drawCorner(1, 1),
-    formatPath`v${innerHeight}`, drawCorner(-1, 1),
-    formatPath`h${-innerWidth}`, drawCorner(-1, -1),
-    formatPath`v${-innerHeight}`, drawCorner(1, -1), "z",
+    formatPath`M${left + radius} ${top}h${innerWidth}`,
+    drawCorner(1, 1),
+    formatPath`v${innerHeight}`,
+    drawCorner(-1, 1),
+    formatPath`h${-innerWidth}`,
+    drawCorner(-1, -1),
+    formatPath`v${-innerHeight}`,
+    drawCorner(1, -1),
+    "z",
   ].join("");
 }
 
@@ -36,23 +48,45 @@ export function drawSparkle(x: number, y: number, radius: number): string {
 }
 
 /** Calls drawShape at count evenly spaced offsets, from first to last inclusive. */
-export function repeatShape(first: number, last: number, count: number, drawShape: (offset: number, index: number) => string): string {
+export function repeatShape(
+  first: number,
+  last: number,
+  count: number,
+  drawShape: (offset: number, index: number) => string,
+): string {
   const step = count > 1 ? (last - first) / (count - 1) : 0;
-  return Array.from({ length: count }, (_, index) => drawShape(first + index * step, index)).join("");
+  return Array.from({ length: count }, (_, index) => drawShape(first + index * step, index)).join(
+    "",
+  );
 }
 
 /** Repeats relativePath at count evenly spaced points from (firstX, y) to (lastX, y). */
-export function drawRow(firstX: number, lastX: number, count: number, y: number, relativePath: string): string {
+export function drawRow(
+  firstX: number,
+  lastX: number,
+  count: number,
+  y: number,
+  relativePath: string,
+): string {
   return repeatShape(firstX, lastX, count, (x) => formatPath`M${x} ${y}` + relativePath);
 }
 
 /** Repeats relativePath at each of points, given in the SVG form "x,y x,y". */
 export function drawCopies(points: string, relativePath: string): string {
-  return points.split(" ").map((point) => `M${point}${relativePath}`).join("");
+  return points
+    .split(" ")
+    .map((point) => `M${point}${relativePath}`)
+    .join("");
 }
 
 /** Calls drawShape at count evenly spaced points of a circle, clockwise from its top. */
-export function drawRing(x: number, y: number, radius: number, count: number, drawShape: (x: number, y: number, index: number) => string): string {
+export function drawRing(
+  x: number,
+  y: number,
+  radius: number,
+  count: number,
+  drawShape: (x: number, y: number, index: number) => string,
+): string {
   return Array.from({ length: count }, (_, index) => {
     const angle = (2 * Math.PI * index) / count;
     return drawShape(x + radius * Math.sin(angle), y - radius * Math.cos(angle), index);

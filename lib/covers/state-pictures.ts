@@ -1,5 +1,5 @@
-import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawRect, drawEllipse, drawCircle, drawSparkle, drawRow } from "@/lib/covers/shapes";
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawCircle, drawEllipse, drawRect, drawRow, drawSparkle } from "@/lib/covers/shapes";
 
 type StateLayer = Layer<"primary" | "soft">;
 
@@ -14,14 +14,23 @@ function drawShaded(...paths: string[]): StateLayer[] {
 const STATE_PICTURES = {
   offline: (): StateLayer[] => [
     ...drawShaded("M-30 88a18 18 0 0 1-3-35.5a27 27 0 0 1 52-8a22 22 0 0 1 9 43.5z"),
-    strokePaths("primary", 2.5, "M-22 63q5 5 10 0M2 63q5 5 10 0M-8 75h6M-26 96l-2 6M-12 96l-2 6M2 96l-2 6"),
+    strokePaths(
+      "primary",
+      2.5,
+      "M-22 63q5 5 10 0M2 63q5 5 10 0M-8 75h6M-26 96l-2 6M-12 96l-2 6M2 96l-2 6",
+    ),
     fillPaths("soft", drawCircle(35, 86, 21)),
     fillPaths("primary", drawCircle(35, 86, 18)),
     strokePaths("soft", 2.2, "M24 83q11-10 22 0M29 88q6-5 12 0M35 94h.1M26 76l18 20"),
   ],
   error: (): StateLayer[] => [
     ...drawShaded("M-22 46h44c20 14 16 42-2 62h-40c-18-20-22-48-2-62z"),
-    fillPaths("primary", "M-28 38l2-8q20-13 44-9l5 7z", drawRect(-26, 42, 52, 6, 3), "M38 108l7-12 10 12z"),
+    fillPaths(
+      "primary",
+      "M-28 38l2-8q20-13 44-9l5 7z",
+      drawRect(-26, 42, 52, 6, 3),
+      "M38 108l7-12 10 12z",
+    ),
     strokePaths("primary", 2.5, "M8 48l-7 14 11 9-9 12 4 8M-25 66q-3 10 1 20M36 34l7-7M41 45l9-2"),
   ],
   search: (): StateLayer[] => [
@@ -35,12 +44,25 @@ const STATE_PICTURES = {
     strokePaths("primary", 2.5, "M-28 48V24h20v24M38 108V28"),
     ...drawShaded(drawRect(-44, 46, 52, 56, 9)),
     strokePaths("primary", 2.5, drawRow(-30, -6, 3, 58, "v32")),
-    fillPaths("primary", drawCircle(-33, 106, 4), drawCircle(-3, 106, 4), drawRect(-31, 20, 26, 7, 3), "M22 34h32l8 8-8 8h-32z"),
+    fillPaths(
+      "primary",
+      drawCircle(-33, 106, 4),
+      drawCircle(-3, 106, 4),
+      drawRect(-31, 20, 26, 7, 3),
+      "M22 34h32l8 8-8 8h-32z",
+    ),
     ...drawOutlined("M54 57v14h-30l-7-7 7-7z"),
     strokePaths("soft", 2.5, "M29 42h20"),
   ],
   taxi: (): StateLayer[] => [
-    fillPaths("primary", drawRect(-12, 24, 24, 12, 4), drawRect(-39, 92, 16, 18, 4), drawRect(23, 92, 16, 18, 4), drawRect(-52, 57, 12, 7, 3), drawRect(40, 57, 12, 7, 3)),
+    fillPaths(
+      "primary",
+      drawRect(-12, 24, 24, 12, 4),
+      drawRect(-39, 92, 16, 18, 4),
+      drawRect(23, 92, 16, 18, 4),
+      drawRect(-52, 57, 12, 7, 3),
+      drawRect(40, 57, 12, 7, 3),
+    ),
     ...drawOutlined("M-37 66l9-24q2-6 9-6h38q7 0 9 6l9 24z"),
     ...drawShaded(drawRect(-45, 64, 90, 34, 11)),
     ...drawOutlined(drawCircle(-30, 79, 6), drawCircle(30, 79, 6)),
@@ -57,11 +79,20 @@ const STATE_PICTURES = {
     fillPaths("primary", drawCircle(0, 95, 10), drawCircle(0, 24, 5)),
     ...drawShaded("M-34 90c8-10 9-18 9-36a25 26 0 0 1 50 0c0 18 1 26 9 36z"),
     fillPaths("primary", drawRect(-38, 85, 76, 8, 4)),
-    strokePaths("primary", 2.5, "M-15 56q0-14 10-18M-36 36q-7 11-6 24M-46 31q-9 15-7 32M36 36q7 11 6 24M46 31q9 15 7 32"),
+    strokePaths(
+      "primary",
+      2.5,
+      "M-15 56q0-14 10-18M-36 36q-7 11-6 24M-46 31q-9 15-7 32M36 36q7 11 6 24M46 31q9 15 7 32",
+    ),
   ],
   location: (): StateLayer[] => [
     ...drawOutlined("M-42 70l27-6 30 6 27-6 12 40-35 5-38-6-35 6z"),
-    tintPaths("primary", 0.22, "M-42 70l27-6-4 39-35 6zM15 70l27-6 12 40-35 5z", drawEllipse(0, 91, 10, 3)),
+    tintPaths(
+      "primary",
+      0.22,
+      "M-42 70l27-6-4 39-35 6zM15 70l27-6 12 40-35 5z",
+      drawEllipse(0, 91, 10, 3),
+    ),
     fillPaths("primary", "M0 90c-10-14-24-28-24-46a24 24 0 0 1 48 0c0 18-14 32-24 46z"),
     fillPaths("soft", drawCircle(0, 44, 10)),
     strokePaths("primary", 2.5, "M-40 97l4-3m6-3h4m7 0h3M16 93h4m6-2l4-2m4-4l2-4"),
@@ -77,7 +108,11 @@ const STATE_PICTURES = {
     ...drawShaded(drawCircle(0, 67, 40)),
     ...drawOutlined(drawCircle(0, 67, 31), "M16 48l-10 24-22 14 10-24z"),
     fillPaths("primary", "M16 48l-10 24-12-10z"),
-    strokePaths("primary", 2.5, "M0 41v4M0 89v4M-26 67h4M22 67h4M43 26a7 7 0 1 1 10 6q-3 2-3 6M50 45h.1"),
+    strokePaths(
+      "primary",
+      2.5,
+      "M0 41v4M0 89v4M-26 67h4M22 67h4M43 26a7 7 0 1 1 10 6q-3 2-3 6M50 45h.1",
+    ),
   ],
   account: (): StateLayer[] => [
     ...drawOutlined(drawRect(-50, 36, 100, 68, 10)),
@@ -88,7 +123,15 @@ const STATE_PICTURES = {
   ],
   celebration: (): StateLayer[] => [
     ...drawShaded("M-42 108l20-58 38 38z"),
-    fillPaths("primary", "M-28 67l27 27-10 3-20-20zM-35 88l13 13-20 7z", drawSparkle(22, 44, 11), drawSparkle(-26, 28, 7), drawCircle(48, 62, 3), drawCircle(14, 18, 3), drawCircle(38, 96, 2.5)),
+    fillPaths(
+      "primary",
+      "M-28 67l27 27-10 3-20-20zM-35 88l13 13-20 7z",
+      drawSparkle(22, 44, 11),
+      drawSparkle(-26, 28, 7),
+      drawCircle(48, 62, 3),
+      drawCircle(14, 18, 3),
+      drawCircle(38, 96, 2.5),
+    ),
     strokePaths("primary", 3, "M-8 52c10-10-6-16 4-28M14 74c10-10 18 8 32 2M4 62l7-7M36 32l8-8"),
   ],
 };
@@ -98,9 +141,20 @@ export type StatePictureName = keyof typeof STATE_PICTURES;
 /** Layers on a 168 by 128 canvas centered on x = 0. */
 export function drawStatePicture(name: StatePictureName): StateLayer[] {
   return [
-    fillPaths("soft", "M-70 72C-74 34-42 6-2 6s74 20 73 60-26 56-70 56-67-14-71-50z", drawCircle(-73, 26, 6), drawCircle(77, 102, 4)),
+    fillPaths(
+      "soft",
+      "M-70 72C-74 34-42 6-2 6s74 20 73 60-26 56-70 56-67-14-71-50z",
+      drawCircle(-73, 26, 6),
+      drawCircle(77, 102, 4),
+    ),
     tintPaths("primary", 0.14, drawEllipse(0, 111, 46, 4)),
-    tintPaths("primary", 0.5, drawSparkle(68, 20, 7), drawSparkle(-60, 84, 5), drawCircle(-52, 16, 2)),
+    tintPaths(
+      "primary",
+      0.5,
+      drawSparkle(68, 20, 7),
+      drawSparkle(-60, 84, 5),
+      drawCircle(-52, 16, 2),
+    ),
     ...STATE_PICTURES[name](),
   ];
 }

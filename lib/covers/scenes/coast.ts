@@ -1,6 +1,15 @@
-import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawSky, drawSea, drawBirds, drawPines } from "@/lib/covers/scenery";
-import { drawRect, drawEllipse, drawCircle, drawArch, drawSparkle, repeatShape, drawRow, drawCopies } from "@/lib/covers/shapes";
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawBirds, drawPines, drawSea, drawSky } from "@/lib/covers/scenery";
+import {
+  drawArch,
+  drawCircle,
+  drawCopies,
+  drawEllipse,
+  drawRect,
+  drawRow,
+  drawSparkle,
+  repeatShape,
+} from "@/lib/covers/shapes";
 
 function drawShore(): Layer[] {
   return [
@@ -17,9 +26,20 @@ export function drawBeach(): Layer[] {
     tintPaths("ink", 0.13, drawEllipse(-8, 147, 46, 6)),
     fillPaths("trim", "M-44 142h38l-8 10h-42z"),
     strokePaths("ink", 2.5, "M-20 53L0 146"),
-    fillPaths("accent", "M-62 96C-60 46 16 32 36 76q-10-3-19 5q-11-4-20 4q-11-3-20 4q-11-3-20 4q-10-3-19 3z"),
-    fillPaths("foam", "M-19 52q-24 12-24 41q9-7 20-4q-4-20 4-37q14 12 16 33q9-8 20-4q-10-26-36-29z", drawCircle(42, 141, 10)),
-    fillPaths("gold", "M42 141v-10a10 10 0 0 1 10 10zM42 141v10a10 10 0 0 1-10-10z", drawSparkle(-100, 142, 6)),
+    fillPaths(
+      "accent",
+      "M-62 96C-60 46 16 32 36 76q-10-3-19 5q-11-4-20 4q-11-3-20 4q-11-3-20 4q-10-3-19 3z",
+    ),
+    fillPaths(
+      "foam",
+      "M-19 52q-24 12-24 41q9-7 20-4q-4-20 4-37q14 12 16 33q9-8 20-4q-10-26-36-29z",
+      drawCircle(42, 141, 10),
+    ),
+    fillPaths(
+      "gold",
+      "M42 141v-10a10 10 0 0 1 10 10zM42 141v10a10 10 0 0 1-10-10z",
+      drawSparkle(-100, 142, 6),
+    ),
     fillPaths("foam", "M104 98V76l14 22zM96 100h26l-4 4h-18z"),
     drawBirds("36,58 52,66"),
   ];
@@ -66,7 +86,11 @@ export function drawHarbor(): Layer[] {
     fillPaths("accent", "M-66 104q40 16 126 12l-8 24h-96q-14-14-22-36zM-17 48l16 5-16 5z"),
     strokePaths("foam", 2.5, "M-58 115q40 12 114 9M-54 141q8-4 16 0t16 0 16 0 16 0 16 0 16 0 16 0"),
     strokePaths("glow", 5.5, drawCopies("-50,97 -41,87 -32,76 -7,67 5,71 17,71 103,73", "h.1")),
-    strokePaths("ink", 2.5, repeatShape(-16, 32, 3, (x) => drawCircle(x, 129, 4))),
+    strokePaths(
+      "ink",
+      2.5,
+      repeatShape(-16, 32, 3, (x) => drawCircle(x, 129, 4)),
+    ),
     drawBirds("-58,52 -44,42 118,52"),
   ];
 }
@@ -79,7 +103,11 @@ export function drawLighthouse(): Layer[] {
     fillPaths("stone", "M-34 128H172v16H-40z"),
     fillPaths("wall", drawRect(-36, 125, 208, 5)),
     fillPaths("accent", "M-10 66h20l7 60h-34zM-13 46L0 32l13 14z"),
-    fillPaths("foam", "M-11.5 80h23l1.4 12h-25.8zM-14.3 103h28.6l1 9h-30.6z", "M-62 118V96l-13 22zM-78 120h26l-4 5h-18z"),
+    fillPaths(
+      "foam",
+      "M-11.5 80h23l1.4 12h-25.8zM-14.3 103h28.6l1 9h-30.6z",
+      "M-62 118V96l-13 22zM-78 120h26l-4 5h-18z",
+    ),
     fillPaths("glow", drawRect(-8, 46, 16, 16)),
     strokePaths("ink", 1.5, "M-8 46v16M8 46v16M-12 46h24M-15 58h30", drawRow(-15, 15, 5, 58, "v6")),
     fillPaths("ink", drawRect(-16, 63, 32, 4), drawArch(0, 126, 8, 12), drawArch(0, 90, 4, 8)),
@@ -98,7 +126,10 @@ export function drawIsland(): Layer[] {
     drawPines([-16, 86, 1], [20, 94, 0.7]),
     fillPaths("rock", "M-54 126l8-28 30-12 46 8 20 32z"),
     fillPaths("rockShade", "M8 94h22l20 32H16l-6-14zM-34 100l6 26h-12z"),
-    fillPaths("foliage", "M-50 102C-44 72 18 72 38 102q-10 6-18 0q-10 8-22 1q-12 6-22-1q-14 6-26 0z"),
+    fillPaths(
+      "foliage",
+      "M-50 102C-44 72 18 72 38 102q-10 6-18 0q-10 8-22 1q-12 6-22-1q-14 6-26 0z",
+    ),
     fillPaths("foam", "M108 122V98l15 24zM100 124h28l-5 5h-19z"),
     drawBirds("-62,58 -48,48 44,68"),
   ];

@@ -1,10 +1,21 @@
 import { drawCity } from "@/lib/covers/buildings";
-import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawBand, drawBackdrop, drawWater, drawTrees } from "@/lib/covers/scenery";
-import { formatPath, drawRect, drawEllipse, drawCircle, drawArch, drawSparkle, repeatShape, drawRow, drawCopies } from "@/lib/covers/shapes";
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawBackdrop, drawBand, drawTrees, drawWater } from "@/lib/covers/scenery";
+import {
+  drawArch,
+  drawCircle,
+  drawCopies,
+  drawEllipse,
+  drawRect,
+  drawRow,
+  drawSparkle,
+  formatPath,
+  repeatShape,
+} from "@/lib/covers/shapes";
 
 export function drawExpoBridge(): Layer[] {
-  const drawHangers = (centerX: number): string => repeatShape(-32, 32, 9, (x) => formatPath`M${centerX + x} 118V${54 + (x * x) / 30}`);
+  const drawHangers = (centerX: number): string =>
+    repeatShape(-32, 32, 9, (x) => formatPath`M${centerX + x} 118V${54 + (x * x) / 30}`);
   return [
     ...drawBackdrop(68),
     ...drawTrees([-112, 124, 1], [116, 124, 1.1], [-152, 124, 0.8]),
@@ -12,7 +23,11 @@ export function drawExpoBridge(): Layer[] {
     strokePaths("foam", 1, drawHangers(-24), drawHangers(24)),
     strokePaths("deepWater", 6, "M-22 124Q24-16 70 124"),
     strokePaths("accent", 6, "M-70 124Q-24-16 22 124"),
-    fillPaths("wall", drawBand(116, 6), drawCopies("-76,122 -28,122 16,122 64,122 -140,122 128,122", "h12v12h-12z")),
+    fillPaths(
+      "wall",
+      drawBand(116, 6),
+      drawCopies("-76,122 -28,122 16,122 64,122 -140,122 128,122", "h12v12h-12z"),
+    ),
     fillPaths("ink", drawBand(121, 2)),
     { ...strokePaths("foam", 3, "M-68 138q44 34 88 0M-20 138q44 34 88 0"), opacity: 0.3 },
   ];

@@ -1,39 +1,46 @@
-import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawBand, drawBackdrop, drawSteam } from "@/lib/covers/scenery";
-import { drawRect, drawEllipse, drawCircle, drawArch, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
-import type { CoverColorRole } from "@/lib/covers/palettes";
-
-function drawTable(): Layer[] {
-  return [
-    ...drawBackdrop(66),
-    fillPaths("wood", drawBand(122)),
-    tintPaths("ink", 0.22, drawBand(122, 3), drawEllipse(0, 148, 54, 6), drawEllipse(-108, 146, 22, 3), drawEllipse(108, 146, 22, 3)),
-  ];
-}
-
-function drawSideDishes(leftRole: CoverColorRole, rightRole: CoverColorRole): Layer[] {
-  const portion = "a7 7 0 0 1 9-7a8 8 0 0 1 15 0a7 7 0 0 1 9 7z";
-  return [
-    fillPaths(leftRole, drawCopies("-124.5,133", portion)),
-    fillPaths(rightRole, drawCopies("91.5,133", portion)),
-    fillPaths("wall", drawCopies("-130,132 86,132", "h44q-3 14-15 14h-14q-12 0-15-14z")),
-  ];
-}
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawSteam } from "@/lib/covers/scenery";
+import {
+  drawArch,
+  drawCircle,
+  drawCopies,
+  drawEllipse,
+  drawRect,
+  drawRow,
+} from "@/lib/covers/shapes";
+import { drawSideDishes, drawTable } from "@/lib/covers/tableware";
 
 export function drawFood(): Layer[] {
   return [
     ...drawTable(),
     ...drawSideDishes("accent", "trim"),
-    fillPaths("ink", drawEllipse(0, 92, 60, 30), "M-60 92H60c0 28-16 44-34 50v6h-52v-6c-18-6-34-22-34-50z"),
+    fillPaths(
+      "ink",
+      drawEllipse(0, 92, 60, 30),
+      "M-60 92H60c0 28-16 44-34 50v6h-52v-6c-18-6-34-22-34-50z",
+    ),
     fillPaths("wall", drawEllipse(0, 92, 54, 25)),
     fillPaths("trim", "M0 92L-50 98q-6-14 10-22z", "M0 92l46 10q-8 10-24 12z"),
     fillPaths("accent", "M0 92l14-24q22 0 32 12z", "M0 92l-14 23q-22-2-33-13z"),
     fillPaths("gold", "M0 92l-36-18q12-8 26-7z", "M0 92l48-10q7 8 1 17z"),
     fillPaths("wood", "M0 92l-8-26q10-3 20 1z", "M0 92l19 22q-14 4-30 1z"),
-    { ...strokePaths("foam", 1.2, "M-44 86l14 2M-44 93l14-1M24 80l10-5M28 83l10-4M-34 106l10-5M-25 110l8-6M28 102l9 3M22 106l7 3M34 90l11-2M34 94h11M-26 74l8 5M0 108v4M7 107l2 4"), opacity: 0.55 },
+    {
+      ...strokePaths(
+        "foam",
+        1.2,
+        "M-44 86l14 2M-44 93l14-1M24 80l10-5M28 83l10-4M-34 106l10-5M-25 110l8-6M28 102l9 3M22 106l7 3M34 90l11-2M34 94h11M-26 74l8 5M0 108v4M7 107l2 4",
+      ),
+      opacity: 0.55,
+    },
     fillPaths("foam", "M-22 90c-2-10 12-14 22-13s24 3 22 13-12 13-24 12-19-4-20-12z"),
     fillPaths("gold", drawEllipse(0, 88, 10, 8)),
-    strokePaths("gold", 2.2, "M62 154l6-28M68 154l5-28M-66 154l-3-20", drawEllipse(-69.5, 131, 2, 4), "M-69.5 128v6"),
+    strokePaths(
+      "gold",
+      2.2,
+      "M62 154l6-28M68 154l5-28M-66 154l-3-20",
+      drawEllipse(-69.5, 131, 2, 4),
+      "M-69.5 128v6",
+    ),
     drawSteam("-20,58 0,52 20,58"),
   ];
 }
@@ -42,14 +49,28 @@ export function drawNoodles(): Layer[] {
   return [
     ...drawTable(),
     ...drawSideDishes("gold", "accent"),
-    fillPaths("foam", drawEllipse(0, 98, 58, 17), "M-58 98H58c-2 24-18 38-36 44v6h-44v-6c-18-6-34-20-36-44z"),
+    fillPaths(
+      "foam",
+      drawEllipse(0, 98, 58, 17),
+      "M-58 98H58c-2 24-18 38-36 44v6h-44v-6c-18-6-34-20-36-44z",
+    ),
     fillPaths("accent", drawEllipse(0, 98, 52, 13)),
     strokePaths("ink", 3, "M-66 30L26 50M-66 40L26 55"),
-    strokePaths("glow", 3, drawRow(-10, 10, 5, 46, "c5 14-5 30 0 52"), "M-26 102q24-22 50 0M-18 105q17-16 34 0M-9 107q8-8 16 0"),
+    strokePaths(
+      "glow",
+      3,
+      drawRow(-10, 10, 5, 46, "c5 14-5 30 0 52"),
+      "M-26 102q24-22 50 0M-18 105q17-16 34 0M-9 107q8-8 16 0",
+    ),
     fillPaths("foam", drawEllipse(33, 96, 12, 7)),
     fillPaths("gold", drawEllipse(33, 95.5, 6, 4)),
     strokePaths("trim", 3, "M-44 97l14-7M-41 101l14-7M-35 103l10-5"),
-    strokePaths("deepWater", 2, "M-47 117q47 18 94 0", drawCopies("-22,131 -4,134 14,131", "q4-5 8 0")),
+    strokePaths(
+      "deepWater",
+      2,
+      "M-47 117q47 18 94 0",
+      drawCopies("-22,131 -4,134 14,131", "q4-5 8 0"),
+    ),
     drawSteam("-36,80 32,80"),
   ];
 }
@@ -59,42 +80,36 @@ export function drawStew(): Layer[] {
     ...drawTable(),
     ...drawSideDishes("foam", "trim"),
     fillPaths("stone", drawRect(-50, 142, 100, 8, 4)),
-    fillPaths("ink", drawEllipse(0, 92, 56, 21), "M-54 94H54c4 30-8 50-30 50h-48c-22 0-34-20-30-50z", drawRect(-68, 98, 136, 8, 4)),
+    fillPaths(
+      "ink",
+      drawEllipse(0, 92, 56, 21),
+      "M-54 94H54c4 30-8 50-30 50h-48c-22 0-34-20-30-50z",
+      drawRect(-68, 98, 136, 8, 4),
+    ),
     fillPaths("accent", drawEllipse(0, 92, 49, 16)),
-    fillPaths("wall", drawCopies("-38,88 -22,96 18,82 22,95 -18,80", "l11-3 5 7-11 4z"), drawEllipse(3, 92, 12, 7)),
-    fillPaths("gold", drawEllipse(3, 91, 6.5, 4.5), drawCircle(41, 91, 2), drawCircle(-42, 95, 1.5), drawCircle(8, 104, 2)),
-    strokePaths("trim", 2, drawEllipse(-14, 92, 3, 2), drawEllipse(7, 81, 3, 2), drawEllipse(16, 101, 3, 2), drawEllipse(36, 86, 3, 2), drawEllipse(-28, 100, 3, 2)),
+    fillPaths(
+      "wall",
+      drawCopies("-38,88 -22,96 18,82 22,95 -18,80", "l11-3 5 7-11 4z"),
+      drawEllipse(3, 92, 12, 7),
+    ),
+    fillPaths(
+      "gold",
+      drawEllipse(3, 91, 6.5, 4.5),
+      drawCircle(41, 91, 2),
+      drawCircle(-42, 95, 1.5),
+      drawCircle(8, 104, 2),
+    ),
+    strokePaths(
+      "trim",
+      2,
+      drawEllipse(-14, 92, 3, 2),
+      drawEllipse(7, 81, 3, 2),
+      drawEllipse(16, 101, 3, 2),
+      drawEllipse(36, 86, 3, 2),
+      drawEllipse(-28, 100, 3, 2),
+    ),
     { ...strokePaths("foam", 2, "M-46 113q46 18 92 0M-44 122q3 10 12 14"), opacity: 0.25 },
     drawSteam("-24,64 0,58 24,64"),
-  ];
-}
-
-export function drawCafe(): Layer[] {
-  return [
-    ...drawTable(),
-    ...drawSideDishes("blossom", "gold"),
-    fillPaths("wall", drawEllipse(0, 141, 60, 10)),
-    fillPaths("stone", drawEllipse(0, 141, 32, 5)),
-    strokePaths("foam", 7, "M40 94c28-6 26 28-8 30"),
-    fillPaths("foam", drawEllipse(-2, 84, 45, 15), "M-47 84H43c0 32-10 58-34 58h-22c-24 0-34-26-34-58z"),
-    fillPaths("trim", "M-45 104q43 19 86 0l-3 12q-40 18-80 0z"),
-    fillPaths("wood", drawEllipse(-2, 84, 39, 11)),
-    fillPaths("wall", "M-2 92c-26-7-14-19 0-12c14-7 26 5 0 12z"),
-    drawSteam("-20,60 -2,54 16,60"),
-  ];
-}
-
-export function drawTeahouse(): Layer[] {
-  return [
-    ...drawTable(),
-    ...drawSideDishes("trim", "blossom"),
-    strokePaths("ink", 4, "M-46 96c-10-54 62-54 52 0"),
-    fillPaths("foam", drawEllipse(-20, 116, 39, 30), "M12 108c14 0 10-18 28-18l3 3c-10 6-6 32-30 38z", drawRect(-38, 140, 36, 8, 2)),
-    fillPaths("trim", "M-40 91q20-20 40 0z", drawCircle(-20, 78, 4), drawCopies("22,134 46,124", "h28q-1 17-10 17h-8q-9 0-10-17z")),
-    fillPaths("glow", drawEllipse(36, 134, 13, 3), drawEllipse(60, 124, 13, 3)),
-    strokePaths("ink", 1.4, "M-46 130q20-4 38-22M-28 123l16 5"),
-    fillPaths("blossom", drawRing(-32, 117, 4, 5, (x, y) => drawCircle(x, y, 3)), drawRing(-8, 108, 3.5, 5, (x, y) => drawCircle(x, y, 2.6)), drawCircle(-10, 128, 3)),
-    drawSteam("42,82 62,114"),
   ];
 }
 
@@ -104,11 +119,30 @@ export function drawGrill(): Layer[] {
     ...drawTable(),
     ...drawSideDishes("trim", "accent"),
     fillPaths("wall", "M-52 106H52l-10 42h-84z"),
-    fillPaths("ink", drawEllipse(0, 96, 62, 26), drawRect(-72, 92, 144, 7, 3), drawArch(0, 146, 34, 20)),
-    { ...strokePaths("foam", 1.2, drawEllipse(0, 95, 55, 21), "M-40 81h80M-52 88H52M-55 95H55M-52 102H52M-40 109h80"), opacity: 0.3 },
+    fillPaths(
+      "ink",
+      drawEllipse(0, 96, 62, 26),
+      drawRect(-72, 92, 144, 7, 3),
+      drawArch(0, 146, 34, 20),
+    ),
+    {
+      ...strokePaths(
+        "foam",
+        1.2,
+        drawEllipse(0, 95, 55, 21),
+        "M-40 81h80M-52 88H52M-55 95H55M-52 102H52M-40 109h80",
+      ),
+      opacity: 0.3,
+    },
     fillPaths("accent", drawCopies(meatPoints, "q-4-5 3-7l16-3q7 0 9 7q0 4-6 5l-14 3q-5 0-8-5z")),
     strokePaths("wall", 1.6, drawCopies(meatPoints, "m3-1q10 0 21-5")),
-    fillPaths("gold", drawCopies("-7,145 6,145", "c-10-2-4-10 0-15c4 5 10 13 0 15z"), drawEllipse(28, 105, 4, 3), drawEllipse(-30, 106, 4, 3), drawEllipse(20, 109, 4, 3)),
+    fillPaths(
+      "gold",
+      drawCopies("-7,145 6,145", "c-10-2-4-10 0-15c4 5 10 13 0 15z"),
+      drawEllipse(28, 105, 4, 3),
+      drawEllipse(-30, 106, 4, 3),
+      drawEllipse(20, 109, 4, 3),
+    ),
     strokePaths("trim", 4, "M38 101q9-2 10-10"),
     drawSteam("-24,62 0,56 24,62"),
   ];
@@ -121,23 +155,26 @@ export function drawSeafood(): Layer[] {
     fillPaths("foam", drawEllipse(0, 126, 72, 23)),
     strokePaths("water", 1.5, drawEllipse(0, 125, 64, 18)),
     fillPaths("trim", drawCopies("-44,134 -30,139", "q8-14 26-8q-8 14-26 8z")),
-    strokePaths("accent", 5.5, "M-26 102l-26-6-12 18M-28 110l-20 2-8 16M-22 118l-14 6-3 12M26 102l26-6 12 18M28 110l20 2 8 16M22 118l14 6 3 12M-20 96l-20-10 2-10M20 96l20-10-2-10"),
-    fillPaths("accent", drawEllipse(0, 107, 33, 23), "M-38 80c-16-8-8-30 8-30l-5 16 14-8c4 14-5 24-17 22zM38 80c-12 2-21-8-17-22l14 8-5-16c16 0 24 22 8 30z"),
-    tintPaths("foam", 0.35, "M-24 102q8-16 30-13q-20 2-30 13z", drawCircle(-10, 108, 2), drawCircle(0, 103, 2), drawCircle(10, 108, 2), drawCircle(0, 114, 2)),
+    strokePaths(
+      "accent",
+      5.5,
+      "M-26 102l-26-6-12 18M-28 110l-20 2-8 16M-22 118l-14 6-3 12M26 102l26-6 12 18M28 110l20 2 8 16M22 118l14 6 3 12M-20 96l-20-10 2-10M20 96l20-10-2-10",
+    ),
+    fillPaths(
+      "accent",
+      drawEllipse(0, 107, 33, 23),
+      "M-38 80c-16-8-8-30 8-30l-5 16 14-8c4 14-5 24-17 22zM38 80c-12 2-21-8-17-22l14 8-5-16c16 0 24 22 8 30z",
+    ),
+    tintPaths(
+      "foam",
+      0.35,
+      "M-24 102q8-16 30-13q-20 2-30 13z",
+      drawCircle(-10, 108, 2),
+      drawCircle(0, 103, 2),
+      drawCircle(10, 108, 2),
+      drawCircle(0, 114, 2),
+    ),
     fillPaths("ink", drawCircle(-8, 83, 2.5), drawCircle(8, 83, 2.5)),
     fillPaths("gold", "M10 136l24-4a12 11 0 0 1-24 4z"),
-  ];
-}
-
-export function drawBakery(): Layer[] {
-  return [
-    ...drawTable(),
-    ...drawSideDishes("gold", "blossom"),
-    fillPaths("trim", drawRect(-60, 122, 120, 7, 3), "M-8 128H8q0 14 18 20h-52q18-6 18-20z"),
-    fillPaths("gold", drawRect(-46, 78, 92, 44, 3)),
-    fillPaths("blossom", drawRect(-46, 106, 92, 7)),
-    fillPaths("foam", "M-48 82q0-10 10-10h76q10 0 10 10v8h-96z", drawRow(-32, 48, 6, 89, "a8 9 0 0 1-16 0z"), repeatShape(-16, 16, 2, (x) => drawCircle(x, 71, 6))),
-    fillPaths("accent", drawRow(-39, 23, 3, 72, "c-2-8 4-18 8-18s10 10 8 18q-8 5-16 0z")),
-    strokePaths("glow", 1.3, drawRow(-31, 31, 3, 61, "h.1m-3 6h.1m6 0h.1")),
   ];
 }

@@ -1,7 +1,14 @@
-import { drawRoof, drawHalls } from "@/lib/covers/buildings";
-import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawBand, drawBackdrop, drawMeadow, drawPines, drawTrees } from "@/lib/covers/scenery";
-import { drawRect, drawEllipse, drawCircle, drawArch, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
+import { drawHalls, drawRoof } from "@/lib/covers/buildings";
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawBackdrop, drawBand, drawMeadow, drawPines, drawTrees } from "@/lib/covers/scenery";
+import {
+  drawArch,
+  drawCopies,
+  drawEllipse,
+  drawRect,
+  drawRow,
+  repeatShape,
+} from "@/lib/covers/shapes";
 
 export function drawPalace(): Layer[] {
   return [
@@ -10,9 +17,20 @@ export function drawPalace(): Layer[] {
     fillPaths("stone", drawBand(132)),
     fillPaths("accent", drawBand(120, 13)),
     fillPaths("ink", drawBand(115, 6), drawRow(-168, 160, 28, 124, "h8v9h-8z")),
-    ...drawHalls("accent", [0, 88, 76, 19, 5], [0, 126, 94, 27, 5]),
-    fillPaths("wall", drawRect(-60, 125, 120, 10), drawRect(-74, 134, 148, 11), "M-14 144h28l8 16h-44z", drawRow(-60, -24, 4, 120, "h3v6h-3z"), drawRow(21, 57, 4, 120, "h3v6h-3z")),
-    strokePaths("stone", 1.2, "M-60 134h44M16 134h44M-11 129h22M-12 133h24M-13 137h26M-14 141h28M-15 145h30"),
+    ...drawHalls("accent", [0, 85, 76, 22, 5], [0, 126, 94, 27, 5]),
+    fillPaths(
+      "wall",
+      drawRect(-60, 125, 120, 10),
+      drawRect(-74, 134, 148, 11),
+      "M-14 144h28l8 16h-44z",
+      drawRow(-60, -24, 4, 120, "h3v6h-3z"),
+      drawRow(21, 57, 4, 120, "h3v6h-3z"),
+    ),
+    strokePaths(
+      "stone",
+      1.2,
+      "M-60 134h44M16 134h44M-11 129h22M-12 133h24M-13 137h26M-14 141h28M-15 145h30",
+    ),
     tintPaths("ink", 0.35, drawCopies("-30,152 26,152 -42,158 38,158", "v-4a2 2 0 0 1 4 0v4z")),
   ];
 }
@@ -33,7 +51,11 @@ export function drawTemple(): Layer[] {
     fillPaths("blossom", drawCopies("-152,27 -86,35 -26,23", lantern)),
     fillPaths("gold", drawCopies("-130,32 -66,33 -6,15", lantern)),
     fillPaths("accent", drawCopies("-108,35 -46,29 12,7", lantern)),
-    strokePaths("trim", 2.5, drawCopies("-152,38 -130,43 -108,46 -86,46 -66,44 -46,40 -26,34 -6,26 12,18", "v3")),
+    strokePaths(
+      "trim",
+      2.5,
+      drawCopies("-152,38 -130,43 -108,46 -86,46 -66,44 -46,40 -26,34 -6,26 12,18", "v3"),
+    ),
   ];
 }
 
@@ -44,10 +66,28 @@ export function drawPagoda(): Layer[] {
     ...drawHalls("accent", [-78, 132, 54, 20, 3]),
     ...drawTrees([58, 140, 1.15], [-148, 140, 1], [146, 138, 0.8]),
     drawPines([104, 138, 1]),
-    fillPaths("wall", drawRect(-30, 138, 60, 10), repeatShape(58, 122, 5, (y, index) => drawRect(-8 - index * 3, y, 16 + index * 6, 17))),
-    tintPaths("ink", 0.18, drawRect(12, 138, 18, 10), repeatShape(58, 122, 5, (y, index) => drawRect(3 + index, y, 5 + index * 2, 16))),
-    fillPaths("ink", repeatShape(60, 124, 5, (y, index) => drawRoof(0, y, 36 + index * 9, 9)), drawArch(-3, 138, 8, 10), drawRect(-36, 147, 72, 4)),
-    fillPaths("gold", drawRect(-1, 26, 2, 26), repeatShape(34, 49, 4, (y, index) => drawEllipse(0, y, 3 + index, 1.8))),
+    fillPaths(
+      "wall",
+      drawRect(-30, 138, 60, 10),
+      repeatShape(58, 122, 5, (y, index) => drawRect(-8 - index * 3, y, 16 + index * 6, 17)),
+    ),
+    tintPaths(
+      "ink",
+      0.18,
+      drawRect(12, 138, 18, 10),
+      repeatShape(58, 122, 5, (y, index) => drawRect(3 + index, y, 5 + index * 2, 16)),
+    ),
+    fillPaths(
+      "ink",
+      repeatShape(60, 124, 5, (y, index) => drawRoof(0, y, 36 + index * 9, 9)),
+      drawArch(-3, 138, 8, 10),
+      drawRect(-36, 147, 72, 4),
+    ),
+    fillPaths(
+      "gold",
+      drawRect(-1, 26, 2, 26),
+      repeatShape(34, 49, 4, (y, index) => drawEllipse(0, y, 3 + index, 1.8)),
+    ),
   ];
 }
 
@@ -59,11 +99,42 @@ export function drawHanok(): Layer[] {
     ...drawHalls("wood", [4, 120, 60, 30, 3], [-140, 124, 50, 20, 3], [156, 124, 50, 22, 3]),
     strokePaths("wood", 0.8, drawRow(-15, 23, 3, 96, "v22"), "M-24 103h56M-24 111h56"),
     fillPaths("wall", drawRect(-104, 122, 68, 30), drawRect(42, 124, 68, 30)),
-    tintPaths("ink", 0.25, drawRect(-104, 143, 68, 10), drawRect(42, 145, 68, 10), drawEllipse(4, 127, 8, 2), drawEllipse(-1, 135, 9, 2.5), drawEllipse(5, 144, 10, 3), drawEllipse(-1, 155, 12, 3)),
-    fillPaths("wood", drawRow(-98, -56, 3, 127, "h14v12h-14z"), drawRow(48, 90, 3, 129, "h14v12h-14z"), drawCopies("-34,141 122,140 138,143 -128,142", "h9c5 4 3 11 0 14h-9c-3-3-5-10 0-14z")),
-    fillPaths("glow", drawCopies("-96,129 -75,129 -54,129 50,131 71,131 92,131", "h4.5v8h-4.5zm5.5 0h4.5v8h-4.5z")),
-    fillPaths("ink", drawRoof(-70, 124, 100, 19), drawRoof(76, 126, 100, 19), drawCopies("-35,139 121,138 137,141 -129,140", "h11v3h-11z")),
-    { ...strokePaths("wall", 0.8, drawRow(-94, -46, 9, 111, "v10"), drawRow(52, 100, 9, 113, "v10"), drawRow(-20, 28, 9, 78, "v9")), opacity: 0.25 },
+    tintPaths(
+      "ink",
+      0.25,
+      drawRect(-104, 143, 68, 10),
+      drawRect(42, 145, 68, 10),
+      drawEllipse(4, 127, 8, 2),
+      drawEllipse(-1, 135, 9, 2.5),
+      drawEllipse(5, 144, 10, 3),
+      drawEllipse(-1, 155, 12, 3),
+    ),
+    fillPaths(
+      "wood",
+      drawRow(-98, -56, 3, 127, "h14v12h-14z"),
+      drawRow(48, 90, 3, 129, "h14v12h-14z"),
+      drawCopies("-34,141 122,140 138,143 -128,142", "h9c5 4 3 11 0 14h-9c-3-3-5-10 0-14z"),
+    ),
+    fillPaths(
+      "glow",
+      drawCopies("-96,129 -75,129 -54,129 50,131 71,131 92,131", "h4.5v8h-4.5zm5.5 0h4.5v8h-4.5z"),
+    ),
+    fillPaths(
+      "ink",
+      drawRoof(-70, 124, 100, 19),
+      drawRoof(76, 126, 100, 19),
+      drawCopies("-35,139 121,138 137,141 -129,140", "h11v3h-11z"),
+    ),
+    {
+      ...strokePaths(
+        "wall",
+        0.8,
+        drawRow(-94, -46, 9, 111, "v10"),
+        drawRow(52, 100, 9, 113, "v10"),
+        drawRow(-20, 28, 9, 78, "v9"),
+      ),
+      opacity: 0.25,
+    },
   ];
 }
 
@@ -74,57 +145,24 @@ export function drawFortress(): Layer[] {
     drawPines([-92, 120, 0.9], [124, 96, 0.7]),
     strokePaths("stone", 30, wallLine),
     fillPaths("ground", "M-172 122C-130 106-100 148-40 140H40C80 136 100 100 172 108V160H-172z"),
-    tintPaths("ink", 0.55, drawCopies("-160,99 -142,99 -124,103 -106,109 -88,115 -70,118 -54,119 52,114 68,108 84,100 100,93 118,89 136,86 154,86", "h4v5h-4z")),
+    tintPaths(
+      "ink",
+      0.55,
+      drawCopies(
+        "-160,99 -142,99 -124,103 -106,109 -88,115 -70,118 -54,119 52,114 68,108 84,100 100,93 118,89 136,86 154,86",
+        "h4v5h-4z",
+      ),
+    ),
     ...drawHalls("accent", [0, 102, 56, 24, 3]),
-    fillPaths("wall", "M-38 104h76l5 42h-86z", drawRow(-38, 28, 6, 98, "h10v7h-10z"), "M-12 145h24l12 15h-46z"),
+    fillPaths(
+      "wall",
+      "M-38 104h76l5 42h-86z",
+      drawRow(-38, 28, 6, 98, "h10v7h-10z"),
+      "M-12 145h24l12 15h-46z",
+    ),
     strokePaths("stone", 1, "M-38 110h76M-36 122h12M-39 134h12M22 120h12M26 134h12"),
     fillPaths("ink", drawArch(0, 146, 24, 30), drawCopies("-62,82 60,76", "h1.3v32h-1.3z")),
     fillPaths("gold", drawCopies("-61,82 61,76", "h14l-4 5 4 5h-14z")),
     ...drawTrees([-122, 166, 0.9], [84, 166, 0.9], [140, 160, 1]),
-  ];
-}
-
-export function drawHeritage(): Layer[] {
-  return [
-    ...drawBackdrop(),
-    ...drawTrees([-50, 124, 1.6], [128, 124, 1.1], [-138, 124, 1]),
-    drawPines([66, 120, 1.15]),
-    fillPaths("ground", drawBand(138)),
-    fillPaths("wall", drawBand(116, 24)),
-    fillPaths("stone", drawRow(-170, 160, 24, 126, "h11v5h-11zm7 7h11v5h-11z"), "M-24 140h48l14 20h-76z"),
-    fillPaths("ink", drawBand(112, 6)),
-    ...drawHalls("accent", [0, 140, 66, 44, 3]),
-    fillPaths("wood", drawRect(-30, 108, 18, 31), drawRect(-9, 108, 18, 31), drawRect(12, 108, 18, 31)),
-    fillPaths("wall", repeatShape(-21, 21, 3, (x) => drawCircle(x, 122, 7)), drawRect(-40, 139, 80, 5)),
-    fillPaths("deepWater", repeatShape(-21, 21, 3, (x) => drawCircle(x, 122, 6))),
-    fillPaths("accent", drawRow(-27, 15, 3, 122, "a6 6 0 0 1 12 0a3 3 0 0 0-6 0a3 3 0 0 1-6 0z")),
-  ];
-}
-
-export function drawTomb(): Layer[] {
-  return [
-    ...drawBackdrop(52),
-    drawPines([-56, 122, 1.3], [62, 122, 1.1], [-116, 128, 1], [124, 128, 1.2]),
-    drawMeadow(120),
-    fillPaths("foliageLight", "M-54 126C-44 66 44 66 54 126z"),
-    tintPaths("ink", 0.14, "M4 81c24 1 45 16 50 45H28c2-20-8-38-24-45z"),
-    tintPaths("ink", 0.3, drawRect(-54, 121, 108, 9)),
-    fillPaths("stone", drawRect(-56, 119, 112, 3), "M-14 140h28l14 20h-56z", drawRect(-12, 134, 24, 7)),
-    fillPaths("wall", repeatShape(-54, 54, 9, (x) => drawArch(x, 130, 4, 16)), drawRect(-18, 130, 36, 6, 1), repeatShape(-64, 64, 2, (x) => drawArch(x, 154, 13, 23) + drawCircle(x, 128, 5) + drawRect(x - 4, 119, 8, 7, 1))),
-  ];
-}
-
-export function drawChurch(): Layer[] {
-  return [
-    ...drawBackdrop(70),
-    drawMeadow(132),
-    ...drawTrees([-64, 144, 1.1], [66, 144, 1], [-128, 142, 0.9], [130, 144, 1.2]),
-    fillPaths("wood", "M-42 146v-32L0 84l42 30v32z"),
-    strokePaths("ink", 4, "M-45 116L0 84l45 32"),
-    fillPaths("accent", drawRect(-14, 64, 28, 82)),
-    fillPaths("wall", drawRect(-16, 63, 32, 3), drawRect(-16, 91, 32, 3), drawArch(0, 146, 20, 28), drawCircle(0, 105, 8), "M-18 146h36l12 14h-60z"),
-    fillPaths("ink", "M-14 63L0 28l14 35z", "M-1 17h2v14h-2zM-4 20h8v2h-8z", drawArch(0, 146, 14, 24)),
-    fillPaths("glow", drawArch(-5, 86, 6, 15), drawArch(5, 86, 6, 15), drawArch(-28, 136, 9, 20), drawArch(28, 136, 9, 20)),
-    fillPaths("trim", drawRing(0, 105, 4, 6, (x, y) => drawCircle(x, y, 1.8))),
   ];
 }

@@ -1,22 +1,44 @@
 import { drawCity } from "@/lib/covers/buildings";
-import { fillPaths, tintPaths, strokePaths, type Layer } from "@/lib/covers/layers";
-import { drawBand, drawBackdrop, drawMeadow, drawPines, drawTrees } from "@/lib/covers/scenery";
-import { formatPath, drawRect, drawEllipse, drawCircle, drawArch, drawSparkle, repeatShape, drawRow, drawCopies, drawRing } from "@/lib/covers/shapes";
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawBackdrop, drawBand, drawMeadow, drawPines, drawTrees } from "@/lib/covers/scenery";
+import {
+  drawArch,
+  drawCircle,
+  drawCopies,
+  drawEllipse,
+  drawRect,
+  drawRing,
+  drawRow,
+  drawSparkle,
+  formatPath,
+  repeatShape,
+} from "@/lib/covers/shapes";
 
 export function drawThemePark(): Layer[] {
-  const drawCabins = (parity: number): string => drawRing(-8, 76, 46, 10, (x, y, index) => (index % 2 === parity ? drawRect(x - 7, y - 5, 14, 14, 5) : ""));
+  const drawCabins = (parity: number): string =>
+    drawRing(-8, 76, 46, 10, (x, y, index) =>
+      index % 2 === parity ? drawRect(x - 7, y - 5, 14, 14, 5) : "",
+    );
   return [
     ...drawBackdrop(80),
     strokePaths("wall", 1.5, "M-160 104v40M-144 88v56M-128 86v58M-112 100v44M-96 120v24"),
     strokePaths("accent", 3.5, "M-172 120c30-56 48-36 66-12s26 30 44 30"),
     drawMeadow(138),
-    strokePaths("foam", 1.4, drawRing(-8, 76, 46, 10, (x, y) => formatPath`M-8 76L${x} ${y}`), drawCircle(-8, 76, 28)),
+    strokePaths(
+      "foam",
+      1.4,
+      drawRing(-8, 76, 46, 10, (x, y) => formatPath`M-8 76L${x} ${y}`),
+      drawCircle(-8, 76, 28),
+    ),
     strokePaths("foam", 3, drawCircle(-8, 76, 46)),
     strokePaths("ink", 4, "M-32 146L-8 76l24 70M-40 147h64"),
     fillPaths("wall", drawRect(36, 128, 40, 22)),
     fillPaths("accent", drawCabins(0), "M31 130q16-8 25-24q9 16 25 24z", drawArch(56, 150, 12, 16)),
     fillPaths("gold", drawCabins(1), drawCircle(-8, 76, 7), "M56 106l7 24H49zM56 106V96l10 4z"),
-    fillPaths("foam", drawRing(-8, 76, 46, 10, (x, y) => drawRect(x - 4, y - 2, 8, 4))),
+    fillPaths(
+      "foam",
+      drawRing(-8, 76, 46, 10, (x, y) => drawRect(x - 4, y - 2, 8, 4)),
+    ),
     ...drawTrees([112, 148, 1.1], [152, 146, 0.85]),
   ];
 }
@@ -27,13 +49,32 @@ export function drawEntertainment(): Layer[] {
     ...drawCity("ink", 146),
     fillPaths("accent", drawArch(0, 136, 140, 100)),
     fillPaths("ink", drawArch(0, 136, 118, 89)),
-    strokePaths("glow", 3.5, drawRing(0, 106, 64.5, 26, (x, y) => (y < 120 ? formatPath`M${x} ${y}h.1` : ""))),
+    strokePaths(
+      "glow",
+      3.5,
+      drawRing(0, 106, 64.5, 26, (x, y) => (y < 120 ? formatPath`M${x} ${y}h.1` : "")),
+    ),
     tintPaths("blossom", 0.4, "M-36 60L34 134h-52z"),
     tintPaths("glow", 0.35, "M36 60L18 134h-52z"),
-    fillPaths("foam", "M-10 82l30-8v36h-4V85l-22 6v25h-4z", drawEllipse(-14, 116, 8, 6), drawEllipse(12, 110, 8, 6)),
-    fillPaths("gold", drawRect(-76, 132, 152, 7, 2), drawSparkle(-38, 98, 7), drawSparkle(40, 104, 6), drawSparkle(0, 62, 5)),
+    fillPaths(
+      "foam",
+      "M-10 82l30-8v36h-4V85l-22 6v25h-4z",
+      drawEllipse(-14, 116, 8, 6),
+      drawEllipse(12, 110, 8, 6),
+    ),
+    fillPaths(
+      "gold",
+      drawRect(-76, 132, 152, 7, 2),
+      drawSparkle(-38, 98, 7),
+      drawSparkle(40, 104, 6),
+      drawSparkle(0, 62, 5),
+    ),
     fillPaths("foliage", drawBand(139)),
-    fillPaths("ink", drawBand(156), repeatShape(-165, 165, 23, (x, index) => drawCircle(x, 153 + (index % 2) * 3, 6.5))),
+    fillPaths(
+      "ink",
+      drawBand(156),
+      repeatShape(-165, 165, 23, (x, index) => drawCircle(x, 153 + (index % 2) * 3, 6.5)),
+    ),
     strokePaths("blossom", 2.5, drawRow(-156, 144, 11, 147, "l2-7")),
   ];
 }
@@ -45,14 +86,32 @@ export function drawAquarium(): Layer[] {
     tintPaths("foam", 0.14, "M-70 0h30l-40 160h-56zM-6 0h24l6 160h-56zM56 0h24l64 160H92z"),
     fillPaths("deepWater", "M-172 110q40-30 90 0t110 0 144-6v56H-172z"),
     fillPaths("sand", "M-172 148q80-14 170-2t174-4v18H-172z"),
-    strokePaths("trim", 5, drawCopies("-68,150 -58,156 108,150 120,146 -140,146", "c-10-14 8-20 0-32s2-14 2-18")),
-    strokePaths("blossom", 5, drawCopies("56,152 -106,150", "v-30m0 20q-13-2-13-16m13 10q12-2 12-16")),
-    fillPaths("gold", "M-46 78C-26 42 14 48 28 72l22-16q-6 22 0 44L28 84C14 108-26 114-46 78z", "M-14 54q14-20 30 6z"),
+    strokePaths(
+      "trim",
+      5,
+      drawCopies("-68,150 -58,156 108,150 120,146 -140,146", "c-10-14 8-20 0-32s2-14 2-18"),
+    ),
+    strokePaths(
+      "blossom",
+      5,
+      drawCopies("56,152 -106,150", "v-30m0 20q-13-2-13-16m13 10q12-2 12-16"),
+    ),
+    fillPaths(
+      "gold",
+      "M-46 78C-26 42 14 48 28 72l22-16q-6 22 0 44L28 84C14 108-26 114-46 78z",
+      "M-14 54q14-20 30 6z",
+    ),
     strokePaths("foam", 6, "M-17 57q9 21 0 43M8 60q6 18 0 37"),
     fillPaths("ink", drawCircle(-30, 74, 3)),
     fillPaths("accent", drawCopies("30,30 -18,126 96,66 -130,54", fish)),
     fillPaths("foam", drawCopies("124,44 -112,76 130,84", fish)),
-    strokePaths("foam", 1.2, drawCircle(-56, 60, 3), drawCircle(-62, 44, 4.5), drawCircle(-52, 26, 6)),
+    strokePaths(
+      "foam",
+      1.2,
+      drawCircle(-56, 60, 3),
+      drawCircle(-62, 44, 4.5),
+      drawCircle(-52, 26, 6),
+    ),
   ];
 }
 

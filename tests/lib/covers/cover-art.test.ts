@@ -1,12 +1,21 @@
 import fc from "fast-check";
-import { type CoverArt, getCollectionCover, getPlaceCover, getRegionCover, isDarkCover, separateNeighborCovers } from "@/lib/covers/cover-art";
+import {
+  type CoverArt,
+  getCollectionCover,
+  getPlaceCover,
+  getRegionCover,
+  isDarkCover,
+  separateNeighborCovers,
+} from "@/lib/covers/cover-art";
 import { REGION_MOTIFS } from "@/lib/covers/landmark-motifs";
 import { isCoverMotif, MOTIF_PALETTES } from "@/lib/covers/motifs";
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 200 };
 const PLACE_IDS = Array.from({ length: 60 }, (_, index) => `place-${index}`);
 const motifArbitrary = fc.constantFrom(...Object.keys(MOTIF_PALETTES).filter(isCoverMotif));
-const sameMotifCoversArbitrary = fc.tuple(motifArbitrary, fc.array(fc.string(), { minLength: 3 })).map(([motif, ids]) => ids.map((id) => getCollectionCover({ id, season: null, motif })));
+const sameMotifCoversArbitrary = fc
+  .tuple(motifArbitrary, fc.array(fc.string(), { minLength: 3 }))
+  .map(([motif, ids]) => ids.map((id) => getCollectionCover({ id, season: null, motif })));
 
 describe("getPlaceCover", () => {
   test("selects a landmark motif by place id", () => {
@@ -42,9 +51,14 @@ describe("getPlaceCover", () => {
     expect(new Set(mirroredMotifs)).toEqual(new Set(["market"]));
   });
 
-  test.each(["", "volcano", "constructor"])("falls back to a landscape for category %j", (category) => {
-    expect(["park", "lake", "mountain"]).toContain(getPlaceCover({ id: category, category }).motif);
-  });
+  test.each(["", "volcano", "constructor"])(
+    "falls back to a landscape for category %j",
+    (category) => {
+      expect(["park", "lake", "mountain"]).toContain(
+        getPlaceCover({ id: category, category }).motif,
+      );
+    },
+  );
 });
 
 describe("getRegionCover", () => {
@@ -61,7 +75,9 @@ describe("getRegionCover", () => {
 
 describe("getCollectionCover", () => {
   test("uses the palette of the season", () => {
-    expect(getCollectionCover({ id: "coast", season: "winter", motif: "beach" }).palette).toBe("winter");
+    expect(getCollectionCover({ id: "coast", season: "winter", motif: "beach" }).palette).toBe(
+      "winter",
+    );
   });
 
   test("uses a palette of the motif when season is null", () => {
@@ -75,7 +91,9 @@ describe("getCollectionCover", () => {
   });
 
   test("accepts a category name", () => {
-    expect(getCollectionCover({ id: "rail", season: null, motif: "transport" }).motif).toBe("train");
+    expect(getCollectionCover({ id: "rail", season: null, motif: "transport" }).motif).toBe(
+      "train",
+    );
   });
 });
 
@@ -87,19 +105,25 @@ describe("separateNeighborCovers", () => {
   });
 
   test("gives any three consecutive covers of one motif distinct palettes", () => {
-    fc.assert(fc.property(sameMotifCoversArbitrary, (covers) => {
-      const palettes = separateNeighborCovers(covers).map((cover) => cover.palette);
-      for (let index = 0; index + 3 <= palettes.length; index += 1) {
-        expect(new Set(palettes.slice(index, index + 3)).size).toBe(3);
-      }
-    }), PROPERTY_OPTIONS);
+    fc.assert(
+      fc.property(sameMotifCoversArbitrary, (covers) => {
+        const palettes = separateNeighborCovers(covers).map((cover) => cover.palette);
+        for (let index = 0; index + 3 <= palettes.length; index += 1) {
+          expect(new Set(palettes.slice(index, index + 3)).size).toBe(3);
+        }
+      }),
+      PROPERTY_OPTIONS,
+    );
   });
 
   test("keeps earlier covers when more are appended", () => {
-    fc.assert(fc.property(sameMotifCoversArbitrary, (covers) => {
-      const extendedCovers = separateNeighborCovers([...covers, ...covers]);
-      expect(extendedCovers.slice(0, covers.length)).toEqual(separateNeighborCovers(covers));
-    }), PROPERTY_OPTIONS);
+    fc.assert(
+      fc.property(sameMotifCoversArbitrary, (covers) => {
+        const extendedCovers = separateNeighborCovers([...covers, ...covers]);
+        expect(extendedCovers.slice(0, covers.length)).toEqual(separateNeighborCovers(covers));
+      }),
+      PROPERTY_OPTIONS,
+    );
   });
 });
 

@@ -4,9 +4,32 @@ import { getSceneLayers } from "@/lib/covers/scene-layers";
 import { drawStatePicture } from "@/lib/covers/state-pictures";
 
 const MOTIFS = Object.keys(MOTIF_PALETTES).filter(isCoverMotif);
-const STATE_PICTURE_NAMES = ["offline", "error", "search", "trips", "taxi", "bookmarks", "alarm", "location", "microphone", "not-found", "account", "celebration"] as const;
+const STATE_PICTURE_NAMES = [
+  "offline",
+  "error",
+  "search",
+  "trips",
+  "taxi",
+  "bookmarks",
+  "alarm",
+  "location",
+  "microphone",
+  "not-found",
+  "account",
+  "celebration",
+] as const;
 const MAX_LAYER_COUNT = 24;
-const ARGUMENT_COUNTS: Record<string, number> = { m: 2, l: 2, h: 1, v: 1, c: 6, s: 4, q: 4, t: 2, a: 7 };
+const ARGUMENT_COUNTS: Record<string, number> = {
+  m: 2,
+  l: 2,
+  h: 1,
+  v: 1,
+  c: 6,
+  s: 4,
+  q: 4,
+  t: 2,
+  a: 7,
+};
 const NUMBER_PATTERN = /-?(?:\d*\.\d+|\d+)/g;
 
 function isValidCommand(command: string) {
@@ -20,7 +43,9 @@ function isValidCommand(command: string) {
 
 // Browsers ignore malformed path data, but the native Android parser throws on it.
 function findInvalidCommands(layers: readonly Layer<string>[]) {
-  return layers.flatMap(({ path }) => path.split(/(?=[a-z])/i)).filter((command) => !isValidCommand(command));
+  return layers
+    .flatMap(({ path }) => path.split(/(?=[a-z])/i))
+    .filter((command) => !isValidCommand(command));
 }
 
 test.each(MOTIFS)("scene %s has well-formed path data", (motif) => {
