@@ -1,18 +1,15 @@
-from typing import Literal
-
 from nadeuri.core.schemas import CamelModel
-
-
-class NearestStopLine(CamelModel):
-    id: str
-    name: str
-    color: str
+from nadeuri.transit.feed import TransitMode
+from nadeuri.transit.schemas import TransitRouteBadge
 
 
 class NearestStop(CamelModel):
     id: str
+    mode: TransitMode
     name: str
     name_ko: str
-    mode: Literal["subway", "bus"]
+    lat: float
+    lng: float
+    distance_meters: int
     walk_minutes: int
-    lines: list[NearestStopLine]
+    lines: list[TransitRouteBadge]
