@@ -1,0 +1,64 @@
+"""Builds the in-memory indexes from the database."""
+
+import shapely
+from sqlmodel import Session, col, select
+
+from nadeuri.content.cache import cache_by_content_version
+from nadeuri.content.domains import Domain
+from nadeuri.content.texts import get_domain_texts
+from nadeuri.core.enums import Language
+from nadeuri.geo.addresses import AddressComposer
+from nadeuri.geo.areas import AreaIndex
+from nadeuri.geo.centers import CenterIndex
+from nadeuri.geo.labels import Labels
+from nadeuri.geo.landmarks import LandmarkIndex
+from nadeuri.geo.models import BoundaryRow, LandOutlineRow, ProvinceRow, SpotRow
+from nadeuri.geo.records import LandRecord, ProvinceRecord
+from nadeuri.geo.spots import Spot, SpotIndex
+from nadeuri.places.catalog import get_place_catalog
+from nadeuri.places.enums import SourceName
+from nadeuri.transit.service import get_transit_network
+
+
+def get_labels(session: Session, language: Language) -> Labels:
+    return Labels(get_domain_texts(session, Domain.GEO), language)
+
+
+@cache_by_content_version
+def get_address_composer(session: Session) -> AddressComposer:
+    return AddressComposer(_get_provinces(session))
+
+
+@cache_by_content_version
+def get_area_index(session: Session) -> AreaIndex:
+    outlines = {row.is_abroad: row.polygons_wkt for row in session.exec(select(LandOutlineRow))}
+    land = LandRecord(south_korea=outlines.get(False, ()), abroad=outlines.get(True, ()))
+    boundaries = {
+        row.address_ko: shapely.from_wkb(row.geometry_wkb)
+        for row in session.exec(select(BoundaryRow).order_by(col(BoundaryRow.address_ko)))
+    }
+    return AreaIndex(CenterIndex(_get_provinces(session)), land, boundaries)
+
+
+@cache_by_content_version
+def get_landmark_index(session: Session) -> LandmarkIndex:
+    catalog = get_place_catalog(session)
+    # A spot that is also a catalog place would hide the place's translations and its page.
+    catalog_spot_ids = {
+        source.reference
+        for place in catalog.places
+        for source in place.sources
+        if source.name is SourceName.TOURAPI
+    }
+    spots = [
+        Spot(row.type_id, row.name_ko, row.names, row.address_ko, row.lat, row.lng)
+        for row in session.exec(select(SpotRow).order_by(col(SpotRow.id)))
+        if row.id not in catalog_spot_ids
+    ]
+    return LandmarkIndex(catalog, get_transit_network(session), SpotIndex(spots))
+
+
+@cache_by_content_version
+def _get_provinces(session: Session) -> list[ProvinceRecord]:
+    rows = session.exec(select(ProvinceRow).order_by(col(ProvinceRow.id)))
+    return [ProvinceRecord.model_validate(row.record) for row in rows]
