@@ -150,7 +150,7 @@ class AlternativesRequest(CamelModel):
     date: CalendarDate
     arrival_time: ClockTime | None = Field(default=None, description="They must be open then.")
     reason_code: ReasonCode | None = None
-    excluded_place_ids: TripPlaceIds = []
+    excluded_place_ids: TripPlaceIds = Field(default=[], description="The places of the trip.")
     lang: Language = Language.EN
 
 

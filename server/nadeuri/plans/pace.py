@@ -1,0 +1,41 @@
+from typing import NamedTuple
+
+from nadeuri.core.clock import parse_clock_time
+from nadeuri.plans.enums import Pace
+
+
+class PaceProfile(NamedTuple):
+    min_stop_count: int
+    max_stop_count: int
+    earliest_start_minute: int
+    latest_start_minute: int
+    end_minute: int
+    visit_length_factor: float
+
+
+PACE_PROFILES = {
+    Pace.RELAXED: PaceProfile(
+        min_stop_count=2,
+        max_stop_count=3,
+        earliest_start_minute=parse_clock_time("10:00"),
+        latest_start_minute=parse_clock_time("12:30"),
+        end_minute=parse_clock_time("20:30"),
+        visit_length_factor=1.2,
+    ),
+    Pace.NORMAL: PaceProfile(
+        min_stop_count=4,
+        max_stop_count=5,
+        earliest_start_minute=parse_clock_time("09:30"),
+        latest_start_minute=parse_clock_time("11:00"),
+        end_minute=parse_clock_time("21:30"),
+        visit_length_factor=1.0,
+    ),
+    Pace.PACKED: PaceProfile(
+        min_stop_count=6,
+        max_stop_count=7,
+        earliest_start_minute=parse_clock_time("08:30"),
+        latest_start_minute=parse_clock_time("10:00"),
+        end_minute=parse_clock_time("22:00"),
+        visit_length_factor=0.85,
+    ),
+}
