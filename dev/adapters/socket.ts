@@ -1,0 +1,1 @@
+export { nativeSocket as devSocket } from "@/lib/platform/native/socket";
