@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from "@/lib/platform/notifications";
+
+export const devNotifications: NotificationsAdapter = {};

@@ -1,0 +1,3 @@
+import type { RideTrackingAdapter } from "@/lib/platform/ride-tracking";
+
+export const devRideTracking: RideTrackingAdapter = {};

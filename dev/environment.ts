@@ -1,0 +1,2 @@
+/** False in Expo Go. */
+export const IS_BROWSER = typeof document !== "undefined";

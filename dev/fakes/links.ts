@@ -1,0 +1,5 @@
+import type { LinksAdapter } from "@/lib/platform/links";
+
+export function createFakeLinks(): LinksAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapAdapter } from "@/lib/platform/map";
+
+export function createFakeMap(): MapAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationsAdapter } from "@/lib/platform/notifications";
+
+export function createFakeNotifications(): NotificationsAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecorderAdapter } from "@/lib/platform/recorder";
+
+export function createFakeRecorder(): RecorderAdapter {
+  return {};
+}

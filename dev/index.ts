@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+import { registerApp } from "@/components/shell/register-app";
+import { devAdapters } from "./adapters";
+
+registerApp(devAdapters);

@@ -1,0 +1,3 @@
+import type { LinksAdapter } from "@/lib/platform/links";
+
+export const nativeLinks: LinksAdapter = {};

@@ -1,0 +1,3 @@
+import type { MapAdapter } from "@/lib/platform/map";
+
+export const nativeMap: MapAdapter = {};

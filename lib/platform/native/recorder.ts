@@ -1,0 +1,3 @@
+import type { RecorderAdapter } from "@/lib/platform/recorder";
+
+export const nativeRecorder: RecorderAdapter = {};
