@@ -14,7 +14,7 @@ interface Reply<Data> {
   response: Response;
 }
 
-/** Only account requests pass a `token`, so browsing cannot be linked to an account. */
+/** Only the requests that need an account pass a `token`. */
 export function createApiClient(http: HttpAdapter, token?: string): ApiClient {
   return createClient<paths>({
     baseUrl: http.baseUrl,

@@ -1,0 +1,19 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Screen>
+      <EmptyState
+        picture="not-found"
+        title={t("common.errors.notFound.title")}
+        message={t("common.errors.notFound.message")}
+        action={{ label: t("common.goHome"), onPress: () => router.dismissTo("/") }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      className="flex-row items-center justify-center gap-2 bg-inverse px-4 py-2"
+    >
+      <Icon icon={WifiOff} color="inverseForeground" size={16} />
+      <Text variant="caption" weight="semibold" className="shrink text-inverse-foreground">
+        {t("common.offlineBanner")}
+      </Text>
+    </View>
+  );
+}

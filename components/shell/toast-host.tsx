@@ -1,0 +1,50 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { dismissToast, useToastStore } from "@/stores/toast";
+
+const MESSAGE_DURATION_MS = 3_500;
+const UNDO_DURATION_MS = 8_000;
+// Clears a tab bar or a bottom bar.
+const BOTTOM_OFFSET = 88;
+
+export function ToastHost() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(dismissToast, toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  function handleUndo(): void {
+    dismissToast();
+    toast?.onUndo?.();
+  }
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      entering={FadeInDown}
+      style={{ position: "absolute", left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
+      <View role="status" className="min-h-12 flex-row items-center rounded-button bg-inverse">
+        <Text className="flex-1 px-4 py-3 text-inverse-foreground">{toast.message}</Text>
+        {toast.onUndo && (
+          <Touchable className="min-h-12 justify-center px-4" onPress={handleUndo}>
+            <Text variant="label" className="text-inverse-foreground underline">
+              {t("common.undo")}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { mergeClasses } from "@/lib/class-names";
+
+const VERTICAL_PADDING = 12;
+
+interface BottomBarProps {
+  children: ReactNode;
+  className?: string;
+}
+
+/** Holds a screen's main actions in a row above the home indicator. */
+export function BottomBar({ children, className }: BottomBarProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className={mergeClasses("flex-row gap-2 border-t border-border bg-card px-4", className)}
+      style={{ paddingTop: VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING + insets.bottom }}
+    >
+      {children}
+    </View>
+  );
+}
