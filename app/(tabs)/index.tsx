@@ -1,0 +1,24 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { RefreshControl } from "react-native";
+import { HomeHeader } from "@/components/home/home-header";
+import { PlanDayCard } from "@/components/home/plan-day-card";
+import { Shortcuts } from "@/components/home/shortcuts";
+import { TopPlaces } from "@/components/home/top-places";
+import { Screen } from "@/components/ui/screen";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+
+export default function HomeScreen() {
+  const queryClient = useQueryClient();
+  const refreshProps = usePullToRefresh(() => queryClient.invalidateQueries());
+  return (
+    <Screen>
+      <ScreenScroll refreshControl={<RefreshControl {...refreshProps} />}>
+        <HomeHeader />
+        <PlanDayCard />
+        <Shortcuts />
+        <TopPlaces />
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { PlaceList, PlaceListSkeleton } from "@/components/places/place-list";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useBookmarkedPlaces } from "@/hooks/useBookmarkedPlaces";
+
+export default function BookmarksScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { bookmarkCount, places, isLoading, error, retry } = useBookmarkedPlaces();
+  const errorState = error && <ErrorState error={error} onRetry={retry} />;
+  return (
+    <Screen>
+      <ScreenHeader title={t("places.bookmarks.title")} />
+      {bookmarkCount === 0 ? (
+        <EmptyState
+          picture="bookmarks"
+          title={t("places.bookmarks.emptyTitle")}
+          message={t("places.bookmarks.emptyMessage")}
+          action={{
+            label: t("places.bookmarks.explore"),
+            onPress: () => router.dismissTo("/explore"),
+          }}
+        />
+      ) : (
+        <PlaceList
+          places={places}
+          ListFooterComponent={isLoading ? <PlaceListSkeleton /> : errorState}
+        />
+      )}
+    </Screen>
+  );
+}

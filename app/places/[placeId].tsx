@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from "expo-router";
+import { AddressCard } from "@/components/places/address-card";
+import { BookmarkButton } from "@/components/places/bookmark-button";
+import { CoverPage } from "@/components/places/cover-page";
+import { CoverPageBoundary } from "@/components/places/cover-page-boundary";
+import { NearbyPlaces } from "@/components/places/nearby-places";
+import { PhotoGallery } from "@/components/places/photo-gallery";
+import { PlaceHeading } from "@/components/places/place-heading";
+import { PlaceSources } from "@/components/places/place-sources";
+import { PracticalInfo } from "@/components/places/practical-info";
+import { WeekHours } from "@/components/places/week-hours";
+import { usePlace } from "@/hooks/usePlace";
+import { getPlaceCover } from "@/lib/covers/cover-art";
+
+export default function PlaceScreen() {
+  const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const query = usePlace(placeId);
+  return (
+    <CoverPageBoundary query={query}>
+      {(place) => (
+        <CoverPage
+          title={place.name}
+          art={getPlaceCover(place)}
+          photoUrl={place.coverPhotoUrl}
+          actions={<BookmarkButton placeId={place.id} />}
+          onRefresh={query.refetch}
+        >
+          <PlaceHeading place={place} />
+          <PracticalInfo place={place} />
+          <AddressCard place={place} />
+          <WeekHours place={place} />
+          <PhotoGallery place={place} />
+          <NearbyPlaces places={place.nearby} />
+          <PlaceSources sources={place.sources} />
+        </CoverPage>
+      )}
+    </CoverPageBoundary>
+  );
+}

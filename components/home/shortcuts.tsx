@@ -1,0 +1,37 @@
+import { useRouter } from "expo-router";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
+import MapIcon from "lucide-react-native/icons/map";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+
+const SHORTCUTS = [
+  { href: "/map", labelKey: "home.map", icon: MapIcon },
+  { href: "/taxi", labelKey: "home.taxiCard", icon: CarTaxiFront },
+  { href: "/alarm", labelKey: "home.stopAlarm", icon: BellRing },
+] as const;
+
+export function Shortcuts() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <View className="flex-row gap-3">
+      {SHORTCUTS.map(({ href, labelKey, icon }) => (
+        <Touchable
+          key={href}
+          layoutClassName="flex-1"
+          className="items-center gap-1 rounded-button bg-soft px-1 py-3"
+          onPress={() => router.push(href)}
+        >
+          <Icon icon={icon} color="primary" size={22} />
+          <Text variant="caption" weight="semibold" className="text-center text-primary">
+            {t(labelKey)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { RefreshControl, View } from "react-native";
+import Animated, {
+  interpolate,
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BackButton } from "@/components/ui/screen-header";
+import { Text } from "@/components/ui/text";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useThemeColors } from "@/hooks/useThemeColors";
+import type { CoverArt } from "@/lib/covers/cover-art";
+import { PlaceImage } from "./place-image";
+
+const COVER_HEIGHT = 240;
+const HEADER_HEIGHT = 60;
+const HEADER_FADE_OFFSETS = [COVER_HEIGHT - 120, COVER_HEIGHT - 70];
+
+interface CoverPageProps {
+  title: string;
+  art: CoverArt;
+  photoUrl?: string | null;
+  actions?: ReactNode;
+  onRefresh: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The body of a full-bleed screen: a large cover, whose header turns solid as it scrolls away. */
+export function CoverPage({ title, art, photoUrl, actions, onRefresh, children }: CoverPageProps) {
+  const insets = useSafeAreaInsets();
+  const colors = useThemeColors();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], "clamp"),
+  }));
+  const headerStyle = {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    paddingTop: insets.top,
+    height: insets.top + HEADER_HEIGHT,
+  } as const;
+
+  return (
+    <View className="flex-1">
+      <Animated.ScrollView
+        ref={scrollRef}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <PlaceImage
+          art={art}
+          photoUrl={photoUrl}
+          className="rounded-none"
+          style={{ height: COVER_HEIGHT + insets.top }}
+        />
+        <View className="-mt-5 gap-4 rounded-t-3xl bg-background px-4 pb-6 pt-4">{children}</View>
+      </Animated.ScrollView>
+      {/* Keeps the status bar legible over a cover or photo of any brightness. */}
+      <View
+        className="absolute left-0 right-0 bg-background opacity-60"
+        style={{ height: insets.top }}
+      />
+      <Animated.View
+        aria-hidden
+        style={[headerStyle, { backgroundColor: colors.card, pointerEvents: "none" }, fadeStyle]}
+      >
+        <View className="flex-1 justify-center border-b border-border px-16">
+          <Text variant="header" numberOfLines={1} className="text-center">
+            {title}
+          </Text>
+        </View>
+      </Animated.View>
+      <View className="flex-row items-center justify-between px-4" style={headerStyle}>
+        <BackButton variant="card" />
+        {actions}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { showToast } from "@/stores/toast";
+
+/** Returns a function that copies `text` to the clipboard and confirms it. */
+export function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  return async (text) => {
+    await setStringAsync(text);
+    showToast({ message: t("common.copied", { text }) });
+  };
+}

@@ -1,0 +1,17 @@
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+/** Returns the epoch time in milliseconds, updated every `intervalMs` and on return to the foreground. */
+export function useNow(intervalMs = 30_000): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const updateNow = (): void => setNowMs(Date.now());
+    const interval = setInterval(updateNow, intervalMs);
+    const subscription = AppState.addEventListener("change", updateNow);
+    return () => {
+      clearInterval(interval);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+  return nowMs;
+}

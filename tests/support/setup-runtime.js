@@ -1,0 +1,3 @@
+require("babel-plugin-require-context-hook/register")();
+
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
