@@ -1,0 +1,123 @@
+import { cva } from "class-variance-authority";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleX from "lucide-react-native/icons/circle-x";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { playHaptic } from "@/lib/haptics";
+import type { Choice } from "@/lib/learning/quiz";
+
+type ChoiceLayout = "list" | "grid";
+type ChoiceStatus = "neutral" | "correct" | "incorrect";
+
+const KOREAN_FONT_SIZES = { list: 19, grid: 34 };
+
+const getChoiceClasses = cva("flex-row items-center gap-3 rounded-card border-2 px-4 py-2", {
+  variants: {
+    status: {
+      neutral: "border-border bg-card",
+      correct: "border-success bg-success-soft",
+      incorrect: "border-danger bg-danger-soft",
+    },
+    layout: { list: "min-h-14", grid: "min-h-[72px]" },
+  },
+});
+
+interface ChoiceButtonProps {
+  choice: Choice;
+  status: ChoiceStatus;
+  layout: ChoiceLayout;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function ChoiceButton({ choice, status, layout, isSelected, onPress }: ChoiceButtonProps) {
+  const { t } = useTranslation();
+  const { label, caption, isKorean, isCorrect } = choice;
+  const isGrid = layout === "grid";
+  const latinFontSize = isGrid ? 22 : 16;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={status === "neutral" ? undefined : t(`learn.quiz.choices.${status}`, { label })}
+      accessibilityLanguage={isKorean && status === "neutral" ? "ko" : undefined}
+      layoutClassName={isGrid ? "grow basis-2/5" : undefined}
+      className={getChoiceClasses({ status, layout })}
+      onPress={onPress}
+    >
+      <View className={isGrid ? "flex-1 items-center" : "flex-1"}>
+        <Text
+          variant="label"
+          language={isKorean ? "ko" : undefined}
+          size={isKorean ? KOREAN_FONT_SIZES[layout] : latinFontSize}
+        >
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="caption" className="text-muted-foreground">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      {status !== "neutral" && (
+        <View className={isGrid ? "absolute right-2 top-2" : undefined}>
+          <Icon icon={isCorrect ? CircleCheck : CircleX} color={isCorrect ? "success" : "danger"} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface ChoiceListProps<Item extends Choice> {
+  choices: Item[];
+  /** The list ignores presses while a choice is selected. */
+  selectedId: string | null;
+  onSelect: (choice: Item) => void;
+  /** `grid` has two columns, for labels of up to three characters. Must not change while mounted. */
+  layout?: ChoiceLayout;
+  /** Whether an incorrect selection also marks the correct choices. */
+  revealsAnswer?: boolean;
+}
+
+export function ChoiceList<Item extends Choice>({
+  choices,
+  selectedId,
+  onSelect,
+  layout = "list",
+  revealsAnswer = true,
+}: ChoiceListProps<Item>) {
+  const { t } = useTranslation();
+
+  function getStatus({ id, isCorrect }: Item): ChoiceStatus {
+    if (id === selectedId) return isCorrect ? "correct" : "incorrect";
+    return selectedId !== null && revealsAnswer && isCorrect ? "correct" : "neutral";
+  }
+
+  function selectChoice(choice: Item): void {
+    if (selectedId !== null) return;
+    playHaptic(choice.isCorrect ? "success" : "error");
+    onSelect(choice);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t("learn.quiz.answers")}
+      className={layout === "grid" ? "flex-row flex-wrap gap-3" : "gap-2"}
+    >
+      {choices.map((choice) => (
+        <ChoiceButton
+          key={choice.id}
+          choice={choice}
+          status={getStatus(choice)}
+          layout={layout}
+          isSelected={choice.id === selectedId}
+          onPress={() => selectChoice(choice)}
+        />
+      ))}
+    </View>
+  );
+}
