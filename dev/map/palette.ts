@@ -1,0 +1,28 @@
+export const BASEMAP_PALETTES = {
+  light: {
+    water: "#a9d7ef",
+    shallows: "#bde2f4",
+    land: "#d3e9cd",
+    town: "#f4f2ec",
+    streetCasing: "#dedacf",
+    street: "#ffffff",
+    station: "#ffffff",
+    label: "#59606b",
+    halo: "#f9f8f4",
+    user: "#1a73e8",
+  },
+  dark: {
+    water: "#0e2236",
+    shallows: "#122b43",
+    land: "#172a24",
+    town: "#22272e",
+    streetCasing: "#1c2026",
+    street: "#39414c",
+    station: "#1a1e24",
+    label: "#a6b0bd",
+    halo: "#1a1e24",
+    user: "#5ba3ff",
+  },
+};
+
+export type BasemapPalette = typeof BASEMAP_PALETTES.light;

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { playHaptic } from "@/lib/haptics";
+import { projectToScreen, unprojectFromScreen } from "@/lib/map/projection";
+import type { Coordinates } from "@/lib/platform/location";
+import { updateMapPreferences } from "@/stores/map-preferences";
+import type { MapViewport } from "./useMapViewport";
+import { type SheetState, useSheet } from "./useSheet";
+
+// The sheet covers the map below this share of its height.
+const VISIBLE_HEIGHT_RATIO = 0.35;
+
+interface DroppedPin {
+  position: Coordinates | null;
+  sheet: SheetState;
+  /** Opens the sheet, and pans the map so that the pin stays above it. */
+  dropPin: (position: Coordinates) => void;
+  removePin: () => void;
+}
+
+export function useDroppedPin({ viewport, moveCamera }: MapViewport): DroppedPin {
+  const [position, setPosition] = useState<Coordinates | null>(null);
+  const sheet = useSheet();
+
+  function dropPin({ lat, lng }: Coordinates): void {
+    playHaptic("selection");
+    updateMapPreferences({ hasLongPressed: true });
+    setPosition({ lat, lng });
+    sheet.open();
+
+    const { width, height } = viewport.size;
+    const overflow = projectToScreen({ lat, lng }, viewport).y - height * VISIBLE_HEIGHT_RATIO;
+    if (overflow <= 0) return;
+    const center = unprojectFromScreen({ x: width / 2, y: height / 2 + overflow }, viewport);
+    moveCamera({ ...viewport.camera, ...center });
+  }
+
+  return { position, sheet, dropPin, removePin: () => setPosition(null) };
+}
