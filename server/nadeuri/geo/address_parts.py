@@ -22,11 +22,12 @@ _ROAD_SUFFIXES = {
 _LOCAL_ADDRESS = re.compile(
     r"""
     (?P<localities>(?:[가-힣][가-힣\d·.]*(?:[읍면동가]|(?<!거)리)(?:\ |$))*)
-    (?P<road>\S+(?:로|길|거리)(?:\ \d+[가-힣]*길)?(?![가-힣]))?
+    (?P<road>\S+(?:로|길|거리)(?![가-힣]))?
     \ ?(?P<number>(?:지하|산)?\ ?\d+(?:-\d+)?(?=번지|[\ ,]|$))?
     """,
     re.VERBOSE,
 )
+_SPACE_BEFORE_BRANCH_ROAD = re.compile(r"(?<=[가-힣]) (?=\d+[가-힣]*길)")
 _ROAD_NAME = re.compile(rf"(.+?)({'|'.join(_ROAD_SUFFIXES)})")
 _NUMBERED_ROAD = re.compile(r"(.*\D)(\d+)(번?[가-힣]?)(로|길)")
 _NUMBERED_BLOCK = re.compile(r"(?<=[가-힣])(?=\d)")
@@ -42,9 +43,9 @@ class LocalAddress(NamedTuple):
 
 def parse_local_address(words: Sequence[str]) -> LocalAddress:
     """Parse the leading localities, road and number. Building names and floors are dropped."""
-    match = _LOCAL_ADDRESS.match(" ".join(words))
+    match = _LOCAL_ADDRESS.match(_SPACE_BEFORE_BRANCH_ROAD.sub("", " ".join(words)))
     localities, road, number = match.groups("") if match else ("", "", "")
-    return LocalAddress(localities.split(), road.replace(" ", ""), number.replace(" ", ""))
+    return LocalAddress(localities.split(), road, number.replace(" ", ""))
 
 
 def romanize_road(road: str) -> str:
