@@ -1,0 +1,71 @@
+"""Approximate matching of single words, by spelling and by sound."""
+
+import re
+from collections import defaultdict
+from collections.abc import Mapping
+
+from anyascii import anyascii
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+# The shortest key that may be matched with 0, 1 and 2 edits.
+MIN_KEY_LENGTHS = (4, 6, 10)
+
+# Applied in order, these merge what the romanizations of Korean (Revised, McCune-Reischauer,
+# French and German habit) and its Cyrillic, Devanagari and kana transcriptions disagree on.
+_SOUND_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in (
+        ("[^a-z0-9]", ""),
+        ("t?s?chh?|d?zh|dj|jh|z", "j"),
+        ("(?<=[kpts])h", ""),
+        ("ng", "n"),
+        ("[gcq]", "k"),
+        ("[bf]", "p"),
+        ("d", "t"),
+        ("r", "l"),
+        ("ae", "e"),
+        ("eo", "o"),
+        ("eu|oo|ou|[vw]", "u"),
+        ("ee|y", "i"),
+        (r"(.)\1+", r"\1"),
+        ("ji(?=[aou])", "j"),
+        ("io", "e"),
+    )
+]
+# anyascii reads Cyrillic х as "kh" and ы as "y", and spells out the kana length marks.
+_LETTER_SOUNDS = str.maketrans("хы", "hu", "ッー")
+
+
+def build_sound_key(text: str) -> str:
+    key = anyascii(text.translate(_LETTER_SOUNDS)).lower()
+    for pattern, replacement in _SOUND_RULES:
+        key = pattern.sub(replacement, key)
+    return key
+
+
+class FuzzyTable:
+    """Compares a key only with keys of similar length that share its first or last two letters."""
+
+    def __init__(self, values: Mapping[str, str]) -> None:
+        self._values = values
+        self._buckets: dict[tuple[str, int], list[str]] = defaultdict(list)
+        for key in values:
+            for affix in _list_affixes(key):
+                self._buckets[affix, len(key)].append(key)
+
+    def find_closest(self, key: str) -> tuple[int, str] | None:
+        """Return (edit count, value) of the closest key within the limits of MIN_KEY_LENGTHS."""
+        max_edits = sum(len(key) >= length for length in MIN_KEY_LENGTHS) - 1
+        candidates: list[str] = []
+        for affix in _list_affixes(key):
+            for length in range(len(key) - max_edits, len(key) + max_edits + 1):
+                candidates += self._buckets.get((affix, length), [])
+        if not candidates:
+            return None
+        match = process.extractOne(key, candidates, scorer=OSA.distance, score_cutoff=max_edits)
+        return (int(match[1]), self._values[match[0]]) if match else None
+
+
+def _list_affixes(key: str) -> tuple[str, str]:
+    return f"{key[:2]}-", f"-{key[-2:]}"
