@@ -1,8 +1,12 @@
 """Fixtures for sign-in, available to every test."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+from sqlmodel import Session
 
 from dev.accounts import create_auth_settings, create_job_queue, create_mailer
+from nadeuri.auth.service import grant_session
 
 
 @pytest.fixture
@@ -18,3 +22,29 @@ def mailer():
 @pytest.fixture
 def job_queue(settings, mailer):
     return create_job_queue(settings, mailer)
+
+
+@pytest.fixture
+def create_auth_headers(engine, auth_settings):
+    """Start a session for an email address, without the exchange of a code."""
+
+    def create_headers(email):
+        with Session(engine) as session:
+            grant = grant_session(session, auth_settings, email)
+        return {"Authorization": f"Bearer {grant.token}"}
+
+    return create_headers
+
+
+@pytest.fixture
+def auth_headers(create_auth_headers):
+    return create_auth_headers("traveler@example.com")
+
+
+@pytest.fixture
+def map_concurrently():
+    def map_in_threads(function, arguments):
+        with ThreadPoolExecutor(len(arguments)) as executor:
+            return list(executor.map(function, arguments))
+
+    return map_in_threads

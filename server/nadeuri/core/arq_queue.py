@@ -8,6 +8,8 @@ from nadeuri.core.errors import ServiceUnavailableError
 from nadeuri.core.settings import EnvironmentSettings
 
 REDIS_TIMEOUT_SECONDS = 2
+# A job's arguments hold an email address and a sign-in code, which is useless after this time.
+JOB_LIFETIME_SECONDS = 600
 
 
 class QueueSettings(EnvironmentSettings):
@@ -26,7 +28,7 @@ class ArqJobQueue:
 
     async def enqueue_job(self, job_name: str, **arguments: Any) -> None:
         try:
-            await self._redis.enqueue_job(job_name, **arguments)
+            await self._redis.enqueue_job(job_name, _expires=JOB_LIFETIME_SECONDS, **arguments)
         except RedisError as error:
             raise ServiceUnavailableError("The job queue is unavailable") from error
 
