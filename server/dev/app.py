@@ -1,11 +1,21 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.accounts import create_auth_settings, create_job_queue, create_mailer
+from dev.accounts import (
+    add_test_login_routes,
+    create_auth_settings,
+    create_job_queue,
+    create_mailer,
+)
 from dev.database import get_database_url
 from nadeuri.app import create_app
 from nadeuri.core.logs import configure_logging
 from nadeuri.settings import ServerSettings
+
+# Loopback and private addresses only, so that no web site can read the test logins.
+LOCAL_ORIGIN_PATTERN = (
+    r"http://(localhost|(127|10|172\.(1[6-9]|2\d|3[01])|192\.168)(\.\d+)+)(:\d+)?"
+)
 
 
 def create_dev_app() -> FastAPI:
@@ -13,10 +23,11 @@ def create_dev_app() -> FastAPI:
     settings = ServerSettings(database_url=get_database_url(), auth=create_auth_settings())
     mailer = create_mailer()
     app = create_app(settings, mailer, create_job_queue(settings, mailer))
+    add_test_login_routes(app, mailer)
     # The browser preview is served from another port. Phones do not use CORS.
     app.add_middleware(
         CORSMiddleware,
-        allow_origins=["*"],
+        allow_origin_regex=LOCAL_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["*"],

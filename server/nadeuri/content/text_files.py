@@ -99,7 +99,7 @@ def check_english_texts(
 ) -> None:
     """Check that English has `fields` for each of `record_ids`, and text for no other id."""
     english_records = load_domain_texts(source, domain, Language.EN)
-    for record_id in record_ids:
+    for record_id in dict.fromkeys([*record_ids, *english_records]):
         for field in fields:
             if field not in english_records.get(record_id, {}):
                 source.report_problem(f"text/en/{domain}", record_id, field, "text is missing")

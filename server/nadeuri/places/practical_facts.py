@@ -4,6 +4,7 @@ from typing import NamedTuple, TypeVar
 
 from nadeuri.places.enums import Category, EnglishLevel
 from nadeuri.places.hours import Certainty
+from nadeuri.places.records import Unknown
 
 ValueT = TypeVar("ValueT")
 
@@ -57,8 +58,10 @@ def get_category_norm(category: Category, price_level: int) -> CategoryNorm:
 
 
 def resolve_fact(
-    confirmed_value: ValueT | None, typical_value: ValueT | None
+    recorded_value: ValueT | Unknown | None, typical_value: ValueT | None
 ) -> tuple[ValueT | None, Certainty]:
-    if confirmed_value is not None:
-        return confirmed_value, Certainty.CONFIRMED
+    if recorded_value == "unknown":
+        return None, Certainty.UNKNOWN
+    if recorded_value is not None:
+        return recorded_value, Certainty.CONFIRMED
     return typical_value, Certainty.UNKNOWN if typical_value is None else Certainty.TYPICAL

@@ -1,6 +1,6 @@
 """The record of a place in content/places/<region>.json."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
@@ -20,6 +20,8 @@ from nadeuri.places.hours import OpeningHours
 # Both phone platforms block cleartext image requests.
 HttpsUrl = Annotated[str, StringConstraints(max_length=500, pattern=r"^https://[^\s\x00]+$")]
 PartialDate = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}(-[0-9]{2}){0,2}$")]
+# Marks a fact that no source gives and for which the category's norm would mislead.
+Unknown = Literal["unknown"]
 
 
 class PlacePhoto(ContentModel):
@@ -50,9 +52,9 @@ class PlaceRecord(ContentModel):
     popularity: int = Field(ge=1, le=100)
     times_of_day: tuple[TimeOfDay, ...] = ()
     seasons: tuple[Season, ...] = ()
-    foreign_card_ok: bool | None = None
-    english_level: EnglishLevel | None = None
-    booking_needed: bool | None = None
+    foreign_card_ok: bool | Unknown | None = None
+    english_level: EnglishLevel | Unknown | None = None
+    booking_needed: bool | Unknown | None = None
     hours: OpeningHours
     photos: tuple[PlacePhoto, ...] = ()
     sources: tuple[PlaceSource, ...] = Field(min_length=1)

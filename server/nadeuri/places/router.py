@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse
 from nadeuri.core.database import SessionDep
 from nadeuri.core.enums import Language
 from nadeuri.core.schemas import CalendarDate, Page, ShortText
-from nadeuri.places import service
+from nadeuri.places import markers, service
 from nadeuri.places.detail import get_place_detail
 from nadeuri.places.photos import PHOTO_RESPONSES, PhotoFileName, build_photo_response
 from nadeuri.places.schemas import PlaceDetail, PlaceFilter, PlaceList, PlaceMarker, ScheduleDay
@@ -22,7 +22,7 @@ def list_places(place_filter: Annotated[PlaceFilter, Query()], session: SessionD
 
 @router.get("/markers")
 def list_markers(session: SessionDep, lang: Language = Language.EN) -> Page[PlaceMarker]:
-    return Page[PlaceMarker].from_items(service.list_markers(session, lang))
+    return Page[PlaceMarker].from_items(markers.list_markers(session, lang))
 
 
 @router.get("/photos/{file_name}", response_class=FileResponse, responses=PHOTO_RESPONSES)

@@ -5,12 +5,11 @@ from functools import lru_cache
 from sqlmodel import Session
 
 from nadeuri.core.clock import get_korea_now, list_dates
-from nadeuri.core.enums import Language
 from nadeuri.core.errors import InvalidRequestError
 from nadeuri.core.schemas import DEFAULT_PAGE_SIZE
 from nadeuri.places.catalog import Place, PlaceCatalog, get_place_catalog
 from nadeuri.places.open_state import is_open_at
-from nadeuri.places.schemas import PlaceFilter, PlaceList, PlaceMarker, ScheduleDay
+from nadeuri.places.schemas import PlaceFilter, PlaceList, ScheduleDay
 from nadeuri.places.summaries import build_place_summaries, build_schedule_day
 from nadeuri.search.place_schemas import Chip
 from nadeuri.search.place_search import search_places
@@ -25,22 +24,6 @@ def list_places(session: Session, place_filter: PlaceFilter) -> PlaceList:
     page = places[place_filter.offset : place_filter.offset + limit]
     items = build_place_summaries(session, page, place_filter.lang)
     return PlaceList(items=items, total_count=len(places), chips=chips)
-
-
-def list_markers(session: Session, language: Language) -> list[PlaceMarker]:
-    return [
-        PlaceMarker(
-            id=place.id,
-            name=place.get_name(language),
-            name_ko=place.name_ko,
-            region=place.region,
-            category=place.category,
-            lat=place.lat,
-            lng=place.lng,
-            popularity=place.popularity,
-        )
-        for place in get_place_catalog(session).places
-    ]
 
 
 def list_schedule_days(

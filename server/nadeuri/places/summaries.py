@@ -10,7 +10,7 @@ from nadeuri.core.enums import Language
 from nadeuri.places.catalog import Place
 from nadeuri.places.open_state import compute_open_state
 from nadeuri.places.records import PlaceRecord
-from nadeuri.places.schedule import Interval, resolve_schedule
+from nadeuri.places.schedule import DaySchedule, Interval, resolve_schedule
 from nadeuri.places.schemas import OpeningInterval, PlaceSummary, ScheduleDay
 from nadeuri.ratings.place_fields import get_place_ratings
 from nadeuri.transit.place_fields import get_transit_ratings
@@ -44,7 +44,10 @@ def build_place_summaries(
 
 
 def build_schedule_day(place: PlaceRecord, day: date) -> ScheduleDay:
-    schedule = resolve_schedule(place, day)
+    return format_schedule_day(resolve_schedule(place, day), day)
+
+
+def format_schedule_day(schedule: DaySchedule, day: date) -> ScheduleDay:
     intervals = [_format_interval(interval) for interval in schedule.intervals]
     return ScheduleDay(date=day, status=schedule.status, intervals=intervals)
 

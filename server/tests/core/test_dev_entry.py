@@ -4,20 +4,28 @@ from fastapi.testclient import TestClient
 from dev.__main__ import serve_api
 from dev.app import create_dev_app
 
-BROWSER_HEADERS = {"Origin": "http://localhost:8081"}
 
-
-def test_dev_app_allows_the_browser_preview(database_url, monkeypatch):
+@pytest.mark.parametrize(
+    ("origin", "expected_allowed"),
+    [
+        ("http://localhost:8081", True),
+        ("http://192.168.0.7:8081", True),
+        ("https://example.org", False),
+    ],
+)
+def test_dev_app_allows_local_browser_origins_only(
+    database_url, monkeypatch, origin, expected_allowed
+):
     monkeypatch.setenv("DATABASE_URL", database_url)
 
     with TestClient(create_dev_app()) as client:
-        response = client.get("/health", headers=BROWSER_HEADERS)
+        response = client.get("/health", headers={"Origin": origin})
 
-    assert response.headers["access-control-allow-origin"] == "*"
+    assert ("access-control-allow-origin" in response.headers) == expected_allowed
 
 
 def test_production_app_allows_no_browser_origin(client):
-    response = client.get("/health", headers=BROWSER_HEADERS)
+    response = client.get("/health", headers={"Origin": "http://localhost:8081"})
 
     assert "access-control-allow-origin" not in response.headers
 

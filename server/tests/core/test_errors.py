@@ -1,6 +1,6 @@
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 
 from nadeuri.app import create_app
 from nadeuri.content.models import ContentText
@@ -52,6 +52,15 @@ def test_health_is_ok_with_a_database(client):
 @pytest.mark.parametrize("path", ["/health", "/places"])
 def test_unavailable_database_is_a_503(client_without_database, path):
     assert get_status_and_code(client_without_database.get(path)) == (503, "service_unavailable")
+
+
+def test_server_recovers_from_a_closed_connection(client, app, session):
+    with app.state.engine.connect() as connection:
+        backend_id = connection.scalar(text("SELECT pg_backend_pid()"))
+
+    session.scalar(text("SELECT pg_terminate_backend(:id, 5000)"), {"id": backend_id})
+
+    assert client.get("/health").status_code == 200
 
 
 def test_unknown_route_uses_the_error_format(client):

@@ -55,6 +55,7 @@ def test_cover_is_never_a_photo_that_forbids_cropping(fetch_detail):
     ("overrides", "expected"),
     [
         ({"foreignCardOk": False}, (False, "confirmed")),
+        ({"foreignCardOk": "unknown"}, (None, "unknown")),
         ({"category": "museum"}, (True, "typical")),
         ({"category": "viewpoint", "priceLevel": 2}, (True, "typical")),
         ({"category": "viewpoint", "priceLevel": 0}, (None, "unknown")),
