@@ -35,10 +35,12 @@ _SOUND_RULES = [
 ]
 # anyascii reads Cyrillic х as "kh" and ы as "y", and spells out the kana length marks.
 _LETTER_SOUNDS = str.maketrans("хы", "hu", "ッー")
+# Thai writes these vowels before the consonant that they follow in speech.
+_THAI_LEADING_VOWEL = re.compile("([เแโใไ])(.)")
 
 
 def build_sound_key(text: str) -> str:
-    key = anyascii(text.translate(_LETTER_SOUNDS)).lower()
+    key = anyascii(_THAI_LEADING_VOWEL.sub(r"\2\1", text).translate(_LETTER_SOUNDS)).lower()
     for pattern, replacement in _SOUND_RULES:
         key = pattern.sub(replacement, key)
     return key

@@ -20,7 +20,7 @@ from nadeuri.search.fuzzy import FuzzyTable, build_sound_key
 from nadeuri.search.phrase_table import PhraseTable
 from nadeuri.search.place_schemas import ChipKind
 from nadeuri.search.text_index import Scores, TextIndex, list_index_keys
-from nadeuri.search.tokens import remove_accents, split_runs
+from nadeuri.search.tokens import list_stem_keys, remove_accents, split_runs
 from nadeuri.search.vocabulary import Meanings, Vocabulary
 from nadeuri.themes.catalog import get_theme_records
 from nadeuri.themes.records import ThemeKind, ThemeRecord

@@ -4,10 +4,12 @@ import re
 import unicodedata
 from collections.abc import Collection, Iterable
 from enum import StrEnum
-from itertools import product
+from itertools import islice, product
 from typing import NamedTuple
 
 MIN_STEM_LENGTH = 3
+# The number of combinations is exponential in the word count of a term or title.
+MAX_STEM_COMBINATIONS = 256
 
 
 class Script(StrEnum):
@@ -89,4 +91,5 @@ def list_stems(word: str, suffixes: Collection[str]) -> list[str]:
 
 def list_stem_keys(words: Iterable[str], suffixes: Collection[str]) -> list[str]:
     """Return each way to join one stem of each of `words`."""
-    return ["".join(stems) for stems in product(*(list_stems(word, suffixes) for word in words))]
+    combinations = product(*(list_stems(word, suffixes) for word in words))
+    return ["".join(stems) for stems in islice(combinations, MAX_STEM_COMBINATIONS)]
