@@ -11,7 +11,8 @@ Point = tuple[float, float]
 MAX_FOOTPATH_METERS = 200
 # A station is one point, but its exits and platforms spread well beyond it.
 MAX_STATION_FOOTPATH_METERS = 450
-STREET_TO_PLATFORM_SECONDS = 60
+STREET_TO_PLATFORM_SECONDS = 15
+MIN_STATION_TRANSFER_SECONDS = 120
 
 
 class Footpaths:
@@ -50,7 +51,9 @@ class Footpaths:
         positions = self._network.positions
         distances = np.linalg.norm(positions[pairs[:, 0]] - positions[pairs[:, 1]], axis=1)
         seconds = _compute_walk_seconds(distances) + self._platform_seconds[pairs].sum(axis=1)
-        return np.column_stack([pairs, np.maximum(seconds, 1)])
+        joins_stations = self._network.is_station[pairs].all(axis=1)
+        min_seconds = np.where(joins_stations, MIN_STATION_TRANSFER_SECONDS, 1)
+        return np.column_stack([pairs, np.maximum(seconds, min_seconds)])
 
 
 def _compute_walk_seconds(distances_meters: FloatArray) -> IntArray:

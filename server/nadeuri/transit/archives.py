@@ -15,7 +15,7 @@ MAX_UNPACKED_BYTES = MAX_TABLE_BYTES
 
 
 @contextmanager
-def unpack_files(path: Path) -> Iterator[list[Path]]:
+def unpack_files(path: Path, name_encoding: str | None = None) -> Iterator[list[Path]]:
     """Yield the members of an archive, the files of a directory, or else `path` itself."""
     if path.is_dir():
         yield sorted(path.iterdir())
@@ -23,24 +23,26 @@ def unpack_files(path: Path) -> Iterator[list[Path]]:
         yield [path]
     else:
         with TemporaryDirectory() as directory:
-            _extract_archive(path, Path(directory))
+            _extract_archive(path, Path(directory), name_encoding)
             try:
                 yield sorted(Path(directory).iterdir())
             except InputFileError as error:
                 raise InputFileError(str(error).replace(directory, str(path))) from error
 
 
-def _extract_archive(path: Path, output_directory: Path) -> None:
-    extract = _extract_zip if path.suffix.lower() == ".zip" else _extract_gzip
+def _extract_archive(path: Path, output_directory: Path, name_encoding: str | None) -> None:
     try:
-        extract(path, output_directory)
-    except (BadZipFile, EOFError, OSError, RuntimeError, zlib.error) as error:
+        if path.suffix.lower() == ".zip":
+            _extract_zip(path, output_directory, name_encoding)
+        else:
+            _extract_gzip(path, output_directory)
+    except (BadZipFile, EOFError, OSError, RuntimeError, UnicodeError, zlib.error) as error:
         raise InputFileError(f"{path}: not a readable archive: {error}") from error
 
 
-def _extract_zip(path: Path, output_directory: Path) -> None:
+def _extract_zip(path: Path, output_directory: Path, name_encoding: str | None) -> None:
     """Drop member directories: people often compress the directory around the files."""
-    with ZipFile(path) as archive:
+    with ZipFile(path, metadata_encoding=name_encoding) as archive:
         members = [member for member in archive.infolist() if not member.is_dir()]
         _check_size(path, sum(member.file_size for member in members))
         for member in members:

@@ -32,4 +32,4 @@ def import_content(session: Session, source: ContentSource) -> list[TableChanges
     feed = load_content(source)
     if feed is None:
         return [delete_feed(session, BUNDLED_FEED_NAME)]
-    return save_feed(session, BUNDLED_FEED_NAME, feed)
+    return [save_feed(session, BUNDLED_FEED_NAME, feed)]

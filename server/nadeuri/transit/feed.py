@@ -79,7 +79,7 @@ class Route:
         return list(dict.fromkeys(stop_ids))
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, order=True)
 class Transfer:
     """The walk between two platforms, in either direction."""
 
@@ -115,4 +115,4 @@ def build_feed(
         if transfer.from_stop_id != transfer.to_stop_id
         and {transfer.from_stop_id, transfer.to_stop_id} <= served_stops.keys()
     }
-    return Feed(served_stops, routes_by_id, list(transfers_by_stops.values()))
+    return Feed(served_stops, routes_by_id, sorted(transfers_by_stops.values()))

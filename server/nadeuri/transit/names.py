@@ -7,8 +7,9 @@ from functools import lru_cache
 from nadeuri.core.enums import Language
 from nadeuri.core.romanization import romanize
 
-_PARENTHESES = re.compile(r"\s*\(.*\)", re.DOTALL)
+_PARENTHESES = re.compile(r"\s*\((.*\)|.*$)", re.DOTALL)
 _PASS_THROUGH_MARKER = re.compile(r"미정차|\(가상\)|\(경유\)")
+_NUMBER_SUFFIX = re.compile(r"(?<=\d)-(Ga|Dong|Ri)\b")
 # Korean names omit the spaces that a Latin spelling needs to be readable.
 _SPACING_RULES = (
     (re.compile(r"(?<=[가-힣)])\s*[.·,]\s*|\s*[.·,]\s*(?=[가-힣])"), " · "),
@@ -41,4 +42,4 @@ def is_pass_through(stop_name: str) -> bool:
 def _romanize_name(name: str) -> str:
     for pattern, replacement in _SPACING_RULES:
         name = pattern.sub(replacement, name)
-    return romanize(name).strip(" ·")
+    return _NUMBER_SUFFIX.sub(lambda match: match[0].lower(), romanize(name)).strip(" ·")

@@ -1,13 +1,15 @@
 """Named feeds in PostgreSQL. Saving one feed never touches another."""
 
-from dataclasses import asdict
+from collections.abc import Iterator, Mapping, Sequence
+from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import select as select_columns
-from sqlmodel import Session, col, func, select
+from sqlalchemy import RowMapping
+from sqlalchemy.orm import class_mapper
+from sqlmodel import Session, col, delete, func, insert, select
 
 from nadeuri.content.models import ContentVersion
-from nadeuri.content.rows import TableChanges, sync_rows
+from nadeuri.content.rows import TableChanges
 from nadeuri.transit.feed import Feed, Route, Stop, Transfer
 from nadeuri.transit.models import (
     FeedMember,
@@ -18,19 +20,28 @@ from nadeuri.transit.models import (
 )
 
 BUNDLED_FEED_NAME = "bundled"
+FEED_ADVISORY_LOCK_KEY = 0x67746673
 
+_FEED_ADAPTER = TypeAdapter(Feed)
 _ROUTE_ADAPTER = TypeAdapter(Route)
 
 
-def save_feed(session: Session, name: str, feed: Feed) -> list[TableChanges]:
+def save_feed(session: Session, name: str, feed: Feed) -> TableChanges:
     """Replace the feed called `name`. The bundled feed ranks lowest, the latest other highest."""
-    # The row lock serializes concurrent imports of one feed.
-    session.get(TransitFeedRow, name, with_for_update=True)
-    feed_row = TransitFeedRow(name=name, priority=_choose_priority(session, name))
-    changes = [sync_rows(session, TransitFeedRow, [feed_row], col(TransitFeedRow.name) == name)]
-    for model, rows in _build_rows(name, feed).items():
-        changes.append(sync_rows(session, model, rows, col(model.feed_name) == name))
-    return changes
+    # Serializes concurrent imports, which would otherwise insert the same rows.
+    session.exec(select(func.pg_advisory_xact_lock(FEED_ADVISORY_LOCK_KEY)))
+    if name == BUNDLED_FEED_NAME and _load_feed(session, name) == feed:
+        return TableChanges(TransitFeedRow.__tablename__)
+    replaced_count = delete_feed(session, name).removed_count
+    highest_priority = session.exec(select(func.max(TransitFeedRow.priority))).one() or 0
+    priority = 0 if name == BUNDLED_FEED_NAME else highest_priority + 1
+    session.exec(insert(TransitFeedRow).values(name=name, priority=priority))
+    data = _FEED_ADAPTER.dump_python(feed, mode="json")
+    route_rows = [{"id": route_id, "record": record} for route_id, record in data["routes"].items()]
+    _insert_rows(session, TransitStopRow, name, list(data["stops"].values()))
+    _insert_rows(session, TransitRouteRow, name, route_rows)
+    _insert_rows(session, TransitTransferRow, name, data["transfers"])
+    return TableChanges(TransitFeedRow.__tablename__, 1 - replaced_count, replaced_count)
 
 
 def load_feeds(session: Session) -> dict[str, Feed]:
@@ -45,44 +56,34 @@ def load_feeds(session: Session) -> dict[str, Feed]:
 
 
 def delete_feed(session: Session, name: str) -> TableChanges:
-    return sync_rows(session, TransitFeedRow, [], col(TransitFeedRow.name) == name)
-
-
-def _choose_priority(session: Session, name: str) -> int:
-    if name == BUNDLED_FEED_NAME:
-        return 0
-    statement = select(func.max(TransitFeedRow.priority)).where(TransitFeedRow.name != name)
-    return (session.exec(statement).one() or 0) + 1
-
-
-def _build_rows(name: str, feed: Feed) -> dict[type[FeedMember], list[FeedMember]]:
-    return {
-        TransitStopRow: [
-            TransitStopRow(feed_name=name, **asdict(stop)) for stop in feed.stops.values()
-        ],
-        TransitRouteRow: [
-            TransitRouteRow(
-                feed_name=name, id=route.id, record=_ROUTE_ADAPTER.dump_python(route, mode="json")
-            )
-            for route in feed.routes.values()
-        ],
-        TransitTransferRow: [
-            TransitTransferRow(feed_name=name, **asdict(transfer)) for transfer in feed.transfers
-        ],
-    }
+    result = session.exec(delete(TransitFeedRow).filter_by(name=name))
+    return TableChanges(TransitFeedRow.__tablename__, removed_count=result.rowcount)
 
 
 def _load_feed(session: Session, name: str) -> Feed:
-    # Plain tuples: an ORM object per stop would triple the loading time.
-    stop_rows = session.connection().execute(
-        select_columns(TransitStopRow).filter_by(feed_name=name).order_by(col(TransitStopRow.id))
+    stops = {
+        row["id"]: Stop(row["id"], row["name_ko"], row["lat"], row["lng"], row["names"])
+        for row in _select_rows(session, TransitStopRow, name)
+    }
+    routes = {
+        row["id"]: _ROUTE_ADAPTER.validate_python(row["record"])
+        for row in _select_rows(session, TransitRouteRow, name)
+    }
+    transfers = (
+        Transfer(row["from_stop_id"], row["to_stop_id"], row["seconds"])
+        for row in _select_rows(session, TransitTransferRow, name)
     )
-    route_rows = session.exec(
-        select(TransitRouteRow).filter_by(feed_name=name).order_by(col(TransitRouteRow.id))
-    )
-    transfer_rows = session.exec(select(TransitTransferRow).filter_by(feed_name=name))
-    return Feed(
-        {row.id: Stop(row.id, row.name_ko, row.lat, row.lng, row.names) for row in stop_rows},
-        {row.id: _ROUTE_ADAPTER.validate_python(row.record) for row in route_rows},
-        [Transfer(row.from_stop_id, row.to_stop_id, row.seconds) for row in transfer_rows],
-    )
+    return Feed(stops, routes, sorted(transfers))
+
+
+# A feed has tens of thousands of stops, so these two functions create no ORM objects.
+def _insert_rows(
+    session: Session, model: type[FeedMember], name: str, rows: Sequence[Mapping[str, Any]]
+) -> None:
+    if rows:
+        session.connection().execute(insert(model).values(feed_name=name), rows)
+
+
+def _select_rows(session: Session, model: type[FeedMember], name: str) -> Iterator[RowMapping]:
+    statement = select(model).filter_by(feed_name=name).order_by(*class_mapper(model).primary_key)
+    return session.connection().execute(statement).mappings()

@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
+from functools import cache
 from typing import NamedTuple
 
 import numpy as np
@@ -26,6 +27,7 @@ class Trip(NamedTuple):
     daytime_run_count: float
 
 
+@cache
 def parse_clock_seconds(text: str) -> int:
     """Parse H:MM or H:MM:SS. Hours above 23 continue the service day."""
     match = _CLOCK_TIME.fullmatch(text)

@@ -77,8 +77,14 @@ def _count_departures(files: SourceFiles, source: SourceFormat) -> Counter[str]:
     run_counts: Counter[str] = Counter()
     for record in files.read_records(source):
         run_counts[record["route_id"]] += (
-            is_daytime(record.parse_field("time", parse_clock_seconds))
+            record["time"] != ""
+            and is_daytime(record.parse_field("time", _parse_departure))
             and WEEKDAY in record["day_types"]
             and record["direction"] == FROM_ORIGIN_DIRECTION
         )
     return run_counts
+
+
+def _parse_departure(text: str) -> int:
+    """Gangneung's cells are typed by hand, as in `13:00 / 산성우1리경유` and `16;13`."""
+    return parse_clock_seconds(re.split("[(/가-힣]", text)[0].strip().replace(";", ":"))

@@ -1,5 +1,6 @@
 """Converts the networks that a command names, or all those whose files it was given."""
 
+import warnings
 from collections.abc import Sequence
 from enum import StrEnum
 from pathlib import Path
@@ -38,7 +39,10 @@ def convert_networks(paths: Sequence[Path], names: Sequence[NetworkName]) -> dic
     if missing_names := [name for name in names if name not in found_names]:
         patterns = (pattern for name in missing_names for pattern in _list_file_patterns(name))
         raise InputFileError(f"No file has a name that matches: {', '.join(patterns)}")
-    return {name.value: _convert_network(files, name) for name in names}
+    with warnings.catch_warnings():
+        # openpyxl warns about workbook features that it would drop on saving. Nothing is saved.
+        warnings.filterwarnings("ignore", category=UserWarning, module="openpyxl")
+        return {name.value: _convert_network(files, name) for name in names}
 
 
 def _list_file_patterns(name: NetworkName) -> list[str]:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 
 from nadeuri.core.errors import InputFileError
-from nadeuri.transit.convert.ktdb import KTDB_FILE_PATTERN, KtdbDocument
+from nadeuri.transit.convert.ktdb import KTDB_FILE_PATTERN, KTDB_TRACK_CODE, KtdbDocument
 from nadeuri.transit.convert.rail_lines import RailLine, find_line, load_rail_catalog
 from nadeuri.transit.convert.running_times import LIGHT_RAIL, estimate_offsets_seconds
 from nadeuri.transit.convert.sources import SourceFiles, SourceFormat
@@ -43,11 +43,9 @@ def convert_rail(files: SourceFiles) -> Feed:
     transfers = list(_read_transfers(files))
     for path, document in files.read_documents(KTDB_FILE_PATTERN, KtdbDocument):
         transfers += document.list_transfers()
-        for line in lines:
+        for line in (line for line in lines if KTDB_TRACK_CODE in line.track_codes):
             try:
-                patterns[line.id] = patterns[line.id] or list(
-                    document.list_patterns(line, stations)
-                )
+                patterns[line.id] = list(document.list_patterns(line, stations))
             except ValueError as error:
                 raise InputFileError(f"{path}: {error}") from error
     routes = (_build_route(line, patterns[line.id]) for line in lines)
@@ -75,16 +73,16 @@ def _resolve_stop_ids(train: Train, stations: StationDirectory) -> Iterator[str]
 
 
 def _select_patterns(patterns: tuple[Pattern, ...]) -> list[Pattern]:
-    """Order by frequency, and keep a rare pattern only if no other serves one of its stations."""
+    """Order by frequency. Keep a rare pattern only if it adds a local or an express station."""
 
     def get_headway_seconds(pattern: Pattern) -> float:
         return pattern.headway_seconds or float("inf")
 
     selected: list[Pattern] = []
-    origins: set[str] = set()
-    destinations: set[str] = set()
+    served_stops: dict[bool, tuple[set[str], set[str]]] = defaultdict(lambda: (set(), set()))
     for pattern in sorted(patterns, key=get_headway_seconds):
         stop_ids = pattern.stop_ids
+        origins, destinations = served_stops[pattern.is_express]
         is_covered = origins.issuperset(stop_ids[:-1]) and destinations.issuperset(stop_ids[1:])
         if get_headway_seconds(pattern) <= MAX_REGULAR_HEADWAY_SECONDS or not is_covered:
             selected.append(pattern)

@@ -53,7 +53,7 @@ class SourceFiles:
     def read_records(self, source: SourceFormat) -> Iterator[Record]:
         """Yield the rows of every matching CSV, XLSX or JSON file; none if there is no match."""
         for path in self.find_paths(source.file_pattern):
-            with unpack_files(path) as members:
+            with unpack_files(path, source.encoding) as members:
                 for member in members:
                     label = str(path / member.name if len(members) > 1 else path)
                     for number, cells in _read_rows(member, source):

@@ -9,6 +9,7 @@ from nadeuri.core.geometry import compute_distance_meters
 from nadeuri.transit.convert.rail_lines import RailLine, build_station_key, find_line
 from nadeuri.transit.convert.sources import SourceFiles, SourceFormat
 from nadeuri.transit.feed import Stop
+from nadeuri.transit.names import remove_parentheses
 from nadeuri.transit.records import Record
 
 CAPITAL_NAMES = SourceFormat(
@@ -64,7 +65,7 @@ def read_names(record: Record) -> dict[str, str]:
 
 
 def _clean_name(text: str) -> str:
-    name = " ".join(unicodedata.normalize("NFKC", text).partition("(")[0].split())
+    name = " ".join(remove_parentheses(unicodedata.normalize("NFKC", text)).split())
     return name[:1].upper() + name[1:]
 
 

@@ -140,7 +140,7 @@ def _parse_call_lists(record: Record) -> list[Call]:
 
     def parse_times(text: str) -> dict[str, int | None]:
         # An absent time is a bare colon, and one published time has a stray colon before it.
-        return {code: _parse_time(time.strip(":")) for code, time in _LIST_ITEM.findall(text)}
+        return {code: _parse_time(time.strip(": ")) for code, time in _LIST_ITEM.findall(text)}
 
     arrivals = record.parse_field("arrival", parse_times)
     departures = record.parse_field("departure", parse_times)

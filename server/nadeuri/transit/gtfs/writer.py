@@ -2,6 +2,7 @@
 
 import csv
 from collections.abc import Iterable, Iterator, Sequence
+from itertools import count
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -56,10 +57,11 @@ def _format_time(seconds: int) -> str:
     return f"{seconds // 3600:02}:{seconds // 60 % 60:02}:{seconds % 60:02}"
 
 
-def _iterate_patterns(feed: Feed) -> Iterator[tuple[str, Route, Pattern]]:
+def _iterate_patterns(feed: Feed) -> Iterator[tuple[int, Route, Pattern]]:
+    trip_ids = count(1)
     for route in feed.routes.values():
-        for number, pattern in enumerate(route.patterns, start=1):
-            yield f"{route.id}-{number}", route, pattern
+        for pattern in route.patterns:
+            yield next(trip_ids), route, pattern
 
 
 def _iterate_stops(feed: Feed) -> Iterator[Row]:
