@@ -1,5 +1,11 @@
+import { randomUUID } from "expo-crypto";
 import { requeueRejectedWrites } from "@/lib/sync/queue";
-import { INITIAL_SYNC_STATE, syncStateSchema } from "@/lib/sync/state";
+import {
+  type CollectionName,
+  INITIAL_SYNC_STATE,
+  isKeyInCollection,
+  syncStateSchema,
+} from "@/lib/sync/state";
 import { createPersistedStore } from "./persistence";
 import { requestSync } from "./sync-status";
 
@@ -13,8 +19,13 @@ export function retrySync(): void {
   requestSync();
 }
 
-export function acknowledgeConflict(recordKey: string): void {
+export function acknowledgeConflicts(collection: CollectionName): void {
   useSyncStateStore.setState(({ conflictKeys }) => ({
-    conflictKeys: conflictKeys.filter((key) => key !== recordKey),
+    conflictKeys: conflictKeys.filter((key) => !isKeyInCollection(key, collection)),
   }));
+}
+
+/** An empty id stays empty, because it marks guest data that is not queued yet. */
+export function renewClientId(): void {
+  useSyncStateStore.setState(({ clientId }) => ({ clientId: clientId && randomUUID() }));
 }

@@ -7,7 +7,10 @@ interface SyncStatus {
   requestCount: number;
 }
 
-export const useSyncStatusStore = create<SyncStatus>(() => ({ lastOutcome: null, requestCount: 0 }));
+export const useSyncStatusStore = create<SyncStatus>(() => ({
+  lastOutcome: null,
+  requestCount: 0,
+}));
 
 export function requestSync(): void {
   useSyncStatusStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1 }));
