@@ -4,6 +4,8 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { AccountHost } from "@/components/account/account-host";
+import { ContentUpdater } from "@/components/audio/content-updater";
 import { AppTheme } from "@/components/shell/app-theme";
 import { BannerLayout } from "@/components/shell/banner-layout";
 import { ToastHost } from "@/components/shell/toast-host";
@@ -25,6 +27,7 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <AppTheme>
         <BottomSheetModalProvider>
+          <AccountHost />
           {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <BannerLayout>
@@ -40,6 +43,7 @@ export default function RootLayout() {
           </KeyboardAvoidingView>
         </BottomSheetModalProvider>
         <ToastHost />
+        <ContentUpdater />
       </AppTheme>
     </GestureHandlerRootView>
   );

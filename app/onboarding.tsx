@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Section } from "@/components/ui/section";
 import { updatePreferences } from "@/stores/preferences";
+import { openSignInPrompt } from "@/stores/sign-in-prompt";
 
 function finishOnboarding(): void {
   updatePreferences({ hasOnboarded: true });
@@ -23,6 +24,11 @@ export default function OnboardingScreen() {
         </Section>
       </ScreenScroll>
       <BottomBar>
+        <Button
+          variant="soft"
+          label={t("account.signIn.action")}
+          onPress={() => openSignInPrompt(finishOnboarding)}
+        />
         <Button
           label={t("onboarding.continueAsGuest")}
           layoutClassName="flex-1"

@@ -4,6 +4,7 @@ import { HomeHeader } from "@/components/home/home-header";
 import { PlanDayCard } from "@/components/home/plan-day-card";
 import { Shortcuts } from "@/components/home/shortcuts";
 import { TopPlaces } from "@/components/home/top-places";
+import { StreakCard } from "@/components/learn/streak-card";
 import { Screen } from "@/components/ui/screen";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -17,6 +18,7 @@ export default function HomeScreen() {
         <HomeHeader />
         <PlanDayCard />
         <Shortcuts />
+        <StreakCard />
         <TopPlaces />
       </ScreenScroll>
     </Screen>

@@ -1,4 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { AccountCard } from "@/components/account/account-card";
+import { AccountSection } from "@/components/account/account-section";
+import { SavedItems } from "@/components/account/saved-items";
+import { MapAppRow } from "@/components/directions/map-app-row";
+import { AboutRow } from "@/components/profile/about-row";
 import { AppearanceSection } from "@/components/profile/appearance-section";
 import { LanguageRow } from "@/components/profile/language-row";
 import { ListGroup } from "@/components/ui/list-row";
@@ -13,12 +18,17 @@ export default function ProfileScreen() {
     <Screen>
       <TabHeader title={t("common.tabs.profile")} />
       <ScreenScroll>
+        <AccountCard />
+        <SavedItems />
         <Section title={t("profile.settings")}>
           <ListGroup>
             <LanguageRow />
+            <MapAppRow />
           </ListGroup>
         </Section>
         <AppearanceSection />
+        <AboutRow />
+        <AccountSection />
       </ScreenScroll>
     </Screen>
   );

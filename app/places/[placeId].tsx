@@ -5,10 +5,12 @@ import { CoverPage } from "@/components/places/cover-page";
 import { CoverPageBoundary } from "@/components/places/cover-page-boundary";
 import { NearbyPlaces } from "@/components/places/nearby-places";
 import { PhotoGallery } from "@/components/places/photo-gallery";
+import { PlaceActions } from "@/components/places/place-actions";
 import { PlaceHeading } from "@/components/places/place-heading";
 import { PlaceSources } from "@/components/places/place-sources";
 import { PracticalInfo } from "@/components/places/practical-info";
 import { WeekHours } from "@/components/places/week-hours";
+import { RatingInput } from "@/components/ratings/rating-input";
 import { usePlace } from "@/hooks/usePlace";
 import { getPlaceCover } from "@/lib/covers/cover-art";
 
@@ -18,21 +20,25 @@ export default function PlaceScreen() {
   return (
     <CoverPageBoundary query={query}>
       {(place) => (
-        <CoverPage
-          title={place.name}
-          art={getPlaceCover(place)}
-          photoUrl={place.coverPhotoUrl}
-          actions={<BookmarkButton placeId={place.id} />}
-          onRefresh={query.refetch}
-        >
-          <PlaceHeading place={place} />
-          <PracticalInfo place={place} />
-          <AddressCard place={place} />
-          <WeekHours place={place} />
-          <PhotoGallery place={place} />
-          <NearbyPlaces places={place.nearby} />
-          <PlaceSources sources={place.sources} />
-        </CoverPage>
+        <>
+          <CoverPage
+            title={place.name}
+            art={getPlaceCover(place)}
+            photoUrl={place.coverPhotoUrl}
+            actions={<BookmarkButton placeId={place.id} />}
+            onRefresh={query.refetch}
+          >
+            <PlaceHeading place={place} />
+            <PracticalInfo place={place} />
+            <AddressCard place={place} />
+            <RatingInput targetType="place" targetId={place.id} />
+            <WeekHours place={place} />
+            <PhotoGallery place={place} />
+            <NearbyPlaces places={place.nearby} />
+            <PlaceSources sources={place.sources} />
+          </CoverPage>
+          <PlaceActions place={place} />
+        </>
       )}
     </CoverPageBoundary>
   );

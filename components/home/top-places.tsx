@@ -6,6 +6,7 @@ import { ErrorNotice } from "@/components/ui/error-notice";
 import { Section } from "@/components/ui/section";
 import { useTopPlaces } from "@/hooks/useTopPlaces";
 import { attachPlaceCovers } from "@/lib/places/covers";
+import { getPlaceCaption } from "@/lib/places/facts";
 import { replaceExploreFilters } from "@/stores/explore-filters";
 import { usePreferencesStore } from "@/stores/preferences";
 
@@ -35,11 +36,7 @@ export function TopPlaces() {
               art={art}
               photoUrl={place.coverPhotoUrl}
               title={place.name}
-              caption={
-                place.name === place.nameKo
-                  ? t(`places.categories.${place.category}`)
-                  : place.nameKo
-              }
+              caption={getPlaceCaption(place, t)}
               captionLanguage="ko"
               onPress={() => router.push(`/places/${place.id}`)}
             />

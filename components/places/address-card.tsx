@@ -1,9 +1,9 @@
+import { useRouter } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { KoreanText, Text } from "@/components/ui/text";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -13,14 +13,21 @@ interface AddressCardProps {
   place: PlaceDetail;
 }
 
-export function AddressCard({ place: { address, addressKo } }: AddressCardProps) {
+export function AddressCard({ place: { id, address, addressKo } }: AddressCardProps) {
   const { t } = useTranslation();
+  const router = useRouter();
   const copyText = useCopyText();
   return (
-    <Card className="flex-row items-center gap-2.5 py-3 pl-3.5 pr-1">
-      <Icon icon={MapPin} color="primary" />
+    <Card className="flex-row items-center gap-3 py-3 pl-3 pr-1">
+      <IconButton
+        variant="soft"
+        icon={MapPin}
+        iconSize={20}
+        label={t("places.showOnMap")}
+        onPress={() => router.push({ pathname: "/map", params: { placeId: id } })}
+      />
       <View className="flex-1">
-        <Text variant="label" size={14}>
+        <Text variant="label" size={14} language={address === addressKo ? "ko" : undefined}>
           {address}
         </Text>
         {address !== addressKo && (

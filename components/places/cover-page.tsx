@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { RefreshControl, View } from "react-native";
 import Animated, {
   interpolate,
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset,
+  useSharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackButton } from "@/components/ui/screen-header";
@@ -32,8 +32,8 @@ export function CoverPage({ title, art, photoUrl, actions, onRefresh, children }
   const insets = useSafeAreaInsets();
   const colors = useThemeColors();
   const refreshProps = usePullToRefresh(onRefresh);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], "clamp"),
   }));
@@ -48,7 +48,7 @@ export function CoverPage({ title, art, photoUrl, actions, onRefresh, children }
   return (
     <View className="flex-1">
       <Animated.ScrollView
-        ref={scrollRef}
+        onScroll={handleScroll}
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >

@@ -29,15 +29,10 @@ export function CoverTile({
   return (
     <Touchable layoutClassName="w-[148px]" onPress={onPress}>
       <PlaceImage art={art} photoUrl={photoUrl} className="mb-1.5 h-[104px]" />
-      <Text variant="label" numberOfLines={3}>
+      <Text variant="label" size={14}>
         {title}
       </Text>
-      <Text
-        variant="caption"
-        language={captionLanguage}
-        numberOfLines={2}
-        className="text-muted-foreground"
-      >
+      <Text variant="caption" language={captionLanguage} className="text-muted-foreground">
         {caption}
       </Text>
     </Touchable>

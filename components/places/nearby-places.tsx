@@ -4,6 +4,7 @@ import { Carousel } from "@/components/ui/carousel";
 import { Section } from "@/components/ui/section";
 import { useFormatters } from "@/hooks/useFormatters";
 import { attachPlaceCovers } from "@/lib/places/covers";
+import { getPlaceCaption } from "@/lib/places/facts";
 import type { PlaceDetail } from "@/lib/places/types";
 import { CoverTile } from "./cover-tile";
 
@@ -25,7 +26,7 @@ export function NearbyPlaces({ places }: NearbyPlacesProps) {
             art={art}
             photoUrl={place.coverPhotoUrl}
             title={place.name}
-            caption={`${formatDistance(place.distanceMeters)} · ${place.name === place.nameKo ? t(`places.categories.${place.category}`) : place.nameKo}`}
+            caption={`${getPlaceCaption(place, t)}\n${formatDistance(place.distanceMeters)}`}
             onPress={() => router.push(`/places/${place.id}`)}
           />
         ))}

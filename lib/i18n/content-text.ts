@@ -1,6 +1,6 @@
 import { FALLBACK_LANGUAGE, type Language } from "./languages";
 
-export type TextDomain = "lessons" | "phrases" | "dialogues" | "help";
+export type TextDomain = "lessons" | "phrases" | "dialogues" | "help" | "themes" | "routes";
 
 /** The shape of every file under content/text: record id, then field, then text. */
 export type TextTable = Record<string, Record<string, string>>;
@@ -11,7 +11,7 @@ export type GetText = (recordId: string, field: string) => string;
 const textFiles = require.context(
   "../../content/text",
   true,
-  /\/(lessons|phrases|dialogues|help)\.json$/,
+  /\/(lessons|phrases|dialogues|help|themes|routes)\.json$/,
 );
 const textFilePaths = new Set(textFiles.keys());
 
