@@ -1,0 +1,59 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Section } from "@/components/ui/section";
+import { useLearningContent } from "@/hooks/useLearningContent";
+import { listConfusableLetters } from "@/lib/hangul/letter-quiz";
+import type { Letter } from "@/lib/learning/content";
+import { getLessonPath } from "@/lib/learning/course";
+import { LetterGrid } from "./letter-grid";
+
+const NEIGHBORS = [
+  { direction: "previous", offset: -1 },
+  { direction: "next", offset: 1 },
+] as const;
+
+interface RelatedLettersProps {
+  letter: Letter;
+}
+
+export function ConfusableLetters({ letter }: RelatedLettersProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { lettersById } = useLearningContent();
+  return (
+    <Section title={t("hangul.letter.confusables")}>
+      <LetterGrid
+        letters={listConfusableLetters(letter, lettersById)}
+        onSelect={(id) => router.push(getLessonPath("letter", id))}
+      />
+    </Section>
+  );
+}
+
+export function NeighborLetters({ letter }: RelatedLettersProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { letters } = useLearningContent();
+  const letterIndex = letters.findIndex(({ id }) => id === letter.id);
+  return (
+    <View className="flex-row gap-2">
+      {NEIGHBORS.map(({ direction, offset }) => {
+        const neighbor = letters[letterIndex + offset];
+        return (
+          neighbor && (
+            <Button
+              key={direction}
+              variant="ghost"
+              label={t(`hangul.letter.neighbors.${direction}`, { letter: neighbor.letter })}
+              layoutClassName="flex-1"
+              className="border border-border bg-card"
+              onPress={() => router.setParams({ letterId: neighbor.id })}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import Flame from "lucide-react-native/icons/flame";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconBadge } from "@/components/ui/icon-badge";
+import { Text } from "@/components/ui/text";
+import { useLocalDay } from "@/hooks/useLocalDay";
+import { useStreak } from "@/hooks/useStreak";
+import { usePracticeDatesStore } from "@/stores/practice-dates";
+
+interface StreakSummaryProps {
+  /** Replaces the line that says whether today is done. */
+  caption?: string;
+}
+
+export function StreakSummary({ caption }: StreakSummaryProps) {
+  const { t } = useTranslation();
+  const { currentDayCount } = useStreak();
+  const { date } = useLocalDay();
+  const todayStatus = usePracticeDatesStore(({ practiceDates }) =>
+    practiceDates[date] ? "done" : "pending",
+  );
+  const hasStreak = currentDayCount > 0;
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconBadge icon={Flame} />
+      <View className="flex-1">
+        <Text variant="label">
+          {hasStreak
+            ? t("learn.streak.length", { count: currentDayCount })
+            : t("learn.streak.start")}
+        </Text>
+        <Text variant="caption" className="text-muted-foreground">
+          {caption ?? t(`learn.streak.captions.${hasStreak ? todayStatus : "none"}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
