@@ -6,6 +6,7 @@ from sqlmodel import Session
 
 from nadeuri.core.clock import get_season, parse_clock_time
 from nadeuri.places.catalog import Place, get_place_catalog
+from nadeuri.plans.opening import list_visit_intervals
 from nadeuri.plans.presentation import build_plan_place
 from nadeuri.plans.reasons import get_role
 from nadeuri.plans.schemas import AlternativePlace, AlternativesRequest
@@ -37,7 +38,7 @@ def list_alternatives(session: Session, request: AlternativesRequest) -> list[Al
         and _can_replace(place, original, role)
         and _is_open(place, request)
     ]
-    matches.sort(key=lambda match: -_score_alternative(*match, original, request))
+    matches.sort(key=lambda match: -_score_alternative(original, request, *match))
     return [
         AlternativePlace(
             place=build_plan_place(place, [request.date], request.lang),
@@ -62,7 +63,9 @@ def _is_open(place: Place, request: AlternativesRequest) -> bool:
     if request.arrival_time:
         arrival_minute = parse_clock_time(request.arrival_time)
         limit = Window(arrival_minute, arrival_minute + MAX_WAIT_MINUTES, NO_LIMIT_MINUTE)
-    return bool(list_open_windows(place, request.date, place.visit_minutes, limit))
+    return bool(
+        list_open_windows(list_visit_intervals(place, request.date), place.visit_minutes, limit)
+    )
 
 
 def _score_similarity(place: Place, original: Place) -> int:
@@ -71,7 +74,7 @@ def _score_similarity(place: Place, original: Place) -> int:
 
 
 def _score_alternative(
-    place: Place, distance_meters: float, original: Place, request: AlternativesRequest
+    original: Place, request: AlternativesRequest, place: Place, distance_meters: float
 ) -> float:
     return (
         _score_similarity(place, original)

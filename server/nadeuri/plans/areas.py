@@ -14,14 +14,18 @@ from nadeuri.plans.traits import get_point, is_best_after_dark
 from nadeuri.plans.visits import list_visits
 
 POINTS_PER_KM = 4
-CENTER_POINTS_PER_KM = 7
+CENTER_POINTS_PER_KM = 12
+MAX_HIGHLIGHT_DELAY_MINUTES = 90
+AREA_POINTS_PER_KM = 1.5
 SURROUNDINGS_WEIGHT = 0.5
-COMPARED_HIGHLIGHT_COUNT = 12
+# A sight above the cutoff gets into the trip on some day, so its margin earns little detour today.
+LATER_DAY_DISCOUNT = 0.5
+COMPARED_HIGHLIGHT_COUNT = 8
 MIN_HIGHLIGHT_SPACING_KM = 1
 SHORTLISTED_SIGHT_COUNT = 18
 SHORTLISTED_MEAL_COUNT = 6
 
-ROLE_POINTS = {Role.LUNCH: 60, Role.SUNSET: 8, Role.NIGHT_VIEW: 6}
+ROLE_POINTS = {Role.LUNCH: 100, Role.SUNSET: 8, Role.NIGHT_VIEW: 6}
 DAYTIME_NIGHT_VIEW_POINTS = -25
 
 
@@ -38,29 +42,38 @@ class Area(NamedTuple):
 class AreaFinder:
     """Resolves opening hours only for the places that reach a shortlist."""
 
-    def __init__(self, pool: PlacePool, scores: FloatArray, frame: DayFrame) -> None:
+    def __init__(
+        self, pool: PlacePool, scores: FloatArray, frame: DayFrame, remaining_day_count: int
+    ) -> None:
         self._pool = pool
         self._scores = scores
         self._frame = frame
         self._sight_scores = np.where(pool.is_meal_only, EXCLUDED, scores)
         self._meal_scores = np.where(pool.serves_meals, scores, EXCLUDED)
+        self._cutoff_score = _find_cutoff_score(
+            self._sight_scores, remaining_day_count * (frame.pace.min_stop_count - 1)
+        )
         self._candidates_by_index: dict[int, list[Candidate]] = {}
 
     def iterate_areas(self) -> Iterator[Area]:
         """Yield the most promising area first."""
         yielded_indexes: list[int] = []
-        for index in self._rank_highlights():
+        for index in self._iterate_highlights():
             distances_km = self._compute_distances_km(index)
             if all(distances_km[yielded_indexes] >= MIN_HIGHLIGHT_SPACING_KM):
                 yielded_indexes.append(index)
-                yield Area(self._list_candidates(index), self._build_shortlist(distances_km))
+                yield Area(
+                    self._list_highlight_candidates(index), self._build_shortlist(distances_km)
+                )
 
-    def _rank_highlights(self) -> list[int]:
+    def _iterate_highlights(self) -> Iterator[int]:
         scores = self._sight_scores
         if center := self._frame.center:
             scores = scores - CENTER_POINTS_PER_KM * self._pool.compute_distances_km(center)
-        indexes = islice(self._iterate_open_indexes(scores), COMPARED_HIGHLIGHT_COUNT)
-        return sorted(indexes, key=lambda index: -scores[index] - self._score_surroundings(index))
+        eligible = filter(self._list_highlight_candidates, self._iterate_open_indexes(scores))
+        while batch := list(islice(eligible, COMPARED_HIGHLIGHT_COUNT)):
+            batch.sort(key=lambda index: -scores[index] - self._score_surroundings(index))
+            yield from batch
 
     def _score_surroundings(self, index: int) -> float:
         """Return the mean score of the sights that would fill the day, net of their distance."""
@@ -75,7 +88,9 @@ class AreaFinder:
         meals = self._iterate_open_indexes(self._meal_scores - 2 * distance_points)
         indexes = {*islice(sights, SHORTLISTED_SIGHT_COUNT), *islice(meals, SHORTLISTED_MEAL_COUNT)}
         return [
-            candidate for index in sorted(indexes) for candidate in self._list_candidates(index)
+            Candidate(visit, score - AREA_POINTS_PER_KM * float(distances_km[index]))
+            for index in sorted(indexes)
+            for visit, score in self._list_candidates(index)
         ]
 
     def _iterate_open_indexes(self, scores: FloatArray) -> Iterator[int]:
@@ -86,16 +101,33 @@ class AreaFinder:
             if self._list_candidates(index):
                 yield index
 
+    def _list_highlight_candidates(self, index: int) -> list[Candidate]:
+        """A day that starts at the user's position is built on a visit that can start soon."""
+        start = self._frame.timeline.start
+        deadline = start.earliest_departure + MAX_HIGHLIGHT_DELAY_MINUTES
+        return [
+            candidate
+            for candidate in self._list_candidates(index)
+            if start.point is None or candidate.visit.windows[0].earliest_start <= deadline
+        ]
+
     def _list_candidates(self, index: int) -> list[Candidate]:
         if index not in self._candidates_by_index:
+            score = float(self._scores[index])
+            score -= LATER_DAY_DISCOUNT * max(score - self._cutoff_score, 0)
             self._candidates_by_index[index] = [
-                Candidate(visit, float(self._scores[index]) + _score_role(visit))
+                Candidate(visit, score + _score_role(visit))
                 for visit in list_visits(self._pool.places[index], self._frame)
             ]
         return self._candidates_by_index[index]
 
     def _compute_distances_km(self, index: int) -> FloatArray:
         return self._pool.compute_distances_km(get_point(self._pool.places[index]))
+
+
+def _find_cutoff_score(scores: FloatArray, sight_count: int) -> float:
+    """Return the lowest of the `sight_count` best scores."""
+    return float(min(np.sort(scores[scores > EXCLUDED])[-sight_count:], default=0))
 
 
 def _score_role(visit: Visit) -> float:

@@ -6,6 +6,7 @@ from sqlmodel import Session
 
 from nadeuri.core.clock import parse_clock_time
 from nadeuri.places.catalog import Place, get_place_catalog
+from nadeuri.plans.opening import list_visit_intervals
 from nadeuri.plans.ordering import find_best_order
 from nadeuri.plans.reasons import get_role
 from nadeuri.plans.schemas import BestOrder, BestOrderRequest, StopToOrder
@@ -33,14 +34,14 @@ def order_stops(session: Session, request: BestOrderRequest) -> BestOrder:
         for timed_roles in TIMED_ROLE_SETS
     ]
     indexes = _find_stop_indexes(attempts, timeline)
-    untimed_visits = attempts[-1]
-    before = timeline.trace_visits(untimed_visits)[-1]
-    after = timeline.trace_visits(untimed_visits[index] for index in indexes)[-1]
+    visits = attempts[-1]
+    ordered_visits = [visits[index] for index in indexes]
+    travel_minutes = timeline.sum_travel_minutes(visit.point for visit in ordered_visits)
     return BestOrder(
         stop_indexes=indexes,
-        travel_minutes=after.travel_minutes,
-        saved_minutes=before.travel_minutes - after.travel_minutes,
-        conflict_count=after.conflict_count,
+        travel_minutes=travel_minutes,
+        saved_minutes=timeline.sum_travel_minutes(visit.point for visit in visits) - travel_minutes,
+        conflict_count=timeline.trace_visits(ordered_visits)[-1].conflict_count,
     )
 
 
@@ -61,5 +62,5 @@ def _build_visit(place: Place, stop: StopToOrder, day: date, timed_roles: frozen
         # The app waits only for earliestStart and the opening time, so the role sets no wait.
         role_window = get_role_window(place, role, day, minutes)
         limit = role_window._replace(earliest_start=limit.earliest_start)
-    windows = list_open_windows(place, day, minutes, limit)
+    windows = list_open_windows(list_visit_intervals(place, day), minutes, limit)
     return Visit(place, get_point(place), role, minutes, minutes, windows)

@@ -11,6 +11,7 @@ from nadeuri.routing.footpaths import Point
 from nadeuri.weather.conditions import DayWeather
 
 EARLIEST_START_MINUTE = parse_clock_time("08:00")
+LATE_START_MINUTE = parse_clock_time("19:00")
 LATEST_END_MINUTE = parse_clock_time("23:55")
 # A day that starts in the evening may end after its pace's end_minute.
 MIN_DAY_MINUTES = 240
@@ -44,6 +45,10 @@ class DayFrame:
     timeline: Timeline
     window: Window
     required_stop_count: int
+
+    @property
+    def starts_late(self) -> bool:
+        return self.window.earliest_start >= LATE_START_MINUTE
 
 
 def build_day_frame(

@@ -40,6 +40,6 @@ def _build_visit(place: Place, frame: DayFrame) -> Visit:
     stays_open_overnight = all(
         list_visit_intervals(place, day) == ALL_DAY_INTERVALS for day in list_dates(frame.date, 2)
     )
-    open_windows = list_open_windows(place, frame.date, minutes, ANY_TIME)
+    open_windows = list_open_windows(list_visit_intervals(place, frame.date), minutes, ANY_TIME)
     windows = (ANY_TIME,) if stays_open_overnight else open_windows
     return Visit(place, get_point(place), Role.FALLBACK, minutes, minutes, windows)

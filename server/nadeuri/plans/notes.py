@@ -1,6 +1,5 @@
 """What a traveler should know about a planned day."""
 
-from nadeuri.core.clock import parse_clock_time
 from nadeuri.core.enums import Region
 from nadeuri.plans.enums import NoteCode
 from nadeuri.plans.planner import PlannedDay
@@ -9,7 +8,6 @@ from nadeuri.plans.timeline import Role
 from nadeuri.plans.windows import MEAL_WINDOWS
 from nadeuri.weather.conditions import Condition
 
-LATE_START_MINUTE = parse_clock_time("19:00")
 WEATHER_NOTES = {
     Condition.RAIN: NoteCode.RAIN,
     Condition.RAINY_SEASON: NoteCode.RAINY_SEASON,
@@ -21,7 +19,7 @@ WEATHER_NOTES = {
 def list_day_notes(day: PlannedDay, region: Region) -> list[PlanNote]:
     frame = day.frame
     applies_by_code = {
-        NoteCode.LATE_START: frame.window.earliest_start >= LATE_START_MINUTE,
+        NoteCode.LATE_START: frame.starts_late,
         NoteCode.NO_FORECAST: frame.weather.is_seasonal,
         **{code: frame.weather.condition is condition for condition, code in WEATHER_NOTES.items()},
         NoteCode.FEWER_STOPS: len(day.stops) < frame.pace.min_stop_count,

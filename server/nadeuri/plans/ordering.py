@@ -33,7 +33,7 @@ class _OrderSearch:
         self._min_inbound_minutes = {
             visit: min(
                 (
-                    timeline.get_travel_minutes(other.point, visit.point)
+                    timeline.get_travel(other.point, visit.point).cost
                     for other in visits
                     if other is not visit
                 ),
@@ -62,7 +62,7 @@ class _OrderSearch:
         return (
             CONFLICT_COST * progress.conflict_count
             + self._idle_minute_cost * progress.idle_minutes
-            + progress.travel_minutes
+            + progress.travel_cost
         )
 
     def _compute_lower_bound(self, remaining: tuple[Visit, ...], progress: Progress) -> int:

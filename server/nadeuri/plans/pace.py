@@ -9,6 +9,7 @@ class PaceProfile(NamedTuple):
     max_stop_count: int
     earliest_start_minute: int
     latest_start_minute: int
+    target_end_minute: int
     end_minute: int
     visit_length_factor: float
 
@@ -19,7 +20,8 @@ PACE_PROFILES = {
         max_stop_count=3,
         earliest_start_minute=parse_clock_time("10:00"),
         latest_start_minute=parse_clock_time("12:30"),
-        end_minute=parse_clock_time("20:30"),
+        target_end_minute=parse_clock_time("16:00"),
+        end_minute=parse_clock_time("21:30"),
         visit_length_factor=1.2,
     ),
     Pace.NORMAL: PaceProfile(
@@ -27,6 +29,7 @@ PACE_PROFILES = {
         max_stop_count=5,
         earliest_start_minute=parse_clock_time("09:30"),
         latest_start_minute=parse_clock_time("11:00"),
+        target_end_minute=parse_clock_time("17:00"),
         end_minute=parse_clock_time("21:30"),
         visit_length_factor=1.0,
     ),
@@ -35,6 +38,7 @@ PACE_PROFILES = {
         max_stop_count=7,
         earliest_start_minute=parse_clock_time("08:30"),
         latest_start_minute=parse_clock_time("10:00"),
+        target_end_minute=parse_clock_time("18:00"),
         end_minute=parse_clock_time("22:00"),
         visit_length_factor=0.85,
     ),

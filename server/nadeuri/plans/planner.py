@@ -24,11 +24,15 @@ MAX_SEED_POINTS = 14
 PREFERRED_PLACE_POINTS = 30
 # With fewer unused places per remaining stop, a day takes only its pace's minimum.
 MIN_PLACES_PER_STOP = 2
-# (number of areas to try, limits). Later passes accept longer rides and favor shorter visits.
+# Later passes run only while every draft has a shortfall.
 SELECTION_PASSES = (
-    (3, SelectionLimits(max_ride_minutes=50, points_per_visit_minute=0)),
-    (5, SelectionLimits(max_ride_minutes=70, points_per_visit_minute=0.2)),
-    (12, SelectionLimits(max_ride_minutes=100, points_per_visit_minute=0.6)),
+    SelectionLimits(area_count=4, max_ride_minutes=65, points_per_visit_minute=0),
+    SelectionLimits(
+        area_count=10, max_ride_minutes=75, points_per_visit_minute=0.4, shortens_visits=True
+    ),
+    SelectionLimits(
+        area_count=40, max_ride_minutes=120, points_per_visit_minute=0.9, shortens_visits=True
+    ),
 )
 
 
@@ -62,11 +66,14 @@ def plan_days(
         start = DayStart() if days else first_start
         frame = build_day_frame(day, weather, preferences.pace, start, get_travel_time)
         scores = _score_places(pool, preferences, frame, used_ids)
-        max_stop_count = _limit_stop_count(scores, frame, len(weather_by_date) - len(days))
-        visits = _choose_visits(AreaFinder(pool, scores, frame), frame, max_stop_count)
+        remaining_day_count = len(weather_by_date) - len(days)
+        max_stop_count = _limit_stop_count(scores, frame, remaining_day_count)
+        finder = AreaFinder(pool, scores, frame, remaining_day_count)
+        visits = find_best_order(_choose_visits(finder, frame, max_stop_count), frame.timeline)
         visits = visits or [_get_fallback_visit(pool, frame, used_ids)]
         used_ids.update(visit.place.id for visit in visits)
-        days.append(PlannedDay(frame, schedule_visits(visits, frame.timeline)))
+        stops = schedule_visits(visits, frame.timeline, frame.pace.target_end_minute)
+        days.append(PlannedDay(frame, stops))
     return days
 
 
@@ -86,9 +93,13 @@ def _score_places(
 
 
 def _limit_stop_count(scores: FloatArray, frame: DayFrame, remaining_day_count: int) -> int:
-    needed_count = MIN_PLACES_PER_STOP * frame.pace.max_stop_count * remaining_day_count
-    is_scarce = remaining_day_count > 1 and np.count_nonzero(scores > EXCLUDED) < needed_count
-    return frame.pace.min_stop_count if is_scarce else frame.pace.max_stop_count
+    places_per_day = int(np.count_nonzero(scores > EXCLUDED)) // remaining_day_count
+    if (
+        remaining_day_count == 1
+        or places_per_day >= MIN_PLACES_PER_STOP * frame.pace.max_stop_count
+    ):
+        return frame.pace.max_stop_count
+    return min(frame.pace.min_stop_count, max(places_per_day, 1))
 
 
 def _choose_visits(finder: AreaFinder, frame: DayFrame, max_stop_count: int) -> list[Visit]:
@@ -104,10 +115,9 @@ def _choose_visits(finder: AreaFinder, frame: DayFrame, max_stop_count: int) -> 
 def _iterate_drafts(
     finder: AreaFinder, frame: DayFrame, max_stop_count: int
 ) -> Iterator[list[Visit]]:
-    for area_count, limits in SELECTION_PASSES:
-        for area in islice(finder.iterate_areas(), area_count):
-            visits = select_visits(area, frame, limits, max_stop_count)
-            yield find_best_order(visits, frame.timeline)
+    for limits in SELECTION_PASSES:
+        for area in islice(finder.iterate_areas(), limits.area_count):
+            yield select_visits(area, frame, limits, max_stop_count)
 
 
 def _measure_shortfall(visits: list[Visit], frame: DayFrame) -> Shortfall:

@@ -15,7 +15,7 @@ from nadeuri.places.catalog import Place, PlaceCatalog, get_place_catalog
 from nadeuri.places.enums import Setting
 from nadeuri.plans.enums import Budget
 from nadeuri.plans.scoring import score_base, score_budget, score_season, score_weather
-from nadeuri.plans.traits import is_meal_only, needs_daylight, serves_meals
+from nadeuri.plans.traits import is_meal_only, serves_meals
 from nadeuri.routing.footpaths import Point
 from nadeuri.weather.conditions import Condition
 
@@ -36,7 +36,6 @@ class PlacePool:
         ]
         self.serves_meals = self._build_mask(serves_meals)
         self.is_meal_only = self._build_mask(is_meal_only)
-        self.needs_daylight = self._build_mask(needs_daylight)
         self.is_outdoor = self._build_mask(lambda place: place.setting is Setting.OUTDOOR)
         self._indexes_by_id = {place.id: index for index, place in enumerate(self.places)}
         self._lats = np.array([place.lat for place in self.places])

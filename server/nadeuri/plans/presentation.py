@@ -7,9 +7,7 @@ from datetime import date
 from nadeuri.core.clock import format_clock_time
 from nadeuri.core.enums import Language
 from nadeuri.places.catalog import Place
-from nadeuri.places.schedule import DaySchedule
-from nadeuri.places.schemas import ScheduleDay
-from nadeuri.places.summaries import _format_interval
+from nadeuri.places.summaries import format_schedule_day
 from nadeuri.plans.enums import Budget
 from nadeuri.plans.opening import resolve_visit_schedule
 from nadeuri.plans.planner import PlannedDay
@@ -21,10 +19,8 @@ from nadeuri.routing.footpaths import Point
 from nadeuri.routing.schemas import Journey
 from nadeuri.routing.travel_times import TravelTimes
 
-
-def format_schedule_day(schedule: DaySchedule, day: date) -> ScheduleDay:
-    intervals = [_format_interval(interval) for interval in schedule.intervals]
-    return ScheduleDay(date=day, status=schedule.status, intervals=intervals)
+# Most places share their hours with others, so a trip has few distinct schedule days.
+_format_schedule_day = lru_cache(maxsize=2048)(format_schedule_day)
 
 
 def build_plan_place(place: Place, dates: Sequence[date], language: Language) -> PlanPlace:
@@ -42,7 +38,7 @@ def build_plan_place(place: Place, dates: Sequence[date], language: Language) ->
         cover_photo_url=place.cover_photo_url,
         visit_minutes=place.visit_minutes,
         is_archived=place.archived,
-        schedule=[format_schedule_day(resolve_visit_schedule(place, day), day) for day in dates],
+        schedule=[_format_schedule_day(resolve_visit_schedule(place, day), day) for day in dates],
     )
 
 
@@ -93,8 +89,8 @@ def _find_earliest_start(day: PlannedDay, index: int) -> int | None:
     visit, arrival_minute, _ = day.stops[index]
     if index > 0:
         previous = day.stops[index - 1]
-        travel_minutes = day.frame.timeline.get_travel_minutes(previous.visit.point, visit.point)
-        if arrival_minute > round_up_to_step(previous.departure_minute + travel_minutes):
+        travel = day.frame.timeline.get_travel(previous.visit.point, visit.point)
+        if arrival_minute > round_up_to_step(previous.departure_minute + travel.minutes):
             return arrival_minute
     if visit.role not in ROLE_REASONS:
         return None

@@ -82,12 +82,8 @@ def _get_distance_reason(day: PlannedDay, index: int) -> ReasonCode:
     timeline = day.frame.timeline
     origin = timeline.start.point
     points = [stop.visit.point for stop in day.stops[max(index - 1, 0) : index + 2]]
-    if (
-        index == 0
-        and origin
-        and timeline.get_travel_minutes(origin, points[0]) <= MAX_NEARBY_MINUTES
-    ):
+    if index == 0 and origin and timeline.get_travel(origin, points[0]).cost <= MAX_NEARBY_MINUTES:
         return ReasonCode.NEAR_START
-    if any(timeline.get_travel_minutes(*pair) <= MAX_NEARBY_MINUTES for pair in pairwise(points)):
+    if any(timeline.get_travel(*pair).cost <= MAX_NEARBY_MINUTES for pair in pairwise(points)):
         return ReasonCode.NEARBY
     return ReasonCode.RECOMMENDED

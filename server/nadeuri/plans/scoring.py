@@ -13,6 +13,7 @@ from nadeuri.weather.conditions import Condition
 EXCLUDED = -inf
 BORROWED_POINTS = -45
 UNKNOWN_HOURS_POINTS = -10
+UNKNOWN_SHOWTIME_POINTS = -35
 BOOKING_NEEDED_POINTS = -15
 
 IN_SEASON_POINTS = 5
@@ -50,7 +51,8 @@ def score_base(place: Place, region: Region) -> float:
     else:
         score += BORROWED_POINTS
     if place.hours.kind is HoursKind.UNKNOWN:
-        score += UNKNOWN_HOURS_POINTS
+        is_venue = place.category is Category.ENTERTAINMENT
+        score += UNKNOWN_SHOWTIME_POINTS if is_venue else UNKNOWN_HOURS_POINTS
     if place.booking_needed:
         score += BOOKING_NEEDED_POINTS
     return score

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Iterator
+from itertools import pairwise
 from math import inf
 from typing import NamedTuple
 
@@ -11,9 +12,14 @@ from nadeuri.plans.areas import Area, Candidate
 from nadeuri.plans.day import DayFrame
 from nadeuri.plans.timeline import Progress, Role, Visit
 from nadeuri.plans.traits import is_trail
+from nadeuri.plans.visits import shorten_visit
 from nadeuri.plans.windows import MEAL_WINDOWS
 
 POINTS_PER_TRAVEL_MINUTE = 0.9
+POINTS_PER_UNUSED_MINUTE = 0.1
+# A stop overruns if it takes more than an even share of what remains of MAX_BUSY_MINUTES.
+POINTS_PER_OVERRUN_MINUTE = 0.35
+MAX_BUSY_MINUTES = 660
 POINTS_PER_IDLE_MINUTE = 1.5
 # Idle time that each stop yet to be selected is expected to fill.
 FILLABLE_MINUTES_PER_STOP = 85
@@ -28,14 +34,18 @@ ONCE_A_DAY_CATEGORIES = frozenset({Category.CAFE, Category.SPA, Category.THEME_P
 
 
 class SelectionLimits(NamedTuple):
+    area_count: int
     max_ride_minutes: int
     points_per_visit_minute: float
+    shortens_visits: bool = False
 
 
 def select_visits(
     area: Area, frame: DayFrame, limits: SelectionLimits, max_stop_count: int
 ) -> list[Visit]:
     """Return visits in a feasible order. They include the highlight, or else are empty."""
+    if limits.shortens_visits:
+        area = Area(*map(_shorten_candidates, area))
     visits: list[Visit] = []
     while len(visits) < max_stop_count:
         draft = DayDraft(visits, frame, limits, max_stop_count)
@@ -57,10 +67,14 @@ class DayDraft:
         self._limits = limits
         self._later_stop_count = max_stop_count - len(visits) - 1
         self._trace = frame.timeline.trace_visits(visits)
+        self._gaps = list(pairwise([*self._trace, self._trace[-1]._replace(point=None)]))
         self._place_ids = {visit.place.id for visit in visits}
         self._meals = [visit.role for visit in visits if visit.role in MEAL_WINDOWS]
         self._categories = Counter(visit.place.category for visit in visits)
         self._trail_minutes = sum(visit.min_minutes for visit in visits if is_trail(visit.place))
+        busy_minutes = self._trace[-1].travel_cost + sum(visit.min_minutes for visit in visits)
+        missing_stop_count = max(frame.required_stop_count - len(visits), 1)
+        self._minutes_per_stop = (MAX_BUSY_MINUTES - busy_minutes) / missing_stop_count
         self._lacks_dinner = (
             Role.DINNER not in self._meals and frame.window.earliest_start < DINNER_OVERDUE_MINUTE
         )
@@ -68,7 +82,7 @@ class DayDraft:
     def insert_best_candidate(self, candidates: list[Candidate]) -> list[Visit] | None:
         """Return the visits with one more, or None if none fits or is worth its detour."""
         is_optional = (
-            len(self._visits) >= self._frame.pace.min_stop_count
+            len(self._visits) >= self._frame.required_stop_count
             and not self._trace[-1].idle_minutes
         )
         best_gain = MIN_OPTIONAL_STOP_GAIN if is_optional else -inf
@@ -77,7 +91,7 @@ class DayDraft:
             if value <= best_gain:
                 break
             for index, detour_minutes in self._iterate_detours(visit):
-                gain = value - POINTS_PER_TRAVEL_MINUTE * detour_minutes
+                gain = value - self._compute_detour_cost(visit, detour_minutes)
                 if gain > best_gain:
                     gain -= self._compute_timing_cost(visit, index)
                 if gain > best_gain:
@@ -112,16 +126,26 @@ class DayDraft:
 
     def _iterate_detours(self, visit: Visit) -> Iterator[tuple[int, int]]:
         """Yield (index, added travel minutes) for each index at which `visit` may be inserted."""
-        get_travel_minutes = self._frame.timeline.get_travel_minutes
-        for index, progress in enumerate(self._trace):
-            if progress.earliest_departure > visit.windows[-1].latest_start:
+        get_travel = self._frame.timeline.get_travel
+        max_ride_minutes = self._limits.max_ride_minutes
+        latest_start = visit.windows[-1].latest_start
+        for index, (before, after) in enumerate(self._gaps):
+            if before.earliest_departure > latest_start:
                 return
-            next_point = self._visits[index].point if index < len(self._visits) else None
-            inbound = get_travel_minutes(progress.point, visit.point)
-            outbound = get_travel_minutes(visit.point, next_point)
-            replaced = get_travel_minutes(progress.point, next_point)
-            if max(inbound, outbound) <= self._limits.max_ride_minutes:
-                yield index, max(inbound + outbound - replaced, 0)
+            inbound = get_travel(before.point, visit.point).cost
+            if inbound > max_ride_minutes:
+                continue
+            outbound = get_travel(visit.point, after.point).cost
+            if outbound <= max_ride_minutes:
+                yield index, max(inbound + outbound - (after.travel_cost - before.travel_cost), 0)
+
+    def _compute_detour_cost(self, visit: Visit, detour_minutes: int) -> float:
+        # The minutes by which a detour exceeds the visit itself count twice.
+        travel_minutes = detour_minutes + max(detour_minutes - visit.min_minutes, 0)
+        overrun_minutes = max(detour_minutes + visit.min_minutes - self._minutes_per_stop, 0)
+        return (
+            POINTS_PER_TRAVEL_MINUTE * travel_minutes + POINTS_PER_OVERRUN_MINUTE * overrun_minutes
+        )
 
     def _compute_timing_cost(self, visit: Visit, index: int) -> float:
         progress = self._trace[index]
@@ -131,12 +155,18 @@ class DayDraft:
                 return inf
         fillable_minutes = FILLABLE_MINUTES_PER_STOP * self._later_stop_count
         idle_cost = POINTS_PER_IDLE_MINUTE * max(progress.idle_minutes - fillable_minutes, 0)
-        return idle_cost + (DINNER_POINTS if self._misses_dinner(visit, progress) else 0)
-
-    def _misses_dinner(self, visit: Visit, end: Progress) -> bool:
-        return (
-            self._lacks_dinner
-            and self._later_stop_count == 0
-            and visit.role is not Role.DINNER
-            and end.earliest_departure > DINNER_OVERDUE_MINUTE
+        return idle_cost + (
+            0 if self._later_stop_count else self._compute_end_cost(visit, progress)
         )
+
+    def _compute_end_cost(self, visit: Visit, end: Progress) -> float:
+        """Penalize a full day that runs late without dinner, or that ends early."""
+        misses_dinner = self._lacks_dinner and visit.role is not Role.DINNER
+        if misses_dinner and end.earliest_departure > DINNER_OVERDUE_MINUTE:
+            return DINNER_POINTS
+        unused_minutes = max(self._frame.pace.target_end_minute - end.earliest_departure, 0)
+        return POINTS_PER_UNUSED_MINUTE * unused_minutes
+
+
+def _shorten_candidates(candidates: list[Candidate]) -> list[Candidate]:
+    return [Candidate(shorten_visit(visit), score) for visit, score in candidates]

@@ -32,6 +32,14 @@ def is_meal_only(place: Place) -> bool:
     return place.category is Category.FOOD or (serves_meals(place) and place.price_level > 0)
 
 
+def is_night_market(place: Place) -> bool:
+    return (
+        place.category is not Category.FOOD
+        and Tag.NIGHTLIFE in place.tags
+        and TimeOfDay.MORNING not in place.times_of_day
+    )
+
+
 def has_fixed_length(place: Place) -> bool:
     return (
         place.category in FIXED_LENGTH_CATEGORIES
