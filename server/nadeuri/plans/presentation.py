@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 
 from nadeuri.core.clock import format_clock_time
 from nadeuri.core.enums import Language
