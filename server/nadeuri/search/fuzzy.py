@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Callable, Iterable
 
 from anyascii import anyascii
 from rapidfuzz import process
@@ -49,15 +49,19 @@ def build_sound_key(text: str) -> str:
 class FuzzyTable:
     """Compares a key only with keys of similar length that share its first or last two letters."""
 
-    def __init__(self, values: Mapping[str, str]) -> None:
-        self._values = values
+    def __init__(self, words: Iterable[str], build_key: Callable[[str], str]) -> None:
+        self._build_key = build_key
+        self._words_by_key: dict[str, str] = {}
+        for word in dict.fromkeys(words):
+            self._words_by_key.setdefault(build_key(word), word)
         self._buckets: dict[tuple[str, int], list[str]] = defaultdict(list)
-        for key in values:
+        for key in self._words_by_key:
             for affix in _list_affixes(key):
                 self._buckets[affix, len(key)].append(key)
 
-    def find_closest(self, key: str) -> tuple[int, str] | None:
-        """Return (edit count, value) of the closest key within the limits of MIN_KEY_LENGTHS."""
+    def find_closest(self, word: str) -> tuple[int, str] | None:
+        """Return (edit count, word) of the closest key within the limits of MIN_KEY_LENGTHS."""
+        key = self._build_key(word)
         max_edits = sum(len(key) >= length for length in MIN_KEY_LENGTHS) - 1
         candidates: list[str] = []
         for affix in _list_affixes(key):
@@ -66,7 +70,7 @@ class FuzzyTable:
         if not candidates:
             return None
         match = process.extractOne(key, candidates, scorer=OSA.distance, score_cutoff=max_edits)
-        return (int(match[1]), self._values[match[0]]) if match else None
+        return (int(match[1]), self._words_by_key[match[0]]) if match else None
 
 
 def _list_affixes(key: str) -> tuple[str, str]:

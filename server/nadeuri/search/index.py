@@ -56,7 +56,9 @@ class SearchIndex:
         )
         names_by_place = [_list_names(place) for place in places]
         self.full_names = _build_name_table(names_by_place)
-        self.name_sounds = _build_sound_table(names_by_place)
+        words = [run.text for names in names_by_place for run in split_runs(" ".join(names))]
+        self.name_spellings = FuzzyTable(words, remove_accents)
+        self.name_sounds = FuzzyTable(words, build_sound_key)
         self.name_words = TextIndex(map(self._list_name_keys, names_by_place))
         # A process builds the summary index of a language when it is first searched in.
         self.get_summary_words = cache(self._build_summary_index)
@@ -116,14 +118,6 @@ def _build_name_table(
         for key in {key for name in names for key in _iterate_phrase_keys(name)}:
             place_indexes[key] += (place_index,)
     return PhraseTable(dict(place_indexes))
-
-
-def _build_sound_table(names_by_place: Sequence[Mapping[str, Language]]) -> FuzzyTable:
-    words = (run.text for names in names_by_place for run in split_runs(" ".join(names)))
-    words_by_sound: dict[str, str] = {}
-    for word in dict.fromkeys(words):
-        words_by_sound.setdefault(build_sound_key(word), word)
-    return FuzzyTable(words_by_sound)
 
 
 def _iterate_title_keys(

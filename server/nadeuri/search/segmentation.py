@@ -109,6 +109,8 @@ def _is_one_word(left: Segment, right: Segment) -> bool:
 def _is_fragment(segment: Segment) -> bool:
     if segment.is_unknown:
         return True
+    if any(token.is_run_start for token in segment.tokens[1:]):
+        return False
     script = segment.tokens[0].script
     # Chinese function words are single characters, and the only boundaries between its words.
     if script == Script.HAN and any(isinstance(meaning, Marker) for meaning in segment.meanings):

@@ -43,20 +43,21 @@ def _correct_segment(
     [run] = join_tokens(segment.tokens)
     if match_keyword(index, vocabularies, run).coverage.max(initial=0) == 1:
         return segment.tokens
-    correction = _find_similar_word(index, vocabularies, run) or _split_compound(
-        vocabularies[0], run
-    )
-    return split_tokens(correction) if correction else segment.tokens
+    if word := _find_similar_word(index, vocabularies, run):
+        return split_tokens(word)
+    if words := _split_compound(vocabularies[0], run):
+        parts = (Segment([token]) for token in split_tokens(words))
+        return [token for part in parts for token in _correct_segment(index, vocabularies, part)]
+    return segment.tokens
 
 
 def _find_similar_word(
     index: SearchIndex, vocabularies: Sequence[Vocabulary], run: Run
 ) -> str | None:
-    matches = []
-    for stem in list_stems(run.text, vocabularies[0].suffixes):
-        spelling = remove_accents(stem)
-        matches += [vocabulary.spellings.find_closest(spelling) for vocabulary in vocabularies]
-        matches.append(index.name_sounds.find_closest(build_sound_key(stem)))
+    tables = [vocabulary.spellings for vocabulary in vocabularies]
+    tables += [index.name_spellings, index.name_sounds]
+    stems = list_stems(run.text, vocabularies[0].suffixes)
+    matches = (table.find_closest(stem) for stem in stems for table in tables)
     edit_count, word = min(filter(None, matches), key=lambda match: match[0], default=(0, None))
     # Han input methods produce homophones and variant characters, but no other typos.
     return None if run.script == Script.HAN and edit_count else word

@@ -32,7 +32,7 @@ class Vocabulary:
         self.terms = PhraseTable(self._build_keys(meanings_by_term))
         self.words = {word for term in meanings_by_term for word in term}
         self.letters = set("".join(self.words))
-        self.spellings = FuzzyTable({remove_accents(word): word for word in sorted(self.words)})
+        self.spellings = FuzzyTable(sorted(self.words), remove_accents)
 
     def find_terms(self, tokens: Sequence[Token]) -> Iterator[tuple[int, int, Meanings]]:
         return self.terms.find_phrases([list_stems(token.text, self.suffixes) for token in tokens])

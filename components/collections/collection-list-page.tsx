@@ -1,0 +1,58 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { RefreshControl, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { Section } from "@/components/ui/section";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import type { CollectionPreview } from "@/lib/collections/previews";
+import { CollectionRow } from "./collection-row";
+
+export interface CollectionListPageProps {
+  title: string;
+  sections: { title: string; previews: CollectionPreview[] }[];
+  onRefresh: () => Promise<unknown>;
+}
+
+function NoCollections() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <EmptyState
+      picture="search"
+      title={t("collections.emptyTitle")}
+      message={t("collections.emptyMessage")}
+      action={{ label: t("places.bookmarks.explore"), onPress: () => router.dismissTo("/explore") }}
+    />
+  );
+}
+
+export function CollectionListPage({ title, sections, onRefresh }: CollectionListPageProps) {
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <FlashList
+        data={sections}
+        keyExtractor={(section) => section.title}
+        renderItem={({ item: section }) => (
+          <View className="px-4 pb-5">
+            <Section title={section.title}>
+              {section.previews.map((preview) => (
+                <CollectionRow key={preview.href} {...preview} />
+              ))}
+            </Section>
+          </View>
+        )}
+        ListEmptyComponent={NoCollections}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      />
+    </Screen>
+  );
+}
