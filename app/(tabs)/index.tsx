@@ -1,5 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { RefreshControl } from "react-native";
+import {
+  SeasonalThemes,
+  SignatureRoutes,
+  TvTrips,
+} from "@/components/collections/home-collections";
 import { HomeHeader } from "@/components/home/home-header";
 import { PlanDayCard } from "@/components/home/plan-day-card";
 import { Shortcuts } from "@/components/home/shortcuts";
@@ -18,7 +23,10 @@ export default function HomeScreen() {
         <HomeHeader />
         <PlanDayCard />
         <Shortcuts />
+        <SeasonalThemes />
         <StreakCard />
+        <SignatureRoutes />
+        <TvTrips />
         <TopPlaces />
       </ScreenScroll>
     </Screen>

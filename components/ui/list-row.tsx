@@ -11,14 +11,12 @@ import { Touchable, type TouchableProps } from "./touchable";
 interface ListRowProps extends Omit<TouchableProps, "children"> {
   title: string;
   subtitle?: string;
-  /** A short value, such as a count, shown before the chevron. */
-  value?: string;
   icon?: LucideIcon;
   /** Replaces the chevron. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, subtitle, value, icon, trailing, ...props }: ListRowProps) {
+export function ListRow({ title, subtitle, icon, trailing, ...props }: ListRowProps) {
   return (
     <Touchable className="min-h-14 flex-row items-center gap-3 px-4 py-3" {...props}>
       {icon && <IconBadge icon={icon} />}
@@ -30,7 +28,6 @@ export function ListRow({ title, subtitle, value, icon, trailing, ...props }: Li
           </Text>
         ) : null}
       </View>
-      {value ? <Text className="text-muted-foreground">{value}</Text> : null}
       {trailing === undefined ? (
         <Icon icon={ChevronRight} color="mutedForeground" size={18} />
       ) : (
