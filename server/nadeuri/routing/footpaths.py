@@ -11,7 +11,6 @@ Point = tuple[float, float]
 MAX_FOOTPATH_METERS = 200
 # A station is one point, but its exits and platforms spread well beyond it.
 MAX_STATION_FOOTPATH_METERS = 450
-STREET_TO_PLATFORM_SECONDS = 15
 MIN_STATION_TRANSFER_SECONDS = 120
 
 
@@ -20,7 +19,6 @@ class Footpaths:
 
     def __init__(self, network: TransitNetwork) -> None:
         self._network = network
-        self._platform_seconds = network.is_station * STREET_TO_PLATFORM_SECONDS
         stops = np.arange(len(network.stops))
         loops = np.column_stack([stops, stops, np.zeros_like(stops)])
         groups = (_list_transfers(network), self._list_walks(), loops)
@@ -42,15 +40,14 @@ class Footpaths:
         return int(matches[0]) if len(matches) else None
 
     def compute_access_seconds(self, point: Point, stops: IntArray) -> IntArray:
-        distances = self._network.compute_distances_meters(*point, stops)
-        return _compute_walk_seconds(distances) + self._platform_seconds[stops]
+        return _compute_walk_seconds(self._network.compute_distances_meters(*point, stops))
 
     def _list_walks(self) -> IntArray:
         """Return rows of (from stop, to stop, seconds)."""
         pairs = _find_neighbor_pairs(self._network)
         positions = self._network.positions
         distances = np.linalg.norm(positions[pairs[:, 0]] - positions[pairs[:, 1]], axis=1)
-        seconds = _compute_walk_seconds(distances) + self._platform_seconds[pairs].sum(axis=1)
+        seconds = _compute_walk_seconds(distances)
         joins_stations = self._network.is_station[pairs].all(axis=1)
         min_seconds = np.where(joins_stations, MIN_STATION_TRANSFER_SECONDS, 1)
         return np.column_stack([pairs, np.maximum(seconds, min_seconds)])

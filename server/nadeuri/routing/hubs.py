@@ -36,7 +36,7 @@ class HubGraph:
         self.stops: IntArray = np.flatnonzero(is_hub)
         self.nodes: IntArray = np.where(is_hub, np.cumsum(is_hub) - 1, NOT_A_HUB)
 
-        index = VisitIndex(visits.select(is_hub[visits.stops]), len(network.stops))
+        index = VisitIndex(visits.select(is_hub[visits.stops]), network)
         rides = compute_rides(index, index.list_boardings(self.stops))
         walks = is_hub[footpaths.from_stops] & is_hub[footpaths.to_stops] & (footpaths.seconds > 0)
         tails = self.nodes[np.concatenate([rides.from_stops, footpaths.from_stops[walks]])]
@@ -57,9 +57,9 @@ class HubGraph:
         heads = np.concatenate([self._edge_heads, self.nodes[stops[is_hub]]], dtype=np.int32)
         starts = np.append(self._edge_starts, len(heads)).astype(np.int32)
         graph = csr_array((weights, heads, starts), shape=(origin_node + 1, origin_node + 1))
-        distances, predecessors = dijkstra(graph, indices=origin_node, return_predecessors=True)
-        hub_seconds = np.minimum(distances[:origin_node], UNREACHABLE_SECONDS)
-        return HubTree(hub_seconds.astype(np.int64), predecessors.astype(np.int64))
+        distances, predecessors = dijkstra(graph, indices=[origin_node], return_predecessors=True)
+        hub_seconds = np.minimum(distances[0, :origin_node], UNREACHABLE_SECONDS)
+        return HubTree(hub_seconds.astype(np.int64), predecessors[0].astype(np.int64))
 
     def trace_nodes(self, tree: HubTree, stop: int) -> list[int]:
         """Return the nodes from the first hub of the shortest path to the hub `stop`."""

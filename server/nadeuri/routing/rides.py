@@ -10,8 +10,8 @@ from nadeuri.transit.network import IntArray
 
 # A rarer ride needs its timetable; an average wait would misrepresent it.
 MAX_HEADWAY_SECONDS = 90 * 60
-# Covers irregular arrivals, and keeps a transfer that saves only seconds out of a journey.
-BOARDING_SECONDS = 30
+# Traffic bunches buses, so the mean wait exceeds half of the headway.
+BUS_IRREGULARITY_SECONDS = 30
 # Exceeds any running time, so that one integer sorts by stop pair and then by running time.
 _RUNNING_TIME_BITS = 20
 
@@ -37,8 +37,9 @@ def compute_rides(index: VisitIndex, boardings: IntArray) -> Rides:
     starts, ends = index.list_rides(boardings)
     choices = _choose_patterns(index, starts, ends)
     fastest = choices.order[choices.firsts]
-    stops = index.visits.stops
-    return Rides(stops[starts[fastest]], stops[ends[fastest]], choices.seconds)
+    from_stops, to_stops = index.visits.stops[starts[fastest]], index.visits.stops[ends[fastest]]
+    is_bus = ~index.network.is_station[from_stops]
+    return Rides(from_stops, to_stops, choices.seconds + is_bus * BUS_IRREGULARITY_SECONDS)
 
 
 def find_ride_options(index: VisitIndex, from_stop: int, to_stop: int) -> list[tuple[int, int]]:
@@ -58,7 +59,7 @@ def _choose_patterns(index: VisitIndex, starts: IntArray, ends: IntArray) -> _Ch
     headway. The k with the lowest expected duration wins.
     """
     visits = index.visits
-    pairs = visits.stops[starts] * index.stop_count + visits.stops[ends]
+    pairs = visits.stops[starts] * len(index.network.stops) + visits.stops[ends]
     running_seconds = visits.offsets_seconds[ends] - visits.offsets_seconds[starts]
     order = np.argsort(pairs << _RUNNING_TIME_BITS | running_seconds)
     is_first = np.diff(pairs[order], prepend=-1) != 0
@@ -71,7 +72,7 @@ def _choose_patterns(index: VisitIndex, starts: IntArray, ends: IntArray) -> _Ch
     seconds = (FREQUENCY_PERIOD_SECONDS // 2 + weighted_seconds) // merged_frequencies
     offered = np.flatnonzero(merged_frequencies * MAX_HEADWAY_SECONDS >= FREQUENCY_PERIOD_SECONDS)
     lasts = offered[select_fastest(pair_indexes[offered], seconds[offered], len(order))]
-    return _Choices(order, firsts[lasts], lasts, seconds[lasts] + BOARDING_SECONDS)
+    return _Choices(order, firsts[lasts], lasts, seconds[lasts])
 
 
 def _accumulate_groups(values: IntArray, firsts: IntArray) -> IntArray:

@@ -35,8 +35,8 @@ class PathFinder:
         routes = network.feed.routes.values()
         self.patterns = [(route, pattern) for route in routes for pattern in route.patterns]
         visits = build_visits(network, self.patterns)
-        self.forward_index = VisitIndex(visits, len(network.stops))
-        self._backward_index = VisitIndex(visits.reverse(), len(network.stops))
+        self.forward_index = VisitIndex(visits, network)
+        self._backward_index = VisitIndex(visits.reverse(), network)
         self._footpaths = Footpaths(network)
         self._hubs = HubGraph(network, visits, self._footpaths, bus_hub_count)
 

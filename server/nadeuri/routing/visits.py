@@ -37,11 +37,11 @@ class Visits(NamedTuple):
 class VisitIndex:
     """Finds the visits at a stop, and the rides from a visit."""
 
-    def __init__(self, visits: Visits, stop_count: int) -> None:
+    def __init__(self, visits: Visits, network: TransitNetwork) -> None:
         self.visits = visits
-        self.stop_count = stop_count
+        self.network = network
         self._order = np.argsort(visits.stops, kind="stable")
-        self._stop_starts = find_group_starts(visits.stops[self._order], stop_count)
+        self._stop_starts = find_group_starts(visits.stops[self._order], len(network.stops))
         earlier, later = self._order[:-1], self._order[1:]
         is_repeat = (visits.stops[earlier] == visits.stops[later]) & (
             visits.patterns[earlier] == visits.patterns[later]

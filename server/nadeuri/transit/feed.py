@@ -6,7 +6,7 @@ from enum import StrEnum
 
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.geometry import compute_distance_meters
-from nadeuri.transit.names import localize_name, remove_parentheses
+from nadeuri.transit.names import localize_name, remove_parentheses, shorten_label
 
 DEFAULT_ROUTE_COLOR = "#3D5BAB"
 
@@ -64,7 +64,7 @@ class Route:
 
     def get_label(self, language: Language) -> str:
         label = localize_name(remove_parentheses(self.short_name), {}, language)
-        return label or self.get_name(language)
+        return shorten_label(label) or self.get_name(language)
 
     def is_loop(self, pattern: Pattern) -> bool:
         """A train continues past a repeated first stop; a bus ends its run there."""

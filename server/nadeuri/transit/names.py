@@ -7,6 +7,9 @@ from functools import lru_cache
 from nadeuri.core.enums import Language
 from nadeuri.core.romanization import romanize
 
+MAX_LABEL_LENGTH = 8
+
+_ROUTE_NUMBER = re.compile(r"\d[\dA-Z-]*")
 _PARENTHESES = re.compile(r"\s*\((.*\)|.*$)", re.DOTALL)
 _PASS_THROUGH_MARKER = re.compile(r"미정차|\(가상\)|\(경유\)")
 _NUMBER_SUFFIX = re.compile(r"(?<=\d)-(Ga|Dong|Ri)\b")
@@ -31,6 +34,12 @@ def localize_name(name_ko: str, names: Mapping[str, str], language: Language) ->
 
 def remove_parentheses(name: str) -> str:
     return _PARENTHESES.sub("", name).strip()
+
+
+def shorten_label(label: str) -> str:
+    """Reduce a label that is too long for a badge to its number, if it has one."""
+    number = _ROUTE_NUMBER.search(label)
+    return number[0] if number and len(label) > MAX_LABEL_LENGTH else label
 
 
 def is_pass_through(stop_name: str) -> bool:

@@ -48,7 +48,7 @@ class RouteIndex:
         self._stop_range_starts = np.cumsum([0, *map(len, stop_indexes)])[:-1]
 
     def list_routes(self, query: TransitRouteQuery) -> Page[TransitRouteSummary]:
-        """Order by match quality, then by distance, then by name."""
+        """Order by match quality, then by distance, then by mode, region and number."""
         indexes = self._sort_by_distance(query)
         if query.mode:
             indexes = indexes[self._modes[indexes] == query.mode.value]

@@ -4,7 +4,6 @@ from pydantic import Field, model_validator
 
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.schemas import (
-    MAX_PAGE_SIZE,
     CamelModel,
     Latitude,
     Limit,
@@ -14,6 +13,9 @@ from nadeuri.core.schemas import (
 )
 from nadeuri.transit.feed import TransitMode
 
+# Large enough for every rail line to fit on one page.
+DEFAULT_ROUTE_PAGE_SIZE = 40
+
 
 class TransitRouteQuery(CamelModel):
     mode: TransitMode | None = None
@@ -22,7 +24,7 @@ class TransitRouteQuery(CamelModel):
     lang: Language = Language.EN
     lat: Latitude | None = None
     lng: Longitude | None = None
-    limit: Limit = MAX_PAGE_SIZE
+    limit: Limit = DEFAULT_ROUTE_PAGE_SIZE
     offset: Offset = 0
 
     @model_validator(mode="after")

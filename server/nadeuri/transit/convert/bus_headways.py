@@ -23,8 +23,8 @@ REDUCED_HEADWAY_MINUTES = 90
 OUTSKIRTS_ROUTE_TYPE = "외곽버스"
 # Night, dawn, last and commuter buses.
 _NO_DAYTIME_SERVICE = re.compile(r"^N\d|심야|새벽|막차|출근|퇴근")
-# Detours, short workings and relief runs.
-_OCCASIONAL_VARIANT = re.compile("경유|출발|종료|지원")
+# Detours, short workings, relief runs, tour buses and airport coaches.
+_OCCASIONAL_VARIANT = re.compile("경유|출발|종료|지원|시티투어|리무진")
 
 
 def read_published_headways(files: SourceFiles, network: BusNetwork) -> dict[str, int | None]:

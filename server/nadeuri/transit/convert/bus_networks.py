@@ -7,7 +7,7 @@ from nadeuri.transit.convert.running_times import CITY_BUS, RURAL_BUS, SpeedProf
 from nadeuri.transit.convert.sources import SourceFormat
 
 SEQUENCE_FIELDS = ("route_id", "number", "sequence", "stop_id", "name", "lat", "lng")
-# Three runs in the daytime, which is typical of the rural routes that publish their departures.
+# Three runs in the daytime. Most rural routes that publish departures have five or fewer.
 RARE_HEADWAY_MINUTES = 280
 
 

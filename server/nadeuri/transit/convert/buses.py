@@ -4,7 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import replace
-from itertools import chain
+from itertools import chain, groupby
 
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.romanization import romanize
@@ -99,7 +99,9 @@ def _build_pattern(
     points_by_id: Mapping[str, Stop],
     headways: Mapping[str, int | None],
 ) -> Pattern:
-    points = [points_by_id[row["stop_id"]] for row in records if row["stop_id"] in points_by_id]
+    # The stop at the far end can be listed once per direction.
+    stop_ids = (stop_id for stop_id, _ in groupby(record["stop_id"] for record in records))
+    points = [points_by_id[stop_id] for stop_id in stop_ids if stop_id in points_by_id]
     offsets = estimate_offsets_seconds(points, network.speed)
     indexes = [index for index, point in enumerate(points) if not is_pass_through(point.name_ko)]
     # Where a city publishes frequencies, the routes that it omits are the irregular ones.

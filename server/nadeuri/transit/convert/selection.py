@@ -11,7 +11,7 @@ ROUTES_PER_PLACE = 2
 # Already selected and short routes win close calls, which keeps the feed small.
 NEW_STOP_PENALTY_SECONDS = 3
 # Small networks, whose few runs a day are useful only in combination.
-FULLY_INCLUDED_REGIONS = {Region.SOKCHO, Region.YANGYANG}
+FULLY_INCLUDED_REGIONS = {Region.SOKCHO, Region.YANGYANG, Region.GANGNEUNG}
 # Most users stay in Seoul, and many of them beyond walking distance of a station.
 FEEDER_ROUTE_COUNT = 160
 MIN_FEEDER_RUNS_PER_HOUR = 4
