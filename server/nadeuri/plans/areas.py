@@ -16,7 +16,7 @@ from nadeuri.plans.visits import list_visits
 POINTS_PER_KM = 4
 CENTER_POINTS_PER_KM = 12
 MAX_HIGHLIGHT_DELAY_MINUTES = 90
-AREA_POINTS_PER_KM = 1.5
+AREA_POINTS_PER_KM = 2.5
 SURROUNDINGS_WEIGHT = 0.5
 # A sight above the cutoff gets into the trip on some day, so its margin earns little detour today.
 LATER_DAY_DISCOUNT = 0.5
@@ -26,7 +26,7 @@ SHORTLISTED_SIGHT_COUNT = 18
 SHORTLISTED_MEAL_COUNT = 6
 
 ROLE_POINTS = {Role.LUNCH: 100, Role.SUNSET: 8, Role.NIGHT_VIEW: 6}
-DAYTIME_NIGHT_VIEW_POINTS = -25
+DAYTIME_NIGHT_VIEW_POINTS = -35
 
 
 class Candidate(NamedTuple):

@@ -11,6 +11,7 @@ from nadeuri.routing.footpaths import Point
 from nadeuri.weather.conditions import DayWeather
 
 EARLIEST_START_MINUTE = parse_clock_time("08:00")
+USUAL_OPENING_MINUTE = parse_clock_time("10:00")
 LATE_START_MINUTE = parse_clock_time("19:00")
 LATEST_END_MINUTE = parse_clock_time("23:55")
 # A day that starts in the evening may end after its pace's end_minute.
@@ -55,11 +56,12 @@ def build_day_frame(
     day: date, weather: DayWeather, pace: Pace, start: DayStart, get_travel_time: GetTravelTime
 ) -> DayFrame:
     profile = PACE_PROFILES[pace]
-    start_minute = profile.earliest_start_minute
+    start_minute, latest_start_minute = profile.earliest_start_minute, profile.latest_start_minute
     if start.minute is not None:
         start_minute = max(start.minute, EARLIEST_START_MINUTE)
+        latest_start_minute = max(start_minute, USUAL_OPENING_MINUTE)
     end_minute = min(max(profile.end_minute, start_minute + MIN_DAY_MINUTES), LATEST_END_MINUTE)
-    progress = Progress(start.origin, start_minute, max(start_minute, profile.latest_start_minute))
+    progress = Progress(start.origin, start_minute, latest_start_minute)
     return DayFrame(
         date=day,
         weather=weather,

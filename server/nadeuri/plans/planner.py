@@ -22,6 +22,7 @@ from nadeuri.weather.conditions import DayWeather
 
 MAX_SEED_POINTS = 14
 PREFERRED_PLACE_POINTS = 30
+TOLERATED_IDLE_MINUTES = 15
 # With fewer unused places per remaining stop, a day takes only its pace's minimum.
 MIN_PLACES_PER_STOP = 2
 # Later passes run only while every draft has a shortfall.
@@ -121,9 +122,10 @@ def _iterate_drafts(
 
 
 def _measure_shortfall(visits: list[Visit], frame: DayFrame) -> Shortfall:
+    idle_minutes = frame.timeline.trace_visits(visits)[-1].idle_minutes
     return Shortfall(
         missing_stop_count=max(frame.required_stop_count - len(visits), 0),
-        idle_minutes=frame.timeline.trace_visits(visits)[-1].idle_minutes,
+        idle_minutes=max(idle_minutes - TOLERATED_IDLE_MINUTES, 0),
     )
 
 

@@ -17,9 +17,8 @@ from nadeuri.plans.windows import MEAL_WINDOWS
 
 POINTS_PER_TRAVEL_MINUTE = 0.9
 POINTS_PER_UNUSED_MINUTE = 0.1
-# A stop overruns if it takes more than an even share of what remains of MAX_BUSY_MINUTES.
+# A stop overruns if it takes more than an even share of what remains of the pace's busy_minutes.
 POINTS_PER_OVERRUN_MINUTE = 0.35
-MAX_BUSY_MINUTES = 660
 POINTS_PER_IDLE_MINUTE = 1.5
 # Idle time that each stop yet to be selected is expected to fill.
 FILLABLE_MINUTES_PER_STOP = 85
@@ -30,6 +29,8 @@ DINNER_OVERDUE_MINUTE = parse_clock_time("19:45")
 MIN_OPTIONAL_STOP_GAIN = 25
 MAX_STOPS_PER_CATEGORY = 2
 MAX_TRAIL_MINUTES = 300
+TRAIL_DAY_RIDE_REDUCTION_MINUTES = 15
+NEAR_ORIGIN_MINUTES = 20
 ONCE_A_DAY_CATEGORIES = frozenset({Category.CAFE, Category.SPA, Category.THEME_PARK})
 
 
@@ -74,7 +75,7 @@ class DayDraft:
         self._trail_minutes = sum(visit.min_minutes for visit in visits if is_trail(visit.place))
         busy_minutes = self._trace[-1].travel_cost + sum(visit.min_minutes for visit in visits)
         missing_stop_count = max(frame.required_stop_count - len(visits), 1)
-        self._minutes_per_stop = (MAX_BUSY_MINUTES - busy_minutes) / missing_stop_count
+        self._minutes_per_stop = (frame.pace.busy_minutes - busy_minutes) / missing_stop_count
         self._lacks_dinner = (
             Role.DINNER not in self._meals and frame.window.earliest_start < DINNER_OVERDUE_MINUTE
         )
@@ -128,12 +129,16 @@ class DayDraft:
         """Yield (index, added travel minutes) for each index at which `visit` may be inserted."""
         get_travel = self._frame.timeline.get_travel
         max_ride_minutes = self._limits.max_ride_minutes
+        if self._trail_minutes or is_trail(visit.place):
+            max_ride_minutes -= TRAIL_DAY_RIDE_REDUCTION_MINUTES
         latest_start = visit.windows[-1].latest_start
         for index, (before, after) in enumerate(self._gaps):
             if before.earliest_departure > latest_start:
                 return
             inbound = get_travel(before.point, visit.point).cost
-            if inbound > max_ride_minutes:
+            # The first stop stays near the origin. Without an origin, inbound is 0 at index 0.
+            leaves_origin = index == 0 and inbound > max(after.travel_cost, NEAR_ORIGIN_MINUTES)
+            if inbound > max_ride_minutes or (leaves_origin and self._visits):
                 continue
             outbound = get_travel(visit.point, after.point).cost
             if outbound <= max_ride_minutes:
