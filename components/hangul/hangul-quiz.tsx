@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { CourseProgressCard } from "@/components/learn/course-progress";
+import { LessonCard } from "@/components/learn/lesson-card";
 import { ResultScreen } from "@/components/quiz/result-screen";
 import { SessionFrame } from "@/components/quiz/session-frame";
 import { RatingInput } from "@/components/ratings/rating-input";
@@ -14,9 +15,9 @@ import {
   listCourseLessons,
 } from "@/lib/learning/course";
 import { recordResult } from "@/stores/progress";
-import { MissedWords } from "./missed-words";
 import { QuestionAnswerBar } from "./question-answer-bar";
 import { QuestionView } from "./question-view";
+import { WordSection } from "./word-section";
 
 interface HangulQuizProps {
   title: string;
@@ -56,6 +57,9 @@ export function HangulQuiz({ title, lessonId, lessonKind, createQuestions }: Han
     );
   }
 
+  const missedWords = session.answers.flatMap((answer) =>
+    answer.isCorrect ? [] : answer.question.item,
+  );
   const nextAction = nextLesson && {
     label: t("hangul.quiz.nextLesson"),
     onPress: () => router.dismissTo(getLessonPath(nextLesson.kind, nextLesson.id)),
@@ -68,9 +72,16 @@ export function HangulQuiz({ title, lessonId, lessonKind, createQuestions }: Han
       nextAction={nextAction}
       onRetry={session.restartQuiz}
     >
-      <MissedWords answers={session.answers} />
+      <WordSection title={t("hangul.quiz.missed")} words={[...new Set(missedWords)]} />
       <CourseProgressCard track={isLetter ? "letters" : "reading"} />
       {lessonKind !== "game" && <RatingInput targetType="lesson" targetId={lessonId} />}
+      {nextLesson && nextAction && (
+        <LessonCard
+          lesson={nextLesson}
+          label={t("hangul.quiz.upNext")}
+          onPress={nextAction.onPress}
+        />
+      )}
     </ResultScreen>
   );
 }

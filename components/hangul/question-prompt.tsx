@@ -44,7 +44,7 @@ export function QuestionPrompt({ question }: QuestionPromptProps) {
         {prompt}
       </Text>
       {kind === "completeWord" && (
-        <Text size={17} className="text-center text-muted-foreground">
+        <Text size={17} className="text-center">
           {`${item.romanization} · ${getText(item.id, "translation")}`}
         </Text>
       )}

@@ -32,7 +32,7 @@ function ChoiceAnswer({ question, onAnswer }: QuestionViewProps<ChoiceQuestion |
 
   return (
     <>
-      <Card className="max-h-56 grow items-center justify-center py-3">
+      <Card className="max-h-60 grow items-center justify-center border-soft bg-soft py-2">
         <QuestionPrompt question={question} />
       </Card>
       <ChoiceList

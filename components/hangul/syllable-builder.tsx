@@ -18,6 +18,7 @@ import {
 } from "@/lib/hangul/syllables";
 import { JamoPicker } from "./jamo-picker";
 import { SyllableBlock } from "./syllable-block";
+import { SyllableWord } from "./syllable-word";
 
 // A 44 pt tile, its gap and its share of the screen's gutters.
 const MIN_COLUMN_WIDTH_POINTS = 56;
@@ -69,6 +70,7 @@ export function SyllableBuilder() {
         columnCount={Math.floor(width / MIN_COLUMN_WIDTH_POINTS)}
         onChange={(jamo) => setParts({ ...parts, [position]: jamo })}
       />
+      <SyllableWord syllable={syllable} />
     </>
   );
 }

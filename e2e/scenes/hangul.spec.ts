@@ -9,18 +9,16 @@ const DAY_MS = 86_400_000;
 
 async function seedProgress(page: Page) {
   const getDate = (daysAgo: number) => getKoreaTime(Date.now() - daysAgo * DAY_MS).date;
-  const progress = letters
-    .slice(0, 13)
-    .map(({ id }, index) => [
-      id,
-      {
-        kind: "lesson",
-        completed: true,
-        bestScore: 83,
-        updatedAt: new Date().toISOString(),
-        review: { level: 1, dueDate: getDate(5 - index) },
-      },
-    ]);
+  const progress = letters.slice(0, 13).map(({ id }, index) => [
+    id,
+    {
+      kind: "lesson",
+      completed: true,
+      bestScore: 83,
+      updatedAt: new Date().toISOString(),
+      review: { level: 1, dueDate: getDate(5 - index) },
+    },
+  ]);
   const practiceDates = Array.from({ length: 90 }, (_, daysAgo) => daysAgo)
     .filter((daysAgo) => daysAgo % 9 !== 4 && daysAgo % 5 !== 4)
     .map((daysAgo) => [

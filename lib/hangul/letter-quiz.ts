@@ -16,7 +16,11 @@ import {
   romanizeSyllable,
   SYLLABLE_POSITIONS,
   type SyllableParts,
+  type SyllablePosition,
 } from "./syllables";
+
+// Fallback distractors: as finals, most of a letter's look-alikes share its sound.
+const COMMON_FINALS = [..."ㄴㄹㅁㅇ"];
 
 type LettersById = ReadonlyMap<string, Letter>;
 
@@ -79,10 +83,23 @@ function createContrastQuestion(letter: Letter, lettersById: LettersById): Choic
   };
 }
 
+/** Keeps the `jamos` that fit `position` and change the romanization, which ㅋ in 약 does not. */
+function filterSubstitutes(
+  parts: SyllableParts,
+  position: SyllablePosition,
+  jamos: string[],
+): string[] {
+  return jamos.filter(
+    (jamo) =>
+      canFillPosition(position, jamo) &&
+      romanizeSyllable({ ...parts, [position]: jamo }) !== romanizeSyllable(parts),
+  );
+}
+
 function listSyllableVariants({ parts, position }: JamoOccurrence, jamos: string[]): string[] {
-  return jamos
-    .filter((jamo) => canFillPosition(position, jamo))
-    .map((jamo) => composeSyllable({ ...parts, [position]: jamo }));
+  return filterSubstitutes(parts, position, jamos).map((jamo) =>
+    composeSyllable({ ...parts, [position]: jamo }),
+  );
 }
 
 function replaceSyllable({ word, syllableIndex }: WordOccurrence, replacement: string): string {
@@ -121,13 +138,10 @@ function createHearWordQuestion(occurrence: WordOccurrence, distractors: string[
 function createSlots(parts: SyllableParts, lettersById: LettersById): BuildQuestion["slots"] {
   return SYLLABLE_POSITIONS.filter((position) => parts[position]).map((position) => {
     const letter = [...lettersById.values()].find(({ letter }) => letter === parts[position]);
-    const distractors = letter ? listDistractors(letter, lettersById) : [];
+    const distractors = [...(letter ? listDistractors(letter, lettersById) : []), ...COMMON_FINALS];
     return {
       position,
-      options: pickOptions(
-        parts[position],
-        distractors.filter((jamo) => canFillPosition(position, jamo)),
-      ),
+      options: pickOptions(parts[position], filterSubstitutes(parts, position, distractors)),
     };
   });
 }
