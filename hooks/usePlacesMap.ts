@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { clampZoom, fitCamera, MAX_ZOOM } from "@/lib/map/camera";
 import { buildClusterIndex, type Cluster, listClusters } from "@/lib/map/clusters";
 import { isInViewport } from "@/lib/map/marker-layout";
-import { findNearestPlaces, getRegionCamera } from "@/lib/map/place-cameras";
+import { findNearestPlaces, findRegionAt, getRegionCamera } from "@/lib/map/place-cameras";
 import type { Size } from "@/lib/map/projection";
 import type { MapPlace } from "@/lib/map/types";
 import type { Category } from "@/lib/places/categories";
@@ -17,8 +17,8 @@ const REVEALED_PLACE_COUNT = 3;
 interface PlacesMap extends MapViewport {
   clusters: Cluster[];
   hasPlaces: boolean;
-  /** The region of the place nearest to the camera. */
-  region: Region;
+  /** The region under the camera. */
+  region: Region | null;
   category: Category | null;
   selectedId: string | null;
   selectRegion: (region: Region) => void;
@@ -59,14 +59,11 @@ export function usePlacesMap(
     () => listClusters(index, viewport, selectedId),
     [index, viewport, selectedId],
   );
-  const [nearestPlace] = useMemo(
-    () => findNearestPlaces(allPlaces, camera, 1),
-    [allPlaces, camera],
-  );
+  const region = useMemo(() => findRegionAt(allPlaces, camera), [allPlaces, camera]);
 
-  function selectRegion(region: Region): void {
+  function selectRegion(nextRegion: Region): void {
     selectPlace(null);
-    moveCamera(getRegionCamera(allPlaces, region, size));
+    moveCamera(getRegionCamera(allPlaces, nextRegion, size));
   }
 
   function selectCategory(nextCategory: Category | null): void {
@@ -90,7 +87,7 @@ export function usePlacesMap(
     canvasProps,
     clusters,
     hasPlaces: places.length > 0,
-    region: nearestPlace?.region ?? initialRegion,
+    region,
     category,
     selectedId,
     selectRegion,

@@ -11,7 +11,7 @@ import type { Region } from "@/lib/places/regions";
 import { MapOverlay } from "./map-overlay";
 
 interface MapFiltersProps {
-  region: Region;
+  region: Region | null;
   category: Category | null;
   onSelectRegion: (region: Region) => void;
   onSelectCategory: (category: Category | null) => void;
@@ -30,7 +30,7 @@ export function MapFilters({
     <MapOverlay className="flex-row flex-wrap gap-x-2">
       <Chip
         icon={MapPin}
-        label={t(`places.regions.${region}`)}
+        label={region ? t(`places.regions.${region}`) : t("places.region")}
         trailingIcon={ChevronDown}
         onPress={regionSheet.open}
       />

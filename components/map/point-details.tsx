@@ -53,6 +53,7 @@ export function PointDetails({ point, position, onNavigate }: PointDetailsProps)
   const { t } = useTranslation();
   const router = useRouter();
   const { name, address, placeId } = point;
+  const isNearLandmark = point.isNear && point.kind !== "neighborhood";
   const destination = buildPointDestination(point, position, t("map.point.near", { name }));
 
   function openPlace(): void {
@@ -71,7 +72,7 @@ export function PointDetails({ point, position, onNavigate }: PointDetailsProps)
         {address !== null && (
           <TranslatedRow
             icon={MapPin}
-            label={point.isNear ? t("map.point.addressOf", { name }) : t("map.point.address")}
+            label={isNearLandmark ? t("map.point.addressOf", { name }) : t("map.point.address")}
             text={address}
             textKo={point.addressKo}
           />

@@ -36,7 +36,8 @@ function placeLabels(viewport: Viewport, markers: MapMarker[]) {
     .filter((label) => isInViewport(label, viewport))
     .flatMap((label) => {
       const point = projectToScreen(label, viewport);
-      if (!obstacles.every((obstacle) => isClear(point, obstacle))) return [];
+      const isClipped = Math.min(point.x, viewport.size.width - point.x) < LABEL_CLEARANCE.x;
+      if (isClipped || !obstacles.every((obstacle) => isClear(point, obstacle))) return [];
       obstacles.push({ ...point, halfWidth: 44, halfHeight: 24 });
       return { ...label, ...point };
     });

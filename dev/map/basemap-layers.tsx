@@ -24,7 +24,7 @@ export const BasemapLayers = memo(function BasemapLayers({
   const streets = buildLayer(basemap.streets, STREET_MIN_ZOOM);
   const stations = buildLayer(basemap.stations, STATION_MIN_ZOOM);
   const streetWidth = 1.5 * 1.6 ** (camera.zoom - 12);
-  const railWidth = 1.5 * 1.22 ** (camera.zoom - 12);
+  const railWidth = 1.8 * 1.2 ** (camera.zoom - 12);
   return (
     <>
       <Path d={land} stroke={palette.shallows} strokeWidth={8} />

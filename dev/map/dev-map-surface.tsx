@@ -30,7 +30,14 @@ export function DevMapSurface(props: MapSurfaceProps) {
               {user && (
                 <G fill={palette.user}>
                   <Circle cx={user.x} cy={user.y} r={26} opacity={0.18} />
-                  <Circle cx={user.x} cy={user.y} r={8} stroke="white" strokeWidth={3} />
+                  <Circle
+                    testID="user-position"
+                    cx={user.x}
+                    cy={user.y}
+                    r={8}
+                    stroke="white"
+                    strokeWidth={3}
+                  />
                 </G>
               )}
             </G>

@@ -2,9 +2,9 @@ export const BASEMAP_PALETTES = {
   light: {
     water: "#a9d7ef",
     shallows: "#bde2f4",
-    land: "#d3e9cd",
-    town: "#f4f2ec",
-    streetCasing: "#dedacf",
+    land: "#cde6c4",
+    town: "#f0ede4",
+    streetCasing: "#d3cdbf",
     street: "#ffffff",
     station: "#ffffff",
     label: "#59606b",

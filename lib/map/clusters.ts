@@ -1,13 +1,15 @@
 import Supercluster from "supercluster";
 import { MAX_ZOOM } from "./camera";
-import { getPinBox, hasOverlap, PIN_SIZE } from "./marker-layout";
+import { getLabelBox, getPinBox, hasOverlap, PIN_SIZE } from "./marker-layout";
 import { compareByPopularity } from "./place-cameras";
 import { getWorldSize, TILE_SIZE, unprojectFromScreen, type Viewport } from "./projection";
 import type { MapPlace } from "./types";
 
 // Android draws each custom marker into its own bitmap, and drops frames beyond a few dozen.
 export const MAX_MARKER_COUNT = 36;
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 40;
+// This many leading markers also absorb the pins under their label, so that they keep it.
+const RESERVED_LABEL_COUNT = 4;
 
 export type ClusterIndex = Supercluster<MapPlace>;
 
@@ -52,7 +54,11 @@ function mergeOverlaps(clusters: Cluster[], viewport: Viewport): Cluster[] {
   const merged: Cluster[] = [];
   for (const cluster of clusters) {
     const pin = getPinBox(cluster.lead, viewport);
-    const target = merged.find(({ lead }) => hasOverlap(getPinBox(lead, viewport), pin));
+    const target = merged.find(({ lead }, index) => {
+      const leadPin = getPinBox(lead, viewport);
+      const coversLabel = index < RESERVED_LABEL_COUNT && hasOverlap(getLabelBox(leadPin), pin);
+      return coversLabel || hasOverlap(leadPin, pin);
+    });
     if (target) target.places.push(...cluster.places);
     else merged.push(cluster);
   }

@@ -4,7 +4,7 @@ import { type Point, projectToScreen, type Size, type Viewport } from "./project
 
 /** The side of a pin's touch target, in points. Its center is on the marker's position. */
 export const PIN_SIZE = 44;
-export const LABEL_SIZE: Size = { width: 108, height: 40 };
+export const LABEL_SIZE: Size = { width: 116, height: 40 };
 export const MAX_LABEL_COUNT = 12;
 // The boxes have transparent margins, so they can overlap by this many points unseen.
 const OVERLAP_TOLERANCE = 7;
@@ -23,7 +23,7 @@ export function getPinBox(position: Coordinates, viewport: Viewport): Box {
   return { x: x - PIN_SIZE / 2, y: y - PIN_SIZE / 2, width: PIN_SIZE, height: PIN_SIZE };
 }
 
-function getLabelBox(pin: Box): Box {
+export function getLabelBox(pin: Box): Box {
   return { x: pin.x + (PIN_SIZE - LABEL_SIZE.width) / 2, y: pin.y + PIN_SIZE, ...LABEL_SIZE };
 }
 
@@ -48,7 +48,9 @@ export function selectLabelIndexes(positions: Coordinates[], viewport: Viewport)
   for (const [index, position] of positions.entries()) {
     if (indexes.size === MAX_LABEL_COUNT) break;
     const label = getLabelBox(getPinBox(position, viewport));
-    if (isInViewport(position, viewport) && !occupiedBoxes.some((box) => hasOverlap(box, label))) {
+    const isUnclipped = label.x >= 0 && label.x + label.width <= viewport.size.width;
+    if (!isUnclipped || !isInViewport(position, viewport)) continue;
+    if (!occupiedBoxes.some((box) => hasOverlap(box, label))) {
       occupiedBoxes.push(label);
       indexes.add(index);
     }

@@ -1,12 +1,15 @@
-import { getDistance } from "geolib";
+import { getCenter, getDistance } from "geolib";
 import type { Region } from "@/lib/places/regions";
 import type { Coordinates } from "@/lib/platform/location";
-import { fitCamera } from "./camera";
+import { fitCamera, KOREA_CAMERA } from "./camera";
 import type { Camera, Size } from "./projection";
 import type { MapPlace } from "./types";
 
-// Outlying places, such as an airport or a distant island, would shrink the rest to one cluster.
-const REGION_SIGHT_COUNT = 10;
+const TOP_SIGHT_COUNT = 12;
+// Outlying sights, such as a distant island, would shrink the rest of a region to one cluster.
+const CENTRAL_SIGHT_COUNT = 9;
+const MAX_REGION_ZOOM = 13;
+const MAX_REGION_DISTANCE_METERS = 20_000;
 
 export function compareByPopularity(first: MapPlace, second: MapPlace): number {
   const transportOrder =
@@ -16,7 +19,22 @@ export function compareByPopularity(first: MapPlace, second: MapPlace): number {
 
 export function getRegionCamera(places: MapPlace[], region: Region, size: Size): Camera {
   const regionPlaces = places.filter((place) => place.region === region);
-  return fitCamera(regionPlaces.sort(compareByPopularity).slice(0, REGION_SIGHT_COUNT), size);
+  const topSights = regionPlaces.sort(compareByPopularity).slice(0, TOP_SIGHT_COUNT);
+  const center = getCenter(topSights);
+  if (!center) return KOREA_CAMERA;
+  const origin = { lat: center.latitude, lng: center.longitude };
+  return fitCamera(
+    findNearestPlaces(topSights, origin, CENTRAL_SIGHT_COUNT),
+    size,
+    MAX_REGION_ZOOM,
+  );
+}
+
+/** Returns the region of the nearest place, or null when every place is far away. */
+export function findRegionAt(places: MapPlace[], position: Coordinates): Region | null {
+  const [nearest] = findNearestPlaces(places, position, 1);
+  const isNearby = nearest && getDistance(position, nearest) <= MAX_REGION_DISTANCE_METERS;
+  return isNearby ? nearest.region : null;
 }
 
 export function findNearestPlaces(

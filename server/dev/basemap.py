@@ -29,8 +29,9 @@ from nadeuri.transit.feed import Feed, Route, Stop, TransitMode
 
 OUTPUT_PATH = DEFAULT_CONTENT_DIRECTORY.parent / "dev" / "map" / "basemap.json"
 UNITS_PER_DEGREE = 10_000
-# A longer hop between bus stops cuts across blocks or follows an expressway.
-MAX_STREET_SEGMENT_METERS = 750
+# A longer hop between bus stops follows an expressway.
+MAX_STREET_SEGMENT_METERS = 2200
+MAX_TOWN_SEGMENT_METERS = 750
 MAX_URBAN_RADIUS_METERS = 1000
 GREEN_CATEGORIES = {Category.PARK, Category.GARDEN, Category.MOUNTAIN, Category.PALACE}
 
@@ -74,16 +75,25 @@ def build_rail_line(feed: Feed, routes: Iterable[Route]) -> BaseGeometry:
     return shapely.line_merge(shapely.MultiLineString(lines))
 
 
-def build_streets(feed: Feed) -> BaseGeometry:
+def build_streets(feed: Feed, max_segment_meters: float) -> BaseGeometry:
     buses = (route for route in feed.routes.values() if route.mode is TransitMode.BUS)
-    junctions = merge_nearby_stops(list(feed.stops.values()))
-    lines = {
+    segments = list_segments(feed, buses)
+    junctions = merge_nearby_stops(
+        list({stop.id: stop for pair in segments for stop in pair}.values())
+    )
+    tree = shapely.STRtree([shapely.Point(position) for position in junctions.values()])
+    position_pairs = {
         tuple(sorted((junctions[first.id], junctions[second.id])))
-        for first, second in list_segments(feed, buses)
-        if first.compute_distance_meters(second) <= MAX_STREET_SEGMENT_METERS
-        and junctions[first.id] != junctions[second.id]
+        for first, second in segments
+        if first.compute_distance_meters(second) <= max_segment_meters
     }
-    return shapely.line_merge(shapely.MultiLineString(sorted(lines)))
+    # A hop with another junction near its midpoint skips stops, and would cut across blocks.
+    lines = [
+        line
+        for line in map(shapely.LineString, sorted(position_pairs))
+        if line.length and not tree.query(line.centroid, "dwithin", line.length * 0.3).size
+    ]
+    return shapely.line_merge(shapely.MultiLineString(lines))
 
 
 def merge_nearby_stops(stops: Sequence[Stop]) -> dict[str, tuple[float, float]]:
@@ -173,11 +183,10 @@ def build_rail_layers(feed: Feed) -> dict[str, object]:
 def write_basemap() -> None:
     source = ContentSource(DEFAULT_CONTENT_DIRECTORY)
     feed = transit_content.load_content(source) or Feed({}, {}, [])
-    streets = build_streets(feed)
     layers = {
-        **build_ground_layers(source, streets),
+        **build_ground_layers(source, build_streets(feed, MAX_TOWN_SEGMENT_METERS)),
         "rivers": encode_layer(build_rivers()),
-        "streets": encode_layer(streets, 25),
+        "streets": encode_layer(build_streets(feed, MAX_STREET_SEGMENT_METERS), 25),
         **build_rail_layers(feed),
         "labels": build_labels(source, geo_content.load_content(source).provinces_by_file.values()),
     }
