@@ -12,7 +12,12 @@ from nadeuri.audio.codec import (
     encode_mp3,
 )
 from nadeuri.audio.files import EncodedClip, compute_checksum
-from nadeuri.audio.levels import measure_levels
+from nadeuri.audio.levels import (
+    MIN_SPEECH_PEAK_DB,
+    NOISE_PERCENTILE,
+    convert_to_decibels,
+    get_speech_threshold_db,
+)
 from nadeuri.audio.records import PEAK_COUNT, Clip, ClipCredit, ClipOrigin
 from nadeuri.learning.records import SpokenItem
 
@@ -26,6 +31,9 @@ MIN_SPEECH_SECONDS = 0.1
 MAX_SPEECH_SECONDS = 10
 SAMPLE_RATE_HZ = 22_050
 BITS_PER_SECOND = {ClipOrigin.HUMAN: 32_000, ClipOrigin.SYNTHETIC: 24_000}
+BLOCK_SAMPLE_COUNT = round(0.02 * SAMPLE_RATE_HZ)
+# The weakest consonants are about this far below the loudest vowel.
+SPEECH_RANGE_DB = 35
 # Keeps the weak onset and decay that lie below the speech threshold.
 MARGIN_SAMPLE_COUNT = round(0.06 * SAMPLE_RATE_HZ)
 FADE_SAMPLE_COUNT = round(0.01 * SAMPLE_RATE_HZ)
@@ -53,11 +61,21 @@ def build_clip(item: SpokenItem, file: BinaryIO, credit: ClipCredit | None) -> E
     return EncodedClip(clip, data)
 
 
+def _find_speech(samples: FloatArray) -> slice:
+    block_count = len(samples) // BLOCK_SAMPLE_COUNT
+    blocks = samples[: block_count * BLOCK_SAMPLE_COUNT].reshape(block_count, BLOCK_SAMPLE_COUNT)
+    # The variance is the power without a microphone's DC offset.
+    levels_db = convert_to_decibels(blocks.var(axis=1))
+    if not np.any(levels_db >= MIN_SPEECH_PEAK_DB):
+        raise UnreadableAudioError(f"is silent: no level reaches {MIN_SPEECH_PEAK_DB} dB")
+    noise_db = float(np.percentile(levels_db, NOISE_PERCENTILE))
+    threshold_db = get_speech_threshold_db(float(levels_db.max()), noise_db, SPEECH_RANGE_DB)
+    indexes = np.flatnonzero(levels_db >= threshold_db)
+    return slice(indexes[0] * BLOCK_SAMPLE_COUNT, (indexes[-1] + 1) * BLOCK_SAMPLE_COUNT)
+
+
 def _trim_silence(samples: FloatArray) -> FloatArray:
-    levels = measure_levels(samples, SAMPLE_RATE_HZ)
-    if levels.is_silent:
-        raise UnreadableAudioError(f"is silent: peak_db={levels.peak_db:.0f}")
-    speech = levels.find_speech()
+    speech = _find_speech(samples)
     speech_seconds = (speech.stop - speech.start) / SAMPLE_RATE_HZ
     if not MIN_SPEECH_SECONDS <= speech_seconds <= MAX_SPEECH_SECONDS:
         raise UnreadableAudioError(

@@ -1,5 +1,6 @@
 """Synthesizes a clip with espeak-ng for each spoken item that has no usable clip."""
 
+import re
 import subprocess
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
@@ -19,9 +20,10 @@ from nadeuri.core.errors import InputFileError
 from nadeuri.learning.files import load_curriculum
 from nadeuri.learning.records import SpokenItem
 
-WORDS_PER_MINUTE = 160
+WORDS_PER_MINUTE = 172
 ESPEAK_COMMAND = ("espeak-ng", "-v", "ko", "-b", "1", "-s", str(WORDS_PER_MINUTE), "--stdout")
 ESPEAK_TIMEOUT_SECONDS = 30
+_WORD_INITIAL_TENSE_S = re.compile(r"\b(?=[싸-앃])")
 
 
 class SynthesisResult(NamedTuple):
@@ -46,21 +48,23 @@ def synthesize_clips(source: ContentSource) -> SynthesisResult:
     pending_items = [items[item_id] for item_id in items.keys() - current_ids - recording_ids]
     removed_ids = clips.keys() - items.keys() - recording_ids
     with ThreadPoolExecutor() as executor:
-        new_clips = list(executor.map(_synthesize_clip, pending_items))
+        new_clips = list(executor.map(synthesize_clip, pending_items))
     write_clips(source, new_clips, removed_ids)
     return SynthesisResult(len(new_clips), len(removed_ids))
 
 
 def run_espeak(text: str) -> bytes:
     """Return `text` spoken as a WAV file."""
+    # espeak-ng renders ㅆ exactly as ㅅ. An extra s phoneme gives it its longer frication.
+    espeak_input = _WORD_INITIAL_TENSE_S.sub("[[s]]", text)
     try:
         return subprocess.check_output(
-            ESPEAK_COMMAND, input=text.encode(), timeout=ESPEAK_TIMEOUT_SECONDS
+            ESPEAK_COMMAND, input=espeak_input.encode(), timeout=ESPEAK_TIMEOUT_SECONDS
         )
     except (OSError, subprocess.SubprocessError) as error:
         raise InputFileError(f"Cannot run espeak-ng, which must be on PATH: {error}") from error
 
 
-def _synthesize_clip(item: SpokenItem) -> EncodedClip:
+def synthesize_clip(item: SpokenItem) -> EncodedClip:
     # espeak-ng misses most sound changes, so it reads the pronounced spelling.
     return build_clip(item, BytesIO(run_espeak(item.pronounced)), credit=None)

@@ -7,6 +7,8 @@ from pydantic import ConfigDict, Field, PositiveInt, StringConstraints, model_va
 
 from nadeuri.core.schemas import ContentModel, RequiredText, Slug
 
+WRONG_OPTION_COUNT = 3
+
 KoreanText = Annotated[str, StringConstraints(max_length=60, pattern=r"^[가-힣][가-힣 ,.?!]*$")]
 Romanization = Annotated[str, StringConstraints(max_length=200, pattern=r"^[a-z][a-z ,.?!-]*$")]
 Jamo = Annotated[str, StringConstraints(pattern=r"^[ㄱ-ㅣ]$")]

@@ -9,7 +9,7 @@ from nadeuri.core.enums import Language
 from nadeuri.core.schemas import Page
 from nadeuri.learning.catalog import get_curriculum
 from nadeuri.learning.models import ManifestRow
-from nadeuri.learning.records import Letter, PhraseRecord, Situation, SpokenItem
+from nadeuri.learning.records import WRONG_OPTION_COUNT, Letter, PhraseRecord, Situation, SpokenItem
 from nadeuri.learning.release import BUNDLED_TEXT_DOMAINS, UNSTAMPED_MANIFEST
 from nadeuri.learning.schemas import (
     ContentManifest,
@@ -19,8 +19,6 @@ from nadeuri.learning.schemas import (
     Phrase,
     TranslatedItem,
 )
-
-WRONG_OPTION_COUNT = 3
 
 
 def list_lessons(session: Session, language: Language) -> list[Lesson]:
