@@ -1,0 +1,46 @@
+import type { Schemas } from "@/lib/api/types";
+import { getKoreaTime } from "@/lib/dates/korea-time";
+import type { Coordinates, LocationAdapter } from "@/lib/platform/location";
+import { DEFAULT_START_TIME } from "@/lib/trips/trip";
+import { createDateRange } from "./date-range";
+import type { PlanOptions } from "./options";
+
+export const POSITION_TIMEOUT_MS = 2_000;
+
+export interface PlanInput {
+  options: PlanOptions;
+  /** Replaces the dates of `options` with the rest of today, and starts at the user's position. */
+  isFromNow: boolean;
+  seed: number;
+}
+
+function getPositionWithTimeout(location: LocationAdapter): Promise<Coordinates | null> {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    location
+      .getPosition()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timeout));
+  });
+}
+
+export async function buildPlanRequest(
+  { options, isFromNow, seed }: PlanInput,
+  location: LocationAdapter,
+): Promise<Schemas["PlanRequest"]> {
+  const { region, startDate, endDate, budget, pace } = options;
+  const request = { region, startDate, endDate, budget, pace, seed };
+  const { date, time } = getKoreaTime();
+  if (isFromNow) {
+    const startPosition = await getPositionWithTimeout(location);
+    return {
+      ...request,
+      ...createDateRange(date),
+      startTime: time,
+      startPosition,
+      inferRegion: true,
+    };
+  }
+  const hasFirstDayStarted = startDate === date && time > DEFAULT_START_TIME;
+  return hasFirstDayStarted ? { ...request, startTime: time } : request;
+}
