@@ -40,3 +40,15 @@ export function usePlaces(placeIds: string[]): UseQueryResult<PlaceDetail>[] {
   const getOptions = usePlaceQueryOptions();
   return useQueries({ queries: placeIds.map(getOptions) });
 }
+
+/** Stores the places that are not on the device yet, so that they open offline. */
+export function usePlaceDownloads(placeIds: string[]): void {
+  const getOptions = usePlaceQueryOptions();
+  useQueries({
+    queries: placeIds.map((placeId) => ({
+      ...getOptions(placeId),
+      staleTime: Infinity,
+      notifyOnChangeProps: [],
+    })),
+  });
+}

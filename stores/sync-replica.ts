@@ -2,16 +2,19 @@ import { progressRecordSchema } from "@/lib/learning/progress";
 import { practiceDateSchema } from "@/lib/learning/streak";
 import { bindCollection } from "@/lib/sync/collection";
 import type { Replica } from "@/lib/sync/replica";
+import { tripSchema } from "@/lib/trips/trip";
 import { bookmarkSchema, useBookmarksStore } from "./bookmarks";
 import { usePracticeDatesStore } from "./practice-dates";
 import { useProgressStore } from "./progress";
 import { ratingSchema, useRatingsStore } from "./ratings";
 import { useSyncStateStore } from "./sync-state";
+import { useTripsStore } from "./trips";
 
 /** Every synced store. The root layout loads this module, so each syncs before its screen opens. */
 export const replica: Replica = {
   store: useSyncStateStore,
   collections: new Map([
+    ["trips", bindCollection(useTripsStore, "trips", tripSchema)],
     ["bookmarks", bindCollection(useBookmarksStore, "bookmarks", bookmarkSchema)],
     ["progress", bindCollection(useProgressStore, "progress", progressRecordSchema)],
     ["practiceDates", bindCollection(usePracticeDatesStore, "practiceDates", practiceDateSchema)],

@@ -1,6 +1,7 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
+import { UnsavedDraftNotice } from "@/components/trips/unsaved-draft-notice";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
@@ -39,6 +40,7 @@ export function SignOutRow() {
             message={t("account.signOut.unsent", { count: unsentCount })}
           />
         )}
+        <UnsavedDraftNotice />
       </ConfirmSheet>
     </>
   );
