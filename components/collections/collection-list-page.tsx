@@ -30,29 +30,34 @@ function NoCollections() {
   );
 }
 
-export function CollectionListPage({ title, sections, onRefresh }: CollectionListPageProps) {
+function SectionList({ sections, onRefresh }: CollectionListPageProps) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   return (
+    <FlashList
+      data={sections}
+      keyExtractor={(section) => section.title}
+      renderItem={({ item: section }) => (
+        <View className="px-4 pb-5">
+          <Section title={section.title}>
+            {section.previews.map((preview) => (
+              <CollectionRow key={preview.href} {...preview} />
+            ))}
+          </Section>
+        </View>
+      )}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+export function CollectionListPage(props: CollectionListPageProps) {
+  return (
     <Screen>
-      <ScreenHeader title={title} />
-      <FlashList
-        data={sections}
-        keyExtractor={(section) => section.title}
-        renderItem={({ item: section }) => (
-          <View className="px-4 pb-5">
-            <Section title={section.title}>
-              {section.previews.map((preview) => (
-                <CollectionRow key={preview.href} {...preview} />
-              ))}
-            </Section>
-          </View>
-        )}
-        ListEmptyComponent={NoCollections}
-        refreshControl={<RefreshControl {...refreshProps} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-      />
+      <ScreenHeader title={props.title} />
+      {props.sections.length > 0 ? <SectionList {...props} /> : <NoCollections />}
     </Screen>
   );
 }

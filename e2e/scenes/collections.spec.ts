@@ -56,3 +56,11 @@ test("question with chips", async ({ app, page }) => {
   await expect(page.getByRole("button", { name: /명동교자/ })).toBeVisible();
   await app.capture("explore-question");
 });
+
+test("collections on Home", async ({ app }) => {
+  await app.open();
+  await app
+    .getText(app.t("collections.routes"))
+    .evaluate((heading) => heading.scrollIntoView({ block: "center" }));
+  await app.capture("home-collections");
+});

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
 import { THEMES } from "@/dev/api/fixtures/collections";
 import { MARKET, PALACE, TOWER } from "@/dev/api/fixtures/places";
+import { useTripDraftStore } from "@/stores/trip-draft";
 import { pressControl, renderApp, restartApp } from "@/tests/support/render-app";
 
 function listTexts(elements) {
@@ -97,4 +98,13 @@ test("an unknown route shows the not-found screen", async () => {
   await renderApp({ url: "/routes/missing" });
 
   expect(await screen.findByText("We can’t find that")).toBeOnTheScreen();
+});
+
+test("a route becomes a trip with the same stops", async () => {
+  await renderApp({ url: "/routes/sample-downtown" });
+
+  await pressControl("Use as my trip");
+
+  const [day] = useTripDraftStore.getState().draft.trip.days;
+  expect(day.stops.map((stop) => stop.placeId)).toEqual([PALACE.id, MARKET.id, TOWER.id]);
 });

@@ -96,17 +96,16 @@ class AnchorFinder:
         return None
 
     def _find_implied_anchor(self) -> Anchor | None:
-        """A name beside a category that the place does not have: "Hongdae cafe"."""
-        categories = self._list_values(ChipKind.CATEGORY)
-        is_dining = categories <= _DINING_CATEGORIES
-        for segment_index, segment in enumerate(self.segments if categories else ()):
+        """A name beside a category or tag that the place does not have: "Hongdae cafe"."""
+        values = self._list_values(ChipKind.CATEGORY) or self._list_values(ChipKind.TAG)
+        is_dining = values <= _DINING_CATEGORIES
+        for segment_index, segment in enumerate(self.segments if values else ()):
             place_indexes = self._find_named_places(segment)
             if not place_indexes or segment_index in self.negated_indexes:
                 continue
-            named_categories = [self.index.places[index].category for index in place_indexes]
-            if named_categories[0] in _DINING_CATEGORIES:
-                continue
-            if not is_dining and categories.intersection(named_categories):
+            places = [self.index.places[index] for index in place_indexes]
+            has_value = any(values & {place.category, *place.tags} for place in places)
+            if places[0].category in _DINING_CATEGORIES or (has_value and not is_dining):
                 continue
             if segment.place_indexes or self._is_locality(segment, place_indexes[0]):
                 constraint = self._build_constraint(place_indexes[0])

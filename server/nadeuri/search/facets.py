@@ -18,7 +18,7 @@ from nadeuri.search.concepts import RELATIVE_DAY_OFFSETS, Concept, Constraint
 from nadeuri.search.place_schemas import ChipKind
 from nadeuri.search.proximity import ProximityIndex
 from nadeuri.search.text_index import Scores
-from nadeuri.themes.records import ThemeRecord
+from nadeuri.themes.records import ThemeKind, ThemeRecord
 
 RELATED_GRADE = 0.7
 ALL_YEAR_GRADE = 0.4
@@ -45,9 +45,9 @@ RELATED_CONCEPT_IDS = {
 
 
 class FacetIndex:
-    def __init__(self, places: Sequence[Place], tv_trips: Iterable[ThemeRecord]) -> None:
+    def __init__(self, places: Sequence[Place], themes: Iterable[ThemeRecord]) -> None:
         self._places = places
-        self._grades = _build_grades(places, tv_trips)
+        self._grades = _build_grades(places, themes)
         self._has_known_hours = np.array(
             [place.hours.kind != HoursKind.UNKNOWN for place in places], dtype=np.bool_
         )
@@ -97,17 +97,18 @@ def _resolve_date(day_name: str) -> date:
     return next(day for day in list_dates(today, len(Weekday)) if get_weekday(day) == day_name)
 
 
-def _build_grades(places: Sequence[Place], tv_trips: Iterable[ThemeRecord]) -> dict[str, Scores]:
-    filming_concepts: dict[str, list[Concept]] = defaultdict(list)
-    for trip in tv_trips:
-        for place_id in trip.place_ids:
-            filming_concepts[place_id].append(Concept(ChipKind.THEME, trip.id))
-            filming_concepts[place_id].append(Concept(ChipKind.TAG, Tag.KDRAMA))
+def _build_grades(places: Sequence[Place], themes: Iterable[ThemeRecord]) -> dict[str, Scores]:
+    theme_concepts: dict[str, list[Concept]] = defaultdict(list)
+    for theme in themes:
+        for place_id in theme.place_ids:
+            theme_concepts[place_id].append(Concept(ChipKind.THEME, theme.id))
+            if theme.kind == ThemeKind.TV:
+                theme_concepts[place_id].append(Concept(ChipKind.TAG, Tag.KDRAMA))
     grades: dict[str, Scores] = defaultdict(lambda: np.zeros(len(places)))
     for index, place in enumerate(places):
         for season in () if place.seasons else Season:
             grades[Concept(ChipKind.SEASON, season).id][index] = ALL_YEAR_GRADE
-        for concept in (*_iterate_concepts(place), *filming_concepts[place.id]):
+        for concept in (*_iterate_concepts(place), *theme_concepts[place.id]):
             grades[concept.id][index] = 1
             for related_id in RELATED_CONCEPT_IDS.get(concept.id, ()):
                 grades[related_id][index] = max(grades[related_id][index], RELATED_GRADE)

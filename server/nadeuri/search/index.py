@@ -23,7 +23,7 @@ from nadeuri.search.text_index import Scores, TextIndex, list_index_keys
 from nadeuri.search.tokens import list_stem_keys, remove_accents, split_runs
 from nadeuri.search.vocabulary import Meanings, Vocabulary
 from nadeuri.themes.catalog import get_theme_records
-from nadeuri.themes.records import ThemeKind, ThemeRecord
+from nadeuri.themes.records import ThemeRecord
 
 # Popularity is relative to a region, so a region with more places gets up to this bonus.
 MAX_REGION_BONUS = 0.15
@@ -36,7 +36,7 @@ class SearchIndex:
     def __init__(
         self,
         places: Sequence[Place],
-        tv_trips: Sequence[ThemeRecord],
+        themes: Sequence[ThemeRecord],
         theme_texts: Mapping[str, RecordText],
         search_texts: Mapping[str, RecordText],
     ) -> None:
@@ -44,14 +44,14 @@ class SearchIndex:
         self.is_sight = np.array([place.is_sight for place in places], dtype=np.bool_)
         self.hub_indexes: list[int] = np.flatnonzero(~self.is_sight).tolist()
         self.popularity = _compute_popularity(places)
-        self.facets = FacetIndex(places, tv_trips)
+        self.facets = FacetIndex(places, themes)
         self.vocabularies = {language: Vocabulary(language, search_texts) for language in Language}
         self.titles = PhraseTable[Meanings](
             {
-                key: (Concept(ChipKind.THEME, trip.id),)
-                for trip in tv_trips
+                key: (Concept(ChipKind.THEME, theme.id),)
+                for theme in themes
                 for vocabulary in self.vocabularies.values()
-                for key in _iterate_title_keys(trip, theme_texts[trip.id], vocabulary)
+                for key in _iterate_title_keys(theme, theme_texts[theme.id], vocabulary)
             }
         )
         names_by_place = [_list_names(place) for place in places]
@@ -81,7 +81,7 @@ class SearchIndex:
 def get_search_index(session: Session) -> SearchIndex:
     return SearchIndex(
         get_place_catalog(session).places,
-        [theme for theme in get_theme_records(session).values() if theme.kind == ThemeKind.TV],
+        [theme for theme in get_theme_records(session).values() if theme.is_searchable],
         get_domain_texts(session, Domain.THEMES),
         get_domain_texts(session, Domain.SEARCH),
     )
@@ -121,10 +121,7 @@ def _build_name_table(
 
 
 def _iterate_title_keys(
-    trip: ThemeRecord, text: RecordText, vocabulary: Vocabulary
+    theme: ThemeRecord, text: RecordText, vocabulary: Vocabulary
 ) -> Iterator[str]:
-    yield from _iterate_phrase_keys(
-        text.get_field("title", vocabulary.language), vocabulary.suffixes
-    )
-    for alias in trip.aliases:
-        yield from _iterate_phrase_keys(alias)
+    for title in (text.get_field("title", vocabulary.language), *theme.aliases):
+        yield from _iterate_phrase_keys(title, vocabulary.suffixes)

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 
 from nadeuri.search.concepts import Marker
-from nadeuri.search.fuzzy import build_sound_key
 from nadeuri.search.index import SearchIndex
 from nadeuri.search.keywords import match_keyword
 from nadeuri.search.segmentation import Segment, segment_tokens
@@ -14,11 +13,12 @@ from nadeuri.search.tokens import (
     Token,
     join_tokens,
     list_stems,
-    remove_accents,
     split_tokens,
 )
 from nadeuri.search.vocabulary import Vocabulary
 
+# A shorter word contains a term by chance: "free" in "freezing", "port" in "passport".
+MIN_COMPOUND_LENGTH = 9
 MIN_COMPOUND_TERM_LENGTH = 4
 
 
@@ -65,7 +65,7 @@ def _find_similar_word(
 
 def _split_compound(vocabulary: Vocabulary, run: Run) -> str | None:
     """Separate a term from the rest of a word: Teemuseum, or a name with a Nepali postposition."""
-    if run.script != Script.SPACED:
+    if run.script != Script.SPACED or len(run.text) < MIN_COMPOUND_LENGTH:
         return None
     for length in range(MIN_STEM_LENGTH, len(run.text) - MIN_STEM_LENGTH):
         parts = run.text[:length], run.text[length:]

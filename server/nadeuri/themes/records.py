@@ -21,7 +21,7 @@ class ThemeKind(StrEnum):
 
 
 class ThemeRecord(ContentModel):
-    """For a TV trip, `aliases` are other titles and `sources` is keyed by place id."""
+    """`aliases` are search terms, in any language. `sources` is keyed by place id."""
 
     id: Slug
     kind: ThemeKind
@@ -31,6 +31,11 @@ class ThemeRecord(ContentModel):
     aliases: tuple[RequiredText, ...] = ()
     place_ids: tuple[Slug, ...] = Field(min_length=1, max_length=MAX_THEME_PLACES)
     sources: dict[Slug, PlaceSource] = Field(default_factory=dict)
+
+    @property
+    def is_searchable(self) -> bool:
+        """Other titles, such as "Temples", are ordinary words that must match more places."""
+        return self.kind == ThemeKind.TV or bool(self.aliases)
 
 
 class RouteRecord(ContentModel):

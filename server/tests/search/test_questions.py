@@ -41,6 +41,8 @@ def test_rainy_day_in_busan_returns_indoor_places(find_place_ids, shipped_sessio
         ("de", "Walmuseum", {"category:museum"}),
         ("en", "musuem", {"category:museum"}),
         ("en", "музеи в Пусане", {"category:museum", "region:busan"}),
+        ("ru", "где увидеть Северную Корею", {"theme:dmz"}),
+        ("en", "passports", set()),
         ("ko", "비빔밥", set()),
     ],
 )
