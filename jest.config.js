@@ -19,7 +19,8 @@ function createProject({ displayName, platform, directories, setupFiles }) {
     displayName,
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.{ts,tsx}`),
-    modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist", "<rootDir>/dev/dist"],
+    // Crawling node_modules and server/.venv would add seconds to every run.
+    roots: ["<rootDir>/tests"],
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: setupFiles.map((name) => `<rootDir>/tests/support/${name}`),
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },

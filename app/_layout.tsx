@@ -9,6 +9,7 @@ import { ContentUpdater } from "@/components/audio/content-updater";
 import { AppTheme } from "@/components/shell/app-theme";
 import { BannerLayout } from "@/components/shell/banner-layout";
 import { ToastHost } from "@/components/shell/toast-host";
+import { TripDownloader } from "@/components/trips/trip-downloader";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { usePreferencesStore } from "@/stores/preferences";
 
@@ -44,6 +45,7 @@ export default function RootLayout() {
         </BottomSheetModalProvider>
         <ToastHost />
         <ContentUpdater />
+        <TripDownloader />
       </AppTheme>
     </GestureHandlerRootView>
   );
