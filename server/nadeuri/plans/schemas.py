@@ -141,7 +141,7 @@ class BestOrderRequest(CamelModel):
 class BestOrder(CamelModel):
     stop_indexes: list[int] = Field(description="A permutation of the request's stops.")
     travel_minutes: int
-    saved_minutes: int = Field(description="Negative if reaching a stop in time adds travel.")
+    saved_minutes: int = Field(description="Negative if a better-timed order adds travel.")
     conflict_count: int = Field(description="Stops that are still closed or reached too late.")
 
 
