@@ -10,6 +10,7 @@ import { PlanDayCard } from "@/components/home/plan-day-card";
 import { Shortcuts } from "@/components/home/shortcuts";
 import { TopPlaces } from "@/components/home/top-places";
 import { StreakCard } from "@/components/learn/streak-card";
+import { MyStayCard } from "@/components/taxi/taxi-card-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -23,6 +24,7 @@ export default function HomeScreen() {
         <HomeHeader />
         <PlanDayCard />
         <Shortcuts />
+        <MyStayCard />
         <SeasonalThemes />
         <StreakCard />
         <SignatureRoutes />

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
+import type { Language } from "@/lib/i18n/languages";
 import { Card } from "./card";
 import { Icon } from "./icon";
 import { IconBadge } from "./icon-badge";
@@ -11,19 +12,27 @@ import { Touchable, type TouchableProps } from "./touchable";
 interface ListRowProps extends Omit<TouchableProps, "children"> {
   title: string;
   subtitle?: string;
+  subtitleLanguage?: Language;
   icon?: LucideIcon;
   /** Replaces the chevron. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, subtitle, icon, trailing, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLanguage,
+  icon,
+  trailing,
+  ...props
+}: ListRowProps) {
   return (
     <Touchable className="min-h-14 flex-row items-center gap-3 px-4 py-3" {...props}>
       {icon && <IconBadge icon={icon} />}
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" className="text-muted-foreground">
+          <Text variant="caption" language={subtitleLanguage} className="text-muted-foreground">
             {subtitle}
           </Text>
         ) : null}

@@ -18,6 +18,7 @@ PUBLIC_FEATURES = (
     "plans",
     "learning",
     "audio",
+    "help",
     "scoring",
     "realtime",
 )

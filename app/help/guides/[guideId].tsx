@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
+import { PlaceImage } from "@/components/places/place-image";
+import { NotFoundScreen } from "@/components/shell/not-found-screen";
+import { Card } from "@/components/ui/card";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { Text } from "@/components/ui/text";
+import help from "@/content/help/help.json";
+import { useContentText } from "@/hooks/useContentText";
+import { getCollectionCover } from "@/lib/covers/cover-art";
+
+export default function GuideScreen() {
+  const { guideId } = useLocalSearchParams<{ guideId: string }>();
+  const getText = useContentText("help");
+  const guide = help.guides.find(({ id }) => id === guideId);
+  if (!guide) return <NotFoundScreen />;
+  return (
+    <Screen>
+      <ScreenHeader title={getText(guide.id, "title")} />
+      <ScreenScroll className="gap-3 pt-0">
+        <PlaceImage art={getCollectionCover(guide)} className="h-[168px] rounded-hero" />
+        {guide.stepIds.map((stepId, index) => (
+          <Card key={stepId} accessible className="flex-row items-start gap-3">
+            <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-soft">
+              <Text variant="label" className="text-primary">
+                {index + 1}
+              </Text>
+            </View>
+            <View className="flex-1 gap-1 pt-1">
+              <Text variant="header">{getText(stepId, "title")}</Text>
+              <Text className="text-muted-foreground">{getText(stepId, "body")}</Text>
+            </View>
+          </Card>
+        ))}
+      </ScreenScroll>
+    </Screen>
+  );
+}

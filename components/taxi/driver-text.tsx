@@ -1,0 +1,95 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Svg, { Line } from "react-native-svg";
+import { FittedKoreanText } from "@/components/ui/fitted-korean-text";
+import { FULL_SCREEN_INSET } from "@/components/ui/full-screen-card";
+import { KoreanText, Text } from "@/components/ui/text";
+import { useLanguage } from "@/hooks/useLanguage";
+import { useThemeColors } from "@/hooks/useThemeColors";
+import { DRIVER_TEXT, getDestinationName, type TaxiDestination } from "@/lib/taxi/taxi-card";
+
+const LAYOUTS = {
+  card: { horizontalInset: 76, requestSize: 26, nameSize: 72, detailSize: 34, lineCount: 2 },
+  fullScreen: {
+    horizontalInset: FULL_SCREEN_INSET,
+    requestSize: 30,
+    nameSize: 104,
+    detailSize: 44,
+    lineCount: 3,
+  },
+};
+
+// iOS draws a dashed border only when all four sides have one.
+function DashedRule() {
+  const colors = useThemeColors();
+  return (
+    <Svg height={2} width="100%">
+      <Line
+        x1={0}
+        y1={1}
+        x2="100%"
+        y2={1}
+        stroke={colors.taxiForeground}
+        strokeOpacity={0.3}
+        strokeWidth={2}
+        strokeDasharray="6 4"
+      />
+    </Svg>
+  );
+}
+
+interface DriverTextProps {
+  destination: TaxiDestination;
+  layout: keyof typeof LAYOUTS;
+}
+
+export function DriverText({ destination, layout }: DriverTextProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { horizontalInset, requestSize, nameSize, detailSize, lineCount } = LAYOUTS[layout];
+  const textProps = { horizontalInset, lineCount, className: "text-taxi-foreground" };
+  const isTranslated = language !== "ko";
+  const passengerName = getDestinationName(destination, language);
+  const details = [
+    { labelKo: DRIVER_TEXT.dropOffLabel, label: t("taxi.dropOff"), text: destination.dropOff },
+    { labelKo: DRIVER_TEXT.addressLabel, label: t("taxi.address"), text: destination.addressKo },
+  ].filter(({ text }) => text !== "");
+
+  return (
+    <View className="gap-5">
+      <View>
+        <FittedKoreanText text={DRIVER_TEXT.request} maxSize={requestSize} {...textProps} />
+        {isTranslated && (
+          <Text variant="caption" className="text-taxi-foreground">
+            {t("taxi.request")}
+          </Text>
+        )}
+      </View>
+      {destination.nameKo !== "" && (
+        <View>
+          <FittedKoreanText text={destination.nameKo} maxSize={nameSize} {...textProps} />
+          {passengerName !== destination.nameKo && (
+            <Text className="text-taxi-foreground">{passengerName}</Text>
+          )}
+        </View>
+      )}
+      {details.length > 0 && <DashedRule />}
+      {details.map(({ labelKo, label, text }) => (
+        <View key={labelKo}>
+          <Text variant="caption" className="text-taxi-foreground">
+            <KoreanText variant="caption" className="text-taxi-foreground">
+              {labelKo}
+            </KoreanText>
+            {isTranslated && ` · ${label}`}
+          </Text>
+          <FittedKoreanText
+            text={text}
+            maxSize={detailSize}
+            {...textProps}
+            lineCount={lineCount + 1}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

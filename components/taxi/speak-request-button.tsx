@@ -1,0 +1,40 @@
+import Square from "lucide-react-native/icons/square";
+import Volume2 from "lucide-react-native/icons/volume-2";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button";
+import { useKoreanSpeech } from "@/hooks/useKoreanSpeech";
+import { useLearningContent } from "@/hooks/useLearningContent";
+import { useSpokenAudio } from "@/hooks/useSpokenAudio";
+import { buildSpokenRequest, type TaxiDestination } from "@/lib/taxi/taxi-card";
+import { showToast } from "@/stores/toast";
+
+const FALLBACK_PHRASE_ID = "taxis-go-here";
+
+interface SpeakRequestButtonProps {
+  destination: TaxiDestination;
+}
+
+export function SpeakRequestButton({ destination }: SpeakRequestButtonProps) {
+  const { t } = useTranslation();
+  const { isAvailable, isSpeaking, speak, stop } = useKoreanSpeech();
+  const { play } = useSpokenAudio();
+  const fallbackPhrase = useLearningContent().phrasesById.get(FALLBACK_PHRASE_ID);
+
+  function speakRequest(): void {
+    if (isAvailable) {
+      speak(buildSpokenRequest(destination));
+      return;
+    }
+    showToast({ message: t("taxi.noVoice") });
+    if (fallbackPhrase) play(fallbackPhrase);
+  }
+
+  return (
+    <Button
+      icon={isSpeaking ? Square : Volume2}
+      label={isSpeaking ? t("audio.stop") : t("taxi.speak")}
+      layoutClassName="flex-1"
+      onPress={isSpeaking ? stop : speakRequest}
+    />
+  );
+}
