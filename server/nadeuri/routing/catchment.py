@@ -52,13 +52,11 @@ def compute_catchment(
     path_seconds = arrival_seconds[path_rides] + footpaths.seconds[paths]
     seconds = np.append(walk_seconds[walked_stops], path_seconds)
     fastest = select_fastest(stops, seconds, len(network.stops))
-    return Catchment(
-        point,
-        stops[fastest],
-        seconds[fastest],
-        np.append(no_stops, rides.from_stops[path_rides])[fastest],
-        np.append(no_stops, rides.to_stops[path_rides])[fastest],
-    )
+    boarding_stops = np.append(no_stops, rides.from_stops[path_rides])
+    alighting_stops = np.append(no_stops, rides.to_stops[path_rides])
+    columns = (stops, seconds, boarding_stops, alighting_stops)
+    # Hundreds of catchments stay cached, each with thousands of stops.
+    return Catchment(point, *(column[fastest].astype(np.int32) for column in columns))
 
 
 def trace_catchment(catchment: Catchment, footpaths: Footpaths, stop: int) -> list[Step]:

@@ -59,7 +59,7 @@ class HubGraph:
         graph = csr_array((weights, heads, starts), shape=(origin_node + 1, origin_node + 1))
         distances, predecessors = dijkstra(graph, indices=[origin_node], return_predecessors=True)
         hub_seconds = np.minimum(distances[0, :origin_node], UNREACHABLE_SECONDS)
-        return HubTree(hub_seconds.astype(np.int64), predecessors[0].astype(np.int64))
+        return HubTree(hub_seconds.astype(np.int32), predecessors[0])
 
     def trace_nodes(self, tree: HubTree, stop: int) -> list[int]:
         """Return the nodes from the first hub of the shortest path to the hub `stop`."""

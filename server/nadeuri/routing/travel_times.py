@@ -16,7 +16,7 @@ from nadeuri.transit.walking import compute_walk_seconds, round_to_minutes
 ESTIMATE_SPEED_METERS_PER_SECOND = 20 / 3.6
 MAX_WALK_METERS = 2500
 MIN_TRANSIT_SAVING_SECONDS = 180
-CACHED_POINT_COUNT = 400
+CACHED_POINT_COUNT = 256
 CACHED_PAIR_COUNT = 100_000
 
 

@@ -1,14 +1,21 @@
 """A transit network as plain values, which the converter, GTFS and the database exchange."""
 
+import sys
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 from enum import StrEnum
+from typing import Annotated
+
+from pydantic import AfterValidator
 
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.geometry import compute_distance_meters
 from nadeuri.transit.names import localize_name, remove_parentheses, shorten_label
 
 DEFAULT_ROUTE_COLOR = "#3D5BAB"
+
+# Patterns loaded from the database share one string per stop instead of holding one per visit.
+StopId = Annotated[str, AfterValidator(sys.intern)]
 
 
 class TransitMode(StrEnum):
@@ -35,7 +42,7 @@ class Stop:
 class Pattern:
     """A stop sequence. `headway_seconds` is None without weekday daytime service."""
 
-    stop_ids: tuple[str, ...]
+    stop_ids: tuple[StopId, ...]
     offsets_seconds: tuple[int, ...] = ()
     headway_seconds: int | None = None
     is_headway_estimated: bool = False

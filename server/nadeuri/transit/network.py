@@ -1,6 +1,6 @@
 """A feed with its spatial index and per-stop figures. Requests share it and never mutate it."""
 
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
@@ -9,7 +9,7 @@ from scipy.spatial import KDTree
 from nadeuri.core.geometry import EARTH_RADIUS_METERS
 from nadeuri.transit.feed import Feed, Route, Stop, TransitMode
 
-IntArray = NDArray[np.int64]
+IntArray = NDArray[np.signedinteger[Any]]
 FloatArray = NDArray[np.float64]
 BoolArray = NDArray[np.bool_]
 

@@ -26,7 +26,9 @@ class Record:
     columns: Mapping[str, str]
 
     def __getitem__(self, field: str) -> str:
-        return self.cells.get(self.columns.get(field, field), "")
+        """Undo what spreadsheets add: no-break spaces, and `.0` after a whole number."""
+        value = self.cells.get(self.columns.get(field, field), "").replace("\xa0", " ")
+        return value[:-2] if value.endswith(".0") and value[:-2].isdecimal() else value
 
     def build_error(self, field: str, reason: str) -> InputFileError:
         cell = f"{self.columns.get(field, field)}={self[field][:MAX_TEXT_LENGTH]!r}"
@@ -69,7 +71,7 @@ class Record:
         return number
 
     def get_integer(self, field: str, minimum: int = 0, maximum: int = MAX_INTEGER) -> int:
-        if not self[field].removesuffix(".0").isdecimal():
+        if not self[field].isdecimal():
             raise self.build_error(field, "expected a whole number")
         return int(self.get_number(field, minimum, maximum))
 
