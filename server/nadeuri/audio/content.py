@@ -18,7 +18,7 @@ DOMAINS = (Domain.AUDIO,)
 MAX_BUNDLE_BYTES = 8_000_000
 REMEDIES = {
     ClipOrigin.SYNTHETIC: "run `nadeuri audio synthesize`",
-    ClipOrigin.HUMAN: "import a new recording, or delete its file and run `nadeuri audio synthesize`",
+    ClipOrigin.HUMAN: "import a new recording, or delete its file and synthesize it",
 }
 
 

@@ -13,7 +13,7 @@ MIN_SPEECH_RANGE_DB = 10
 
 
 def convert_to_decibels(powers: FloatArray) -> FloatArray:
-    return 10 * np.log10(powers + np.float32(10 ** (DIGITAL_SILENCE_DB / 10)))
+    return np.asarray(10 * np.log10(powers + 10 ** (DIGITAL_SILENCE_DB / 10)), np.float32)
 
 
 def get_speech_threshold_db(peak_db: float, noise_db: float, speech_range_db: float) -> float:

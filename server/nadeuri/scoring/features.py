@@ -63,7 +63,7 @@ def extract_speech(samples: FloatArray) -> SpeechSpectra:
 
 def compute_features(speech: SpeechSpectra, warp_factor: float = 1) -> FloatArray:
     """Return one unit vector of MFCCs and deltas per frame of `speech`, which must hold sound."""
-    # One product per frame stays on this thread, where BLAS would spread a large one over all cores.
+    # One product per frame stays on this thread. BLAS would spread a large one over all cores.
     band_powers = (speech.powers[:, np.newaxis] @ _build_filter_bank(warp_factor))[:, 0]
     log_powers = np.log(band_powers / band_powers.mean() + 10 ** (SPECTRAL_FLOOR_DB / 10))
     cepstra = dct(log_powers, norm="ortho")[:, :CEPSTRUM_LENGTH] * _LIFTER

@@ -48,7 +48,7 @@ def decode_recording(file: BinaryIO) -> FloatArray:
 def extract_clear_speech(samples: FloatArray) -> SpeechSpectra:
     speech = extract_speech(samples)
     if speech.peak_db < MIN_SPEECH_PEAK_DB:
-        raise errors.NoSpeechError(f"has peak_db={speech.peak_db:.0f}, below {MIN_SPEECH_PEAK_DB}")
+        raise errors.NoSpeechError(f"has peak_db={speech.peak_db:.1f}, below {MIN_SPEECH_PEAK_DB}")
     peak_to_noise_db = speech.peak_db - speech.noise_db
     if peak_to_noise_db < MIN_PEAK_TO_NOISE_DB:
         # A quiet room without speech has the same flat level as a loud one.
@@ -56,6 +56,6 @@ def extract_clear_speech(samples: FloatArray) -> SpeechSpectra:
             errors.TooNoisyError if speech.noise_db > QUIET_ROOM_DB else errors.NoSpeechError
         )
         raise error_class(
-            f"has peak_to_noise_db={peak_to_noise_db:.0f}, below {MIN_PEAK_TO_NOISE_DB}"
+            f"has peak_to_noise_db={peak_to_noise_db:.1f}, below {MIN_PEAK_TO_NOISE_DB}"
         )
     return speech
