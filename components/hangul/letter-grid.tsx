@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText, Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -8,6 +8,8 @@ import { mergeClasses } from "@/lib/class-names";
 import type { Letter } from "@/lib/learning/content";
 import { useProgressStore } from "@/stores/progress";
 import { TileGrid } from "./tile-grid";
+
+const FIVE_COLUMN_MIN_WIDTH_POINTS = 360;
 
 interface LetterTileProps {
   letter: Letter;
@@ -53,8 +55,9 @@ interface LetterGridProps {
 }
 
 export function LetterGrid({ letters, onSelect }: LetterGridProps) {
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <TileGrid columnCount={5}>
+    <TileGrid columnCount={width / fontScale >= FIVE_COLUMN_MIN_WIDTH_POINTS ? 5 : 4}>
       {letters.map((letter) => (
         <LetterTile key={letter.id} letter={letter} onPress={() => onSelect(letter.id)} />
       ))}

@@ -36,7 +36,7 @@ export function QuestionPrompt({ question }: QuestionPromptProps) {
     <>
       <Text
         language={kind === "findLetter" ? "en" : "ko"}
-        size={kind === "readLetter" ? 96 : 48}
+        size={kind === "readLetter" ? 80 : 48}
         weight="bold"
         maxFontSizeMultiplier={1.2}
         className="text-center"

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { recordResult } from "@/stores/progress";
 import { advanceTime, pressControl, renderApp, restartApp } from "@/tests/support/render-app";
 
@@ -35,6 +35,15 @@ test("acceptance check 2: a lesson and its audio work on a fresh install that wa
 
   expect(screen.getByRole("img", { name: "How to write ㅏ: 2 strokes" })).toBeOnTheScreen();
   expect(adapters.audioPlayer.getPlays()).toMatchObject([{ source: { id: "syllable-a" } }]);
+});
+
+test("acceptance check 2: search shows the offline banner on a fresh install", async () => {
+  await renderApp({ ...FRESH_INSTALL, isOnline: false });
+  await pressControl("Continue as guest");
+
+  await userEvent.press(await screen.findByText("Explore"));
+
+  expect(await screen.findByRole("searchbox")).toBeOnTheScreen();
   expect(screen.getByText("You’re offline. Check your internet.")).toBeOnTheScreen();
 });
 

@@ -119,7 +119,7 @@ export const DERIVED_CONSONANT_ILLUSTRATIONS: IllustrationSet = {
     fillBackground("peach"),
     fillPaths("white", drawCircle(58, 50, 45)),
     strokePaths("sky", 2, drawCircle(58, 50, 39)),
-    fillPaths("silver", "M0 44L14 46Q24 46 30 36V64Q24 54 14 54L0 56z"),
+    fillPaths("steel", "M0 44L14 46Q24 46 30 36V64Q24 54 14 54L0 56z"),
     fillPaths(
       "slate",
       "M37 24H70L89 27Q91 28.5 89 30L70 33H41Q38 33 38 36V42.5Q38 45.5 41 45.5H70L89 48.5Q91 50 89 51.5L70 54.5H41Q38 54.5 38 57.5V64Q38 67 41 67H70L89 70Q91 71.5 89 73L70 76H37Q27 76 27 66V34Q27 24 37 24z",
