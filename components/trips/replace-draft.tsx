@@ -32,7 +32,6 @@ export function ReplaceDraftPrompt({ onContinue, onCancel, onChoose }: ReplaceDr
 
   return (
     <View className="gap-3">
-      <Text className="text-muted-foreground">{t("trips.replace.message")}</Text>
       {draft && (
         <View className="mb-1 rounded-card bg-muted p-3">
           <TripSummary trip={draft.trip} />
@@ -54,6 +53,7 @@ export function ReplaceDraftSheet({ onContinue, ...sheetProps }: DraftGuard["she
   const { t } = useTranslation();
   return (
     <Sheet title={t("trips.replace.title")} {...sheetProps}>
+      <Text className="text-muted-foreground">{t("trips.replace.message")}</Text>
       <ReplaceDraftPrompt
         onContinue={onContinue}
         onCancel={sheetProps.onClose}

@@ -23,3 +23,7 @@ export function listMonthWeeks(monthStart: string, language: Language): string[]
     listRangeDates(createDateRange(toIsoDate(weekStart), 7)),
   );
 }
+
+export function getDayOfMonth(date: string): number {
+  return parseISO(date).getDate();
+}

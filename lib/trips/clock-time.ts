@@ -1,8 +1,15 @@
 export const MINUTES_PER_DAY = 24 * 60;
+export const EARLIEST_START_MINUTES = 4 * 60;
 
 /** Converts `HH:MM` to minutes after midnight. */
 export function parseClockTime(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** A start before EARLIEST_START_MINUTES is past midnight, as in a plan requested at 23:58. */
+export function parseStartTime(time: string): number {
+  const minutes = parseClockTime(time);
+  return minutes < EARLIEST_START_MINUTES ? minutes + MINUTES_PER_DAY : minutes;
 }
 
 /** Converts minutes after midnight to `HH:MM`, wrapping into the next day. */

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { Schemas } from "@/lib/api/types";
-import { listRangeDates } from "@/lib/plans/date-range";
+import { createDateRange, listRangeDates } from "@/lib/plans/date-range";
 import type { PlanOptions } from "@/lib/plans/options";
 import { DEFAULT_START_TIME, type Trip, type TripDay, type TripStop } from "./trip";
 
@@ -60,11 +60,9 @@ export function createPlannedDays(plan: Schemas["Plan"]): TripDay[] {
   }));
 }
 
+/** The region and dates come from `plan`, because a plan from now can change those of `options`. */
 export function createPlannedTrip(options: PlanOptions, plan: Schemas["Plan"]): Trip {
-  return {
-    ...createEmptyTrip(options),
-    region: plan.region,
-    source: "ai",
-    days: createPlannedDays(plan),
-  };
+  const days = createPlannedDays(plan);
+  const range = createDateRange(days[0]?.date ?? options.startDate, days.length);
+  return { ...createEmptyTrip(options), ...range, region: plan.region, source: "ai", days };
 }

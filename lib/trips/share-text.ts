@@ -1,18 +1,18 @@
 import type { Language } from "@/lib/i18n/languages";
-import { formatClockTime } from "./clock-time";
 import type { TripDetails } from "./details";
+import { describeJourney } from "./journeys";
 import { buildTimeline, type TimedStop } from "./timeline";
 import type { Trip } from "./trip";
 import {
   describeConflict,
-  describeJourney,
+  formatVisitTimes,
   getDayLabel,
   getTripTitle,
   type TextContext,
 } from "./wording";
 
 function buildStopLines(timedStop: TimedStop, context: TextContext): string[] {
-  const { place, arrivalMinutes, departureMinutes, routeToNext } = timedStop;
+  const { place, routeToNext } = timedStop;
   const name = place.name === place.nameKo ? place.name : `${place.name} (${place.nameKo})`;
   const detailLines = [
     place.addressKo,
@@ -20,7 +20,7 @@ function buildStopLines(timedStop: TimedStop, context: TextContext): string[] {
     routeToNext && `↓ ${describeJourney(routeToNext, context)}`,
   ];
   return [
-    `${formatClockTime(arrivalMinutes)}–${formatClockTime(departureMinutes)} ${name}`,
+    `${formatVisitTimes(timedStop)} ${name}`,
     ...detailLines.filter(Boolean).map((line) => `  ${line}`),
   ];
 }

@@ -1,7 +1,7 @@
 import { getDistance } from "geolib";
 import type { Language } from "@/lib/i18n/languages";
 import type { Coordinates } from "@/lib/platform/location";
-import { parseClockTime } from "./clock-time";
+import { parseStartTime } from "./clock-time";
 import { getRouteKey, type Journey, type PlanPlace, type TripDetails } from "./details";
 import type { TripDay, TripStop } from "./trip";
 import { scheduleVisit, type Visit } from "./visit";
@@ -47,13 +47,13 @@ function getStopPlace(
 }
 
 function getReadyMinutes({ earliestStart }: TripStop, reachedMinutes: number): number {
-  const minutes = Math.max(reachedMinutes, earliestStart ? parseClockTime(earliestStart) : 0);
+  const minutes = Math.max(reachedMinutes, earliestStart ? parseStartTime(earliestStart) : 0);
   return Math.ceil(minutes / ARRIVAL_STEP_MINUTES) * ARRIVAL_STEP_MINUTES;
 }
 
 /** Computes the times of `day` without a request. For an unedited plan they equal the server's. */
 export function buildTimeline(day: TripDay, details: TripDetails, language: Language): TimedStop[] {
-  let reachedMinutes = parseClockTime(day.startTime);
+  let reachedMinutes = parseStartTime(day.startTime);
   return day.stops.map((stop, index) => {
     const resolvedPlace = details.places[stop.placeId];
     const schedule = resolvedPlace?.schedule.find(({ date }) => date === day.date);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { CATEGORIES } from "@/lib/places/categories";
 import { REGIONS } from "@/lib/places/regions";
 import { BUDGETS, NOTE_CODES, PACES, REASON_CODES } from "@/lib/plans/options";
 
@@ -13,6 +14,7 @@ export const DEFAULT_START_TIME = "10:00";
 
 const clockTimeSchema = z.iso.time({ precision: -1 });
 
+// With catch, a category, reason or note from a later server release leaves the trip readable.
 const stopSchema = z.object({
   id: z.string(),
   placeId: z.string(),
@@ -20,13 +22,12 @@ const stopSchema = z.object({
   place: z.object({
     name: z.string(),
     nameKo: z.string(),
-    category: z.string(),
+    category: z.enum(CATEGORIES).catch("neighborhood"),
     lat: z.number(),
     lng: z.number(),
   }),
   visitMinutes: z.int().positive(),
   earliestStart: clockTimeSchema.nullable(),
-  // A reason or note code from a later server release must not make the trip unreadable.
   reason: z
     .object({ code: z.enum(REASON_CODES), time: clockTimeSchema.nullable() })
     .nullable()

@@ -1,9 +1,10 @@
 import type { TFunction } from "i18next";
 import type { Schemas } from "@/lib/api/types";
+import { countDaysBetween } from "@/lib/dates/calendar-dates";
 import type { Formatters } from "@/lib/i18n/formatters";
 import type { DateRange } from "@/lib/plans/date-range";
-import type { Journey } from "./details";
-import type { TimedStop, TravelTime } from "./timeline";
+import { formatClockTime } from "./clock-time";
+import type { TimedStop } from "./timeline";
 import type { Trip, TripDay } from "./trip";
 
 export interface TextContext extends Formatters {
@@ -26,30 +27,6 @@ export function formatDateRange(
   return [...new Set([startDate, endDate])]
     .map((date) => formatDate(date, "weekdayDate"))
     .join(" – ");
-}
-
-export function formatTravelTime(
-  { durationMinutes, isEstimated }: TravelTime,
-  { formatDuration }: Formatters,
-): string {
-  const duration = formatDuration(durationMinutes);
-  return isEstimated ? `≈ ${duration}` : duration;
-}
-
-export function listRides(journey: Journey): Schemas["RideLeg"][] {
-  return journey.legs.filter((leg) => "routeId" in leg);
-}
-
-export function describeDuration(journey: Journey, context: TextContext): string {
-  const duration = formatTravelTime(journey, context);
-  const isWalk = !journey.isEstimated && listRides(journey).length === 0;
-  return isWalk ? context.t("trips.travel.walk", { duration }) : duration;
-}
-
-/** Names the lines in words, for text that cannot show their badges. */
-export function describeJourney(journey: Journey, context: TextContext): string {
-  const lines = listRides(journey).map((ride) => ride.routeName);
-  return [describeDuration(journey, context), lines.join(" → ")].filter(Boolean).join(" · ");
 }
 
 export function describeConflict({ conflict, interval }: TimedStop, t: TFunction): string | null {
@@ -80,4 +57,36 @@ export function describeNotes({ date, notes }: TripDay, { t, formatDate }: TextC
       regions: regions.map((region) => t(`places.regions.${region}`)).join(", "),
     }),
   );
+}
+
+export function describeBestOrder(
+  { savedMinutes, conflictCount }: Schemas["BestOrder"],
+  isReordered: boolean,
+  { t, formatDuration }: TextContext,
+): string {
+  if (conflictCount > 0) return t("trips.order.conflictsRemain");
+  if (!isReordered) return t("trips.order.unchanged");
+  if (savedMinutes <= 0) return t("trips.order.fitted");
+  return t("trips.order.shorter", { duration: formatDuration(savedMinutes) });
+}
+
+export function describeReason({ stop: { reason } }: TimedStop, t: TFunction): string | null {
+  return reason && t(`plans.reasons.${reason.code}`, { time: reason.time });
+}
+
+export function formatVisitTimes({ arrivalMinutes, departureMinutes }: TimedStop): string {
+  return `${formatClockTime(arrivalMinutes)}–${formatClockTime(departureMinutes)}`;
+}
+
+/** Returns null for a trip that ended before `today`. */
+export function describeCountdown(
+  { startDate, endDate }: DateRange,
+  today: string,
+  t: TFunction,
+): string | null {
+  if (endDate < today) return null;
+  const count = countDaysBetween(today, startDate);
+  return count > 0
+    ? t("trips.list.startsIn", { count })
+    : t("trips.list.today", { number: 1 - count });
 }

@@ -1,0 +1,45 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LocationOffer } from "@/components/plans/location-offer";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useKoreaTime } from "@/hooks/useKoreaTime";
+import { useDraft } from "@/hooks/useTrips";
+import { getDay, hasNote } from "@/lib/trips/trip";
+import { useTripDetailsStore } from "@/stores/trip-details";
+import type { DayProps } from "./day-props";
+import { TravelRow } from "./travel-row";
+
+/** Shows today's route from the user's position, or offers to plan from that position. */
+export function DayStart({ trip, dayIndex, timeline: [firstStop] }: DayProps) {
+  const { t } = useTranslation();
+  const draft = useDraft(trip.id);
+  const journey = useTripDetailsStore(
+    ({ startRoutes }) => firstStop && startRoutes[firstStop.stop.id],
+  );
+  const day = getDay(trip, dayIndex);
+  if (useKoreaTime().date !== day.date || !firstStop) return null;
+  if (!journey) {
+    const canReplan = draft?.planInput?.isFromNow && !draft.isEdited;
+    return canReplan && !hasNote(day, "position_ignored") ? (
+      <LocationOffer region={trip.region} />
+    ) : null;
+  }
+  return (
+    <View className="-mb-3 ml-[55px]">
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={LocateFixed} color="primary" size={16} />
+        <Text variant="caption" weight="semibold" className="shrink">
+          {t("trips.travel.start")}
+        </Text>
+      </View>
+      <View className="ml-[7px] flex-row gap-2.5">
+        <View className="my-1 w-0.5 rounded-full bg-border" />
+        <View className="flex-1">
+          <TravelRow journey={journey} destination={firstStop.place} />
+        </View>
+      </View>
+    </View>
+  );
+}

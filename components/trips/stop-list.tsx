@@ -1,0 +1,82 @@
+import { useState } from "react";
+import type Animated from "react-native-reanimated";
+import type { AnimatedRef } from "react-native-reanimated";
+import Sortable, { type SortableGridDragEndParams } from "react-native-sortables";
+import type { DayTabBar } from "@/hooks/useDayTabBar";
+import { useStopActions } from "@/hooks/useStopActions";
+import { getPlaceCover } from "@/lib/covers/cover-art";
+import { playHaptic } from "@/lib/haptics";
+import { attachPlaceCovers } from "@/lib/places/covers";
+import type { TimedStop } from "@/lib/trips/timeline";
+import type { DayProps } from "./day-props";
+import { StopRow } from "./stop-row";
+
+const getStopKey = ({ stop }: TimedStop): string => stop.id;
+
+interface StopListProps extends DayProps {
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  tabBar: DayTabBar;
+  onSelectDay: (dayIndex: number) => void;
+  onSelectStop: (timedStop: TimedStop) => void;
+}
+
+export function StopList({
+  trip,
+  dayIndex,
+  timeline,
+  scrollRef,
+  tabBar,
+  onSelectDay,
+  onSelectStop,
+}: StopListProps) {
+  const [isDragging, setIsDragging] = useState(false);
+  const { moveToIndex, moveToDay } = useStopActions(trip.id, dayIndex);
+  const covers = attachPlaceCovers(timeline.map(({ place }) => place));
+
+  function handleDragStart(): void {
+    playHaptic("impact");
+    setIsDragging(true);
+    tabBar.startDrag();
+  }
+
+  function handleDragEnd({ data, fromIndex, toIndex }: SortableGridDragEndParams<TimedStop>): void {
+    setIsDragging(false);
+    const targetDayIndex = tabBar.endDrag() ?? dayIndex;
+    const timedStop = data[toIndex];
+    if (!timedStop) return;
+    if (targetDayIndex !== dayIndex && moveToDay(timedStop, targetDayIndex))
+      onSelectDay(targetDayIndex);
+    else if (fromIndex !== toIndex) moveToIndex(timedStop, toIndex);
+  }
+
+  return (
+    <Sortable.Grid
+      customHandle
+      data={timeline}
+      keyExtractor={getStopKey}
+      renderItem={({ item, index }) => (
+        <StopRow
+          timedStop={item}
+          nextStop={timeline[index + 1]}
+          art={covers[index]?.art ?? getPlaceCover(item.place)}
+          isDragging={isDragging}
+          onPress={() => onSelectStop(item)}
+        />
+      )}
+      scrollableRef={scrollRef}
+      dragActivationDelay={0}
+      enableActiveItemSnap={false}
+      activeItemScale={1.02}
+      activeItemShadowOpacity={0}
+      // The dragged row covers the tabs, so it turns translucent above them.
+      activeItemOpacity={tabBar.hoveredDayIndex === null ? 1 : 0.3}
+      inactiveItemOpacity={0.7}
+      itemExiting={null}
+      onDragStart={handleDragStart}
+      onDragMove={({ touchData }) =>
+        tabBar.moveDrag({ x: touchData.absoluteX, y: touchData.absoluteY })
+      }
+      onDragEnd={handleDragEnd}
+    />
+  );
+}
