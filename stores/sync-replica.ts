@@ -5,6 +5,7 @@ import type { Replica } from "@/lib/sync/replica";
 import { taxiCardSchema } from "@/lib/taxi/taxi-card";
 import { tripSchema } from "@/lib/trips/trip";
 import { bookmarkSchema, useBookmarksStore } from "./bookmarks";
+import { favoriteSchema, useFavoritePhrasesStore } from "./favorite-phrases";
 import { usePracticeDatesStore } from "./practice-dates";
 import { useProgressStore } from "./progress";
 import { ratingSchema, useRatingsStore } from "./ratings";
@@ -19,6 +20,7 @@ export const replica: Replica = {
     ["trips", bindCollection(useTripsStore, "trips", tripSchema)],
     ["taxiCards", bindCollection(useTaxiCardsStore, "cards", taxiCardSchema)],
     ["bookmarks", bindCollection(useBookmarksStore, "bookmarks", bookmarkSchema)],
+    ["favoritePhrases", bindCollection(useFavoritePhrasesStore, "favorites", favoriteSchema)],
     ["progress", bindCollection(useProgressStore, "progress", progressRecordSchema)],
     ["practiceDates", bindCollection(usePracticeDatesStore, "practiceDates", practiceDateSchema)],
     ["ratings", bindCollection(useRatingsStore, "ratings", ratingSchema)],
