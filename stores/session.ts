@@ -8,6 +8,7 @@ import type { SecureStorageAdapter } from "@/lib/platform/secure-storage";
 import { clearScope } from "@/lib/storage/records";
 import { INITIAL_SYNC_STATE } from "@/lib/sync/state";
 import { clearAccountStores, createPersistedStore } from "./persistence";
+import { setSentCode } from "./sign-in-prompt";
 import { renewClientId, useSyncStateStore } from "./sync-state";
 import { useSyncStatusStore } from "./sync-status";
 import { showToast } from "./toast";
@@ -76,6 +77,7 @@ export function expireSession(secureStorage: SecureStorageAdapter): void {
 export function endSession({ secureStorage, storage }: Adapters): void {
   discardToken(secureStorage);
   clearAccountStores();
+  setSentCode(null);
   // Cached replies are public, but they show which places the user opened.
   clearScope(storage, "cache");
 }

@@ -1,11 +1,13 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import UserX from "lucide-react-native/icons/user-x";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { ErrorNotice } from "@/components/ui/error-notice";
 import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
 import { useAccountDeletion } from "@/hooks/useAccountDeletion";
 import { useSheet } from "@/hooks/useSheet";
 import type { ApiClient } from "@/lib/api/client";
+import { getErrorCause } from "@/lib/api/error-cause";
 
 interface DeleteAccountRowProps {
   accountApi: ApiClient;
@@ -32,7 +34,12 @@ export function DeleteAccountRow({ accountApi }: DeleteAccountRowProps) {
         isLoading={deletion.isPending}
         onConfirm={deletion.mutate}
       >
-        {deletion.error && <ErrorNotice error={deletion.error} onRetry={deletion.mutate} />}
+        {deletion.error && (
+          <Notice
+            icon={CloudOff}
+            message={t(`common.errors.${getErrorCause(deletion.error)}.message`)}
+          />
+        )}
       </ConfirmSheet>
     </>
   );

@@ -6,7 +6,7 @@ export type RatingTarget = Pick<Schemas["Rating"], "targetType" | "targetId">;
 export type RatingSummary = Schemas["RatingSummary"];
 
 /** The queries whose place cards show an average. */
-const PLACE_LIST_QUERY_KEYS = [["place-search"], ["top-places"], ["themes"], ["signature-routes"]];
+const PLACE_LIST_QUERY_KEYS = [["place-search"], ["top-places"], ["collections"]];
 
 /** Returns the id of the user's rating of a target, on the device and on the server. */
 export function getRatingId({ targetType, targetId }: RatingTarget): string {

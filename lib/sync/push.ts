@@ -2,7 +2,7 @@ import { ApiError } from "@/lib/api/errors";
 import { acknowledgeWrites, rejectWrite } from "./queue";
 import type { Replica } from "./replica";
 import { getRecordKey, type QueuedWrite } from "./state";
-import { MERGED_COLLECTIONS, type SyncTransport } from "./transport";
+import { MERGED_COLLECTIONS, type SyncTransport, type WriteBatch } from "./transport";
 
 const MAX_BATCH_SIZE = 500;
 /** Repeating a request that got one of these would get the same reply. */

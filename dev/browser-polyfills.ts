@@ -1,0 +1,7 @@
+import { TextInput } from "react-native";
+import { IS_BROWSER } from "./environment";
+
+// A sheet's text input calls this on blur, and react-native-web has it only under its former name.
+if (IS_BROWSER) {
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+}
