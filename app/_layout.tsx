@@ -10,12 +10,14 @@ import { AppTheme } from "@/components/shell/app-theme";
 import { BannerLayout } from "@/components/shell/banner-layout";
 import { ToastHost } from "@/components/shell/toast-host";
 import { TripDownloader } from "@/components/trips/trip-downloader";
+import { useAlarmLifecycle } from "@/hooks/useAlarmLifecycle";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { usePreferencesStore } from "@/stores/preferences";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/crash-screen";
 
 export default function RootLayout() {
+  useAlarmLifecycle();
   const areFontsReady = useAppFonts();
   const hasOnboarded = usePreferencesStore((state) => state.hasOnboarded);
 

@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { i18n, initializeI18n } from "@/lib/i18n";
 import type { Adapters } from "@/lib/platform/adapters";
+import { connectAlarm } from "./alarm-controller";
 import { hydrateStores } from "./persistence";
 import { usePreferencesStore } from "./preferences";
 
@@ -13,4 +14,5 @@ export function initializeState(adapters: Adapters): void {
   hydrateStores(adapters.storage);
   initializeI18n(usePreferencesStore.getState().language);
   onlineManager.setEventListener((setOnline) => adapters.connectivity.subscribe(setOnline));
+  connectAlarm(adapters);
 }

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { PlacePhrases } from "@/components/phrases/place-phrases";
 import { AddressCard } from "@/components/places/address-card";
 import { BookmarkButton } from "@/components/places/bookmark-button";
 import { CoverPage } from "@/components/places/cover-page";
@@ -11,6 +12,7 @@ import { PlaceSources } from "@/components/places/place-sources";
 import { PracticalInfo } from "@/components/places/practical-info";
 import { WeekHours } from "@/components/places/week-hours";
 import { RatingInput } from "@/components/ratings/rating-input";
+import { NearestStopCard } from "@/components/transit/nearest-stop-card";
 import { usePlace } from "@/hooks/usePlace";
 import { getPlaceCover } from "@/lib/covers/cover-art";
 
@@ -30,10 +32,12 @@ export default function PlaceScreen() {
           >
             <PlaceHeading place={place} />
             <PracticalInfo place={place} />
+            <NearestStopCard place={place} />
             <AddressCard place={place} />
             <RatingInput targetType="place" targetId={place.id} />
             <WeekHours place={place} />
             <PhotoGallery place={place} />
+            <PlacePhrases category={place.category} tags={place.tags} />
             <NearbyPlaces places={place.nearby} />
             <PlaceSources sources={place.sources} />
           </CoverPage>

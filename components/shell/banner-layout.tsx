@@ -1,6 +1,8 @@
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { AlarmBanner } from "@/components/alarm/alarm-banner";
+import { useIsAlarmBannerVisible } from "@/hooks/useAlarmLifecycle";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { OfflineBanner } from "./offline-banner";
 
@@ -12,7 +14,8 @@ interface BannerLayoutProps {
 export function BannerLayout({ children }: BannerLayoutProps) {
   const insets = useSafeAreaInsets();
   const isOffline = !useIsOnline();
-  const hasBanner = isOffline;
+  const hasAlarm = useIsAlarmBannerVisible();
+  const hasBanner = isOffline || hasAlarm;
   const contentInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
@@ -21,6 +24,7 @@ export function BannerLayout({ children }: BannerLayoutProps) {
     <>
       <View style={{ paddingTop: hasBanner ? insets.top : 0 }}>
         {isOffline && <OfflineBanner />}
+        {hasAlarm && <AlarmBanner />}
       </View>
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </>
