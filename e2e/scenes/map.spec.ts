@@ -79,3 +79,29 @@ test("build without a map", async ({ app, page }) => {
   await expect(page.getByRole("button", { name: /경복궁/ })).toBeVisible();
   await app.capture("map-list");
 });
+
+test("stops map", async ({ app, page, context }) => {
+  await app.open("/routes/royal-seoul");
+  await page
+    .getByTestId("map-frame")
+    .evaluate((frame) => frame.scrollIntoView({ block: "center" }));
+  await app.capture("map-stops");
+  await context.setOffline(true);
+  await expect(app.getText(app.t("map.stopsOffline"))).toBeVisible();
+  await app.capture("map-stops-offline");
+});
+
+test("directions offline", async ({ app, page, context }) => {
+  await app.open("/places/gyeongbokgung");
+  await expect(page.getByRole("button", { name: app.t("map.directions.title") })).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.getText(app.t("common.offlineBanner"))).toBeVisible();
+  await app.tap(app.t("map.directions.title"));
+  await app.capture("map-directions-offline");
+});
+
+test("app for directions", async ({ app }) => {
+  await app.open("/profile");
+  await app.getText(app.t("map.directions.app")).click();
+  await app.capture("map-app-sheet");
+});

@@ -19,7 +19,7 @@ from nadeuri.content.text_files import load_domain_texts, write_json_file
 from nadeuri.core.enums import Language
 from nadeuri.core.settings import DEFAULT_CONTENT_DIRECTORY
 from nadeuri.geo import content as geo_content
-from nadeuri.geo.records import CenterRecord, ProvinceRecord
+from nadeuri.geo.records import CenterRecord, LandRecord, ProvinceRecord
 from nadeuri.geo.spatial import convert_to_degrees
 from nadeuri.places import content as place_content
 from nadeuri.places.enums import Category
@@ -153,11 +153,12 @@ def build_ground_layers(source: ContentSource, streets: BaseGeometry) -> dict[st
         [buffer_by_meters(line, 160) for line in shapely.get_parts(streets)]
     )
     towns = buffer_by_meters(roadside | build_disks(urban_centers, 550), 380, -620, 240)
-    polygons = (*outlines.south_korea, *outlines.abroad) if outlines else ()
+    outlines = outlines or LandRecord()
+    # Countries are simplified separately, which leaves gaps along their borders.
+    abroad = buffer_by_meters(shapely.union_all(shapely.from_wkt(outlines.abroad)), 2500, -2500)
+    polygons = [abroad.simplify(convert_to_degrees(300)), *shapely.from_wkt(outlines.south_korea)]
     # The coarse outline lacks reclaimed land, which would leave streets and places in the sea.
-    land = shapely.union_all(
-        [*map(shapely.from_wkt, polygons), towns, roadside, build_disks(places, 120)]
-    )
+    land = shapely.union_all([*polygons, towns, roadside, build_disks(places, 120)])
     greens = build_disks((place for place in places if place.category in GREEN_CATEGORIES), 330)
     parks = buffer_by_meters(greens - buffer_by_meters(streets & greens, 45), -70, 70)
     return {

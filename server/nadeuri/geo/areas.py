@@ -14,7 +14,7 @@ from nadeuri.geo.records import LandRecord
 from nadeuri.geo.spatial import convert_to_degrees
 
 # content/geo/land.json is clipped to this extent, beyond which every point counts as abroad.
-OUTLINE_EXTENT = shapely.box(122, 31, 135, 41)
+OUTLINE_EXTENT = shapely.box(112, 21, 146, 52)
 # Beaches and piers lie outside the official polygons.
 BOUNDARY_TOLERANCE_METERS = 250
 # The coarse outline lacks reclaimed land and small islands, which the center circles restore.

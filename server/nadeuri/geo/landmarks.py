@@ -48,11 +48,7 @@ class LandmarkIndex(NamedTuple):
 
     def find_landmark(self, lat: float, lng: float) -> Landmark | None:
         """Return a catalog place that contains the point, else the relatively nearest landmark."""
-        candidates = (
-            landmark
-            for landmark in self._iterate_candidates(lat, lng)
-            if landmark.relative_distance <= MAX_RELATIVE_DISTANCE
-        )
+        candidates = filter(_is_in_range, self._iterate_candidates(lat, lng))
         return min(candidates, key=_rank_landmark, default=None)
 
     def _iterate_candidates(self, lat: float, lng: float) -> Iterator[Landmark]:
@@ -70,6 +66,16 @@ class LandmarkIndex(NamedTuple):
         radius_meters = SMALL_FOOTPRINT_METERS * MAX_RELATIVE_DISTANCE
         for spot, distance_meters in self.spots.iterate_nearby(lat, lng, radius_meters):
             yield Landmark(spot, distance_meters, SMALL_FOOTPRINT_METERS)
+
+
+def _is_in_range(landmark: Landmark) -> bool:
+    """A name that is only romanized, as most bus stops' are, is no help as "near X"."""
+    subject = landmark.subject
+    if isinstance(subject, NearbyStop):
+        is_recognizable = subject.mode is TransitMode.SUBWAY
+    else:
+        is_recognizable = isinstance(subject, Place) or bool(subject.names)
+    return landmark.relative_distance <= (MAX_RELATIVE_DISTANCE if is_recognizable else 1)
 
 
 def _rank_landmark(landmark: Landmark) -> tuple[bool, float]:

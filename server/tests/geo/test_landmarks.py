@@ -66,6 +66,10 @@ def test_point_on_a_bus_stop_is_named_after_it(describe_offset):
     assert (description.name, description.type_id) == ("Namsan", PointType.BUS_STOP)
 
 
+def test_point_is_not_described_as_near_a_bus_stop(describe_offset):
+    assert describe_offset(2080).kind == "neighborhood"
+
+
 def test_stop_has_only_the_certain_part_of_the_address(describe_offset):
     assert describe_offset(2010).address_ko == "서울특별시 중구"
 
