@@ -9,16 +9,16 @@ from nadeuri.audio.codec import FloatArray, decode_audio, write_samples
 from nadeuri.audio.mastering import INPUT_FORMATS, MAX_INPUT_SECONDS
 from nadeuri.scoring.features import SAMPLE_RATE_HZ
 
-# The muxer, encoder and sample rate of each file extension.
+# The muxer, encoder, sample rate and channel layout of each file extension.
 ENCODINGS = {
-    "m4a": ("ipod", "aac", 44_100),
-    "webm": ("webm", "libopus", 48_000),
-    "wav": ("wav", "pcm_s16le", 48_000),
-    "mp3": ("mp3", "mp3", 44_100),
-    "ogg": ("ogg", "libopus", 48_000),
-    "flac": ("flac", "flac", 48_000),
-    "aiff": ("aiff", "pcm_s16be", 44_100),
-    "aac": ("adts", "aac", 44_100),
+    "m4a": ("ipod", "aac", 44_100, "stereo"),
+    "webm": ("webm", "libopus", 48_000, "stereo"),
+    "wav": ("wav", "pcm_s16le", 48_000, "stereo"),
+    "mp3": ("mp3", "mp3", 44_100, "mono"),
+    "ogg": ("ogg", "libopus", 48_000, "stereo"),
+    "flac": ("flac", "flac", 48_000, "stereo"),
+    "aiff": ("aiff", "pcm_s16be", 44_100, "stereo"),
+    "aac": ("adts", "aac", 44_100, "stereo"),
 }
 
 
@@ -38,9 +38,9 @@ def build_recording(
 
 
 def encode_recording(samples: FloatArray, extension: str) -> bytes:
-    muxer, encoder, sample_rate = ENCODINGS[extension]
+    muxer, encoder, sample_rate, layout = ENCODINGS[extension]
     output = BytesIO()
     with av.open(output, "w", format=muxer) as container:
-        container.add_stream(encoder, rate=sample_rate, layout="stereo")
+        container.add_stream(encoder, rate=sample_rate, layout=layout)
         write_samples(container, samples, SAMPLE_RATE_HZ)
     return output.getvalue()

@@ -16,8 +16,6 @@ FloatArray = NDArray[np.float32]
 MIN_INPUT_RATE_HZ = 8_000
 MAX_INPUT_RATE_HZ = 192_000
 MAX_CHANNEL_COUNT = 8
-# The MP3 encoder's buffer overflows on a frame of several seconds.
-ENCODER_FRAME_SAMPLE_COUNT = 1152
 
 
 class UnreadableAudioError(ValueError):
@@ -78,13 +76,10 @@ def encode_mp3(samples: FloatArray, sample_rate: int, bit_rate: int) -> bytes:
 def write_samples(container: OutputContainer, samples: FloatArray, sample_rate: int) -> None:
     """Encode `samples` into the audio stream of `container`, and flush its encoder."""
     stream = container.streams.audio[0]
-    for start_index in range(0, len(samples), ENCODER_FRAME_SAMPLE_COUNT):
-        chunk = samples[np.newaxis, start_index : start_index + ENCODER_FRAME_SAMPLE_COUNT]
-        frame = av.AudioFrame.from_ndarray(chunk, format="fltp", layout="mono")
-        frame.sample_rate = sample_rate
-        frame.pts = start_index
-        container.mux(stream.encode(frame))
-    container.mux(stream.encode(None))
+    frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="fltp", layout="mono")
+    frame.sample_rate = sample_rate
+    frame.pts = 0
+    container.mux([*stream.encode(frame), *stream.encode(None)])
 
 
 def _check_audio_stream(container: InputContainer, formats: AudioFormats) -> None:
