@@ -16,15 +16,13 @@ interface SpeakRequestButtonProps {
 
 export function SpeakRequestButton({ destination }: SpeakRequestButtonProps) {
   const { t } = useTranslation();
-  const { isAvailable, isSpeaking, speak, stop } = useKoreanSpeech();
+  const { isSpeaking, speak, stop } = useKoreanSpeech();
   const { play } = useSpokenAudio();
   const fallbackPhrase = useLearningContent().phrasesById.get(FALLBACK_PHRASE_ID);
 
-  function speakRequest(): void {
-    if (isAvailable) {
-      speak(buildSpokenRequest(destination));
-      return;
-    }
+  async function speakRequest(): Promise<void> {
+    const result = await speak(buildSpokenRequest(destination));
+    if (result !== "unavailable") return;
     showToast({ message: t("taxi.noVoice") });
     if (fallbackPhrase) play(fallbackPhrase);
   }
