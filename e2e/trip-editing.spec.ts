@@ -13,7 +13,7 @@ import {
 
 const PALACE = { id: "gyeongbokgung", name: "Gyeongbokgung Palace" };
 const TOWER = { id: "n-seoul-tower", name: "N Seoul Tower" };
-const STREET = { id: "insadong", name: "Insadong" };
+const STREET = { id: "insadong", name: "Insa-dong" };
 const MARKET = { id: "gwangjang-market", name: "Gwangjang Market" };
 
 async function addStops(app: AppDriver, page: Page, places) {
@@ -34,7 +34,7 @@ async function createCourse(app: AppDriver, page: Page, dayCount: number) {
   await setKoreaTime(page, "09:30");
   await app.open("/plan/new");
   await selectCalendarDays(page, 17, 16 + dayCount);
-  await app.tap("I’ll pick the stops myself");
+  await app.tap(app.t("plans.form.manual"));
   await addStops(app, page, [PALACE, TOWER, STREET]);
 }
 

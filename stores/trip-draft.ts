@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { tripSchema } from "@/lib/trips/trip";
 import { createPersistedStore } from "./persistence";
-import { saveTrip } from "./trips";
 
 const draftSchema = z.object({
   trip: tripSchema,
@@ -24,14 +23,6 @@ export const useTripDraftStore = createPersistedStore(
 
 export function setDraft(draft: Draft | null): void {
   useTripDraftStore.setState({ draft });
-}
-
-/** Moves the draft, under the same id, into the synced trips. */
-export function saveDraft(): void {
-  const { draft } = useTripDraftStore.getState();
-  if (!draft) return;
-  saveTrip(draft.trip);
-  setDraft(null);
 }
 
 /** Selects the draft if discarding it needs a confirmation: it is edited, or a multi-day plan. */

@@ -1,17 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRouter } from "expo-router";
-import Sparkles from "lucide-react-native/icons/sparkles";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { ReplaceDraftSheet } from "@/components/trips/replace-draft";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
-import { ErrorNotice } from "@/components/ui/error-notice";
+import { Notice } from "@/components/ui/notice";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { useDraftGuard } from "@/hooks/useDraftGuard";
 import { usePlanner } from "@/hooks/usePlanner";
+import { getErrorCause } from "@/lib/api/error-cause";
 import { playHaptic } from "@/lib/haptics";
 import { getRejectedField, planFormSchema } from "@/lib/plans/form";
 import type { PlanOptions } from "@/lib/plans/options";
@@ -60,6 +61,7 @@ export function PlanForm() {
     );
   }
 
+  const hasRequestFailed = error !== null && !getRejectedField(error);
   const submitPlan = createSubmitHandler((options) =>
     openPlan({ options, isFromNow: false, seed: 0 }),
   );
@@ -70,25 +72,29 @@ export function PlanForm() {
         <DatesField control={control} />
         <PaceField control={control} />
         <BudgetField control={control} />
-        <Button
-          variant="ghost"
-          label={t("plans.form.manual")}
-          disabled={isPending}
-          onPress={createSubmitHandler(openEmptyTrip)}
-        />
       </ScreenScroll>
       <BottomBar className="flex-col">
-        {error && !getRejectedField(error) ? (
-          <ErrorNotice error={error} onRetry={submitPlan} />
-        ) : (
+        {hasRequestFailed && (
+          <Notice icon={CloudOff} message={t(`common.errors.${getErrorCause(error)}.message`)} />
+        )}
+        <View className="flex-row gap-2">
           <Button
-            icon={Sparkles}
+            variant="soft"
+            label={t("plans.form.manual")}
+            layoutClassName="flex-1"
+            className="px-2"
+            disabled={isPending}
+            onPress={createSubmitHandler(openEmptyTrip)}
+          />
+          <Button
             haptic="impact"
-            label={t("plans.form.submit")}
+            label={hasRequestFailed ? t("common.retry") : t("plans.form.submit")}
+            layoutClassName="flex-1"
+            className="px-2"
             isLoading={isPending}
             onPress={submitPlan}
           />
-        )}
+        </View>
       </BottomBar>
       <ReplaceDraftSheet {...sheetProps} />
     </>

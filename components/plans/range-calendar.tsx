@@ -107,7 +107,8 @@ export function RangeCalendar({
   const dayCount = t("plans.calendar.dayCount", { count: countRangeDays(value) });
 
   function selectDate(date: string): void {
-    const isEnd = isSelectingEnd && date >= value.startDate;
+    const isCorrectingEnd = error !== undefined && date < value.endDate;
+    const isEnd = (isSelectingEnd || isCorrectingEnd) && date >= value.startDate;
     setIsSelectingEnd(!isEnd);
     onChange(isEnd ? { ...value, endDate: date } : createDateRange(date, initialDayCount));
   }

@@ -13,6 +13,7 @@ import type { DayTabBar } from "@/hooks/useDayTabBar";
 import { useSheet } from "@/hooks/useSheet";
 import { sumTravelTime, type TimedStop } from "@/lib/trips/timeline";
 import { getDay } from "@/lib/trips/trip";
+import { dismissToast } from "@/stores/toast";
 import { DayNotes } from "./day-notes";
 import type { DayProps } from "./day-props";
 import { DayStart } from "./day-start";
@@ -41,6 +42,8 @@ export function DayPage({ tabBar, hasRoutingFailed, onSelectDay, ...dayProps }: 
   };
 
   function openStopSheet(timedStop: TimedStop): void {
+    // The toast of the previous edit would cover the sheet's controls.
+    dismissToast();
     setSelectedStop(timedStop);
     stopSheet.open();
   }

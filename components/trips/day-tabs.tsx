@@ -79,7 +79,7 @@ export function DayTabs({ trip, selectedDayIndex, tabBar, onSelect }: DayTabsPro
   const { t, formatDate } = useTextContext();
   if (trip.days.length === 1) {
     return (
-      <Text variant="caption" className="-mt-2 px-4 pb-1 text-center text-muted-foreground">
+      <Text variant="caption" className="-mt-2 px-4 pb-2 text-center text-muted-foreground">
         {formatDate(trip.startDate, "full")}
       </Text>
     );

@@ -1,5 +1,7 @@
 import Footprints from "lucide-react-native/icons/footprints";
 import { View } from "react-native";
+import { SetAlarmButton } from "@/components/alarm/set-alarm-button";
+import { LineBadge } from "@/components/transit/line-badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
@@ -40,7 +42,7 @@ function LabeledName({ label, name, nameKo }: LabeledNameProps) {
   );
 }
 
-function RideStep({ ride }: { ride: Schemas["RideLeg"] }) {
+function RideStep({ ride, onNavigate }: { ride: Schemas["RideLeg"]; onNavigate: () => void }) {
   const context = useTextContext();
   const { t } = context;
   const [boardingStop] = ride.stops;
@@ -48,7 +50,7 @@ function RideStep({ ride }: { ride: Schemas["RideLeg"] }) {
   return (
     <Card className="gap-2 p-3 pb-1">
       <View className="flex-row items-center gap-2.5">
-        <Text variant="label">{ride.label}</Text>
+        <LineBadge label={ride.label} color={ride.color} />
         <View className="flex-1">
           <Text variant="label">{ride.routeName}</Text>
           <Text variant="caption" className="text-muted-foreground">
@@ -68,7 +70,9 @@ function RideStep({ ride }: { ride: Schemas["RideLeg"] }) {
           {t("trips.travel.alternatives", { lines: ride.alternativeLabels.join(", ") })}
         </Text>
       )}
-      <View className="-mt-1 items-end"></View>
+      <View className="-mt-1 items-end">
+        <SetAlarmButton leg={ride} onNavigate={onNavigate} />
+      </View>
     </Card>
   );
 }
@@ -105,7 +109,7 @@ export function JourneySheet({
       {journey.isEstimated && <Notice message={context.t("trips.travel.estimate")} />}
       {journey.legs.map((leg) =>
         "routeId" in leg ? (
-          <RideStep key={getLegKey(leg)} ride={leg} />
+          <RideStep key={getLegKey(leg)} ride={leg} onNavigate={sheetProps.onClose} />
         ) : (
           <WalkStep key={getLegKey(leg)} walk={leg} destination={destination} />
         ),

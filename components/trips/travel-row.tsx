@@ -2,6 +2,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Footprints from "lucide-react-native/icons/footprints";
 import Route from "lucide-react-native/icons/route";
 import { View } from "react-native";
+import { SetAlarmButton } from "@/components/alarm/set-alarm-button";
+import { LineBadge } from "@/components/transit/line-badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -28,15 +30,18 @@ export function TravelRow({ journey, destination }: JourneyProps) {
           <Icon icon={journey.isEstimated ? Route : Footprints} color="mutedForeground" size={16} />
         )}
         {rides.map((ride) => (
-          <Text key={getLegKey(ride)} variant="label">
-            {ride.label}
-          </Text>
+          <LineBadge key={getLegKey(ride)} label={ride.label} color={ride.color} />
         ))}
         <Text variant="caption" className="text-muted-foreground">
           {describeDuration(journey, context)}
         </Text>
         <Icon icon={ChevronRight} color="mutedForeground" size={14} />
       </Touchable>
+      {rides[0] && (
+        <View className="-mr-3">
+          <SetAlarmButton leg={rides[0]} />
+        </View>
+      )}
       <JourneySheet title={title} journey={journey} destination={destination} {...sheet.props} />
     </View>
   );
