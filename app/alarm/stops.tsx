@@ -1,0 +1,32 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { StopPicker } from "@/components/alarm/stop-picker";
+import { RouteListSkeleton } from "@/components/transit/route-row";
+import { QueryBoundary } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useTransitRoute } from "@/hooks/useTransitRoute";
+
+const positionSchema = z.object({ lat: z.coerce.number(), lng: z.coerce.number() });
+
+function RouteStops({ routeId }: { routeId: string }) {
+  const { t } = useTranslation();
+  const { lat, lng } = useLocalSearchParams<{ lat?: string; lng?: string }>();
+  const position = useMemo(() => positionSchema.safeParse({ lat, lng }).data ?? null, [lat, lng]);
+  const query = useTransitRoute(routeId);
+  return (
+    <Screen>
+      <ScreenHeader title={query.data?.name ?? t("alarm.title")} />
+      <QueryBoundary query={query} skeleton={<RouteListSkeleton />}>
+        {(route) => <StopPicker route={route} destinationPosition={position} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+export default function StopsScreen() {
+  const { routeId } = useLocalSearchParams<{ routeId?: string }>();
+  return routeId ? <RouteStops routeId={routeId} /> : <Redirect href="/alarm" />;
+}

@@ -1,0 +1,65 @@
+import BellRing from "lucide-react-native/icons/bell-ring";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { LineBadge } from "@/components/transit/line-badge";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useFormatters } from "@/hooks/useFormatters";
+import { getDestination, type Ride } from "@/lib/alarm/ride";
+import type { RideStatus } from "@/lib/alarm/ride-status";
+import { getInstruction } from "@/lib/alarm/wording";
+import { fitFontSize } from "@/lib/i18n/fit-text";
+
+const HORIZONTAL_INSET = 48;
+
+interface RideHeadingProps {
+  ride: Ride;
+  status: RideStatus;
+}
+
+export function RideHeading({ ride, status }: RideHeadingProps) {
+  const { t } = useTranslation();
+  const duration = useFormatters().formatDuration(status.remainingMinutes);
+  const width = useWindowDimensions().width - HORIZONTAL_INSET;
+  const hasArrived = status.phase === "arrived";
+  const headline = hasArrived
+    ? t("alarm.ride.arrived")
+    : t("alarm.stopCount", { count: status.remainingStopCount });
+  const instruction = getInstruction(t, status);
+  const details = [t("alarm.ride.about", { duration })];
+  if (status.phase === "riding") details.push(t("alarm.ride.canLock"));
+  if (status.phase === "approaching") details.push(t("alarm.ride.approaching"));
+  useAnnouncement(instruction ?? headline);
+
+  return (
+    <View className="items-center">
+      <View className="flex-row items-center gap-2">
+        <LineBadge label={ride.label} color={ride.color} />
+        <Text variant="caption" className="shrink text-muted-foreground">
+          {t("alarm.to", { stop: getDestination(ride).name })}
+        </Text>
+      </View>
+      <Text
+        role="heading"
+        weight="bold"
+        size={fitFontSize(headline, { width, maxSize: 56, minSize: 28, lineCount: 1 })}
+        maxFontSizeMultiplier={1}
+        className="text-center"
+      >
+        {headline}
+      </Text>
+      {!hasArrived && (
+        <Text className="text-center text-muted-foreground">{details.join(" · ")}</Text>
+      )}
+      {instruction ? (
+        <View className="mt-4 flex-row items-center justify-center gap-3 self-stretch rounded-card bg-primary p-4">
+          <Icon icon={BellRing} color="primaryForeground" size={24} />
+          <Text variant="section" className="shrink text-primary-foreground">
+            {instruction}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useFormatters } from "@/hooks/useFormatters";
+import type { Schemas } from "@/lib/api/types";
+import { LineBadge } from "./line-badge";
+
+const SKELETON_ROW_KEYS = [1, 2, 3, 4, 5, 6];
+
+interface RouteRowProps {
+  route: Schemas["TransitRouteBadge"] & Partial<Schemas["TransitRouteSummary"]>;
+  onPress: () => void;
+}
+
+export function RouteRow({ route, onPress }: RouteRowProps) {
+  const { formatDistance } = useFormatters();
+  const { name, label, color, description, nearestStopName, distanceMeters } = route;
+  // A bus's name is its number, which the badge already shows.
+  const [title, subtitle] = name === label && description ? [description] : [name, description];
+  return (
+    <Touchable className="min-h-16 flex-row items-center gap-3 px-4 py-2.5" onPress={onPress}>
+      <View className="min-w-12 items-center">
+        <LineBadge label={label} color={color} />
+      </View>
+      <View className="flex-1">
+        <Text variant="label">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" className="text-muted-foreground">
+            {subtitle}
+          </Text>
+        ) : null}
+        {nearestStopName && typeof distanceMeters === "number" ? (
+          <Text variant="caption" className="text-primary">
+            {`${nearestStopName} · ${formatDistance(distanceMeters)}`}
+          </Text>
+        ) : null}
+      </View>
+      <Icon icon={ChevronRight} color="mutedForeground" size={18} />
+    </Touchable>
+  );
+}
+
+export function RouteListSkeleton() {
+  return (
+    <SkeletonGroup className="gap-7 p-4">
+      {SKELETON_ROW_KEYS.map((key) => (
+        <View key={key} className="flex-row items-center gap-6 pl-3">
+          <Skeleton className="h-6 w-6 rounded-full" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-2/5" />
+            <Skeleton className="h-3 w-4/5" />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Progress } from "./progress";
+import { getDurationSeconds, getStop, type RidePath } from "./ride";
+import { getApproachOffset, getNextStopOffset, getTriggerOffset } from "./thresholds";
+
+export const ALERT_KINDS = ["lost", "getOff", "nextStop"] as const;
+export const LOST_TIMEOUT_MS = 120_000;
+export const MAX_EARLY_STOP_COUNT = 4;
+// The share by which a ride can be faster or slower than its timetable.
+const TIMETABLE_TOLERANCE = 0.15;
+const BACKUP_MARGIN_SECONDS = 30;
+// Gives the next fix time to arrive, so that a vehicle held before a threshold sets nothing off.
+const MIN_BACKUP_DELAY_SECONDS = 30;
+
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export interface Alert {
+  kind: AlertKind;
+  atMs: number;
+  /** True when `atMs` comes from running times and not from a confirmed position. */
+  isEstimated: boolean;
+}
+
+/** The time at which each alert was delivered. */
+export type AlertLog = Partial<Record<AlertKind, number>>;
+
+function createOffsetAlert(kind: AlertKind, progress: Progress, delaySeconds: number): Alert {
+  const isEstimated = delaySeconds > 0;
+  const delayMs = isEstimated ? Math.max(delaySeconds, MIN_BACKUP_DELAY_SECONDS) * 1000 : 0;
+  return { kind, atMs: progress.confirmedAtMs + delayMs, isEstimated };
+}
+
+function getTriggerDelaySeconds(path: RidePath, { offsetSeconds, pace }: Progress): number {
+  const triggerOffset = getTriggerOffset(path);
+  if (offsetSeconds >= triggerOffset) return 0;
+
+  // Trains keep their timetable. A bus on an empty road can be twice as fast as its estimate.
+  const assumedPace = path.mode === "bus" ? Math.max(1, pace) : 1;
+  const getSecondsTo = (offset: number): number => (offset - offsetSeconds) / assumedPace;
+  const earliestOffset = path.stops.at(-1 - MAX_EARLY_STOP_COUNT)?.offsetSeconds ?? 0;
+  const preferredSeconds = Math.max(
+    getSecondsTo(triggerOffset),
+    getSecondsTo(earliestOffset) * (1 + TIMETABLE_TOLERANCE),
+  );
+  const latestSeconds =
+    getSecondsTo(getDurationSeconds(path)) * (1 - TIMETABLE_TOLERANCE) - BACKUP_MARGIN_SECONDS;
+  return Math.min(preferredSeconds, latestSeconds);
+}
+
+/** Returns the undelivered alerts, each at the time when it is due if no further fix arrives. */
+export function planAlerts(path: RidePath, progress: Progress, alertLog: AlertLog): Alert[] {
+  const alerts: Alert[] = [];
+  if (alertLog.getOff === undefined) {
+    alerts.push({
+      kind: "lost",
+      atMs: progress.confirmedAtMs + LOST_TIMEOUT_MS,
+      isEstimated: true,
+    });
+  }
+  if (progress.hasDeparted) {
+    alerts.push(
+      createOffsetAlert("getOff", progress, getTriggerDelaySeconds(path, progress)),
+      createOffsetAlert("nextStop", progress, getNextStopOffset(path) - progress.offsetSeconds),
+    );
+  }
+  const pending = alerts.filter(({ kind }) => alertLog[kind] === undefined);
+  const getOffAtMs = pending.find(({ kind }) => kind === "getOff")?.atMs ?? Infinity;
+  // A lost warning after the get-off alert would cover that alert on the lock screen.
+  return pending.filter(({ kind, atMs }) => kind !== "lost" || atMs < getOffAtMs);
+}
+
+/** Removes the alerts that the confirmed position shows to have been early, so that they repeat. */
+export function removeEarlyAlerts(
+  path: RidePath,
+  progress: Progress,
+  alertLog: AlertLog,
+): AlertLog {
+  const { lost, getOff } = alertLog;
+  if (progress.offsetSeconds < getApproachOffset(path)) return { lost };
+  return progress.offsetSeconds < getStop(path, -2).offsetSeconds ? { lost, getOff } : alertLog;
+}

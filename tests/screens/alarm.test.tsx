@@ -1,0 +1,167 @@
+import { act } from "@testing-library/react-native";
+import { screen } from "expo-router/testing-library";
+import { createFakeAdapters } from "@/dev/fakes";
+import { addRecentRide, getRunningAlarm, useAlarmStore } from "@/stores/alarm";
+import { armAlarm } from "@/stores/alarm-controller";
+import { RIDE } from "@/tests/support/alarm";
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  restartApp,
+} from "@/tests/support/render-app";
+
+const REPEAT_LABEL = "Repeat ride from Euljiro 1-ga to Hongik Univ.";
+
+const getAlarmState = () => useAlarmStore.getState().alarm?.tracker.state;
+const renderArmedApp = (options) =>
+  renderApp({ url: "/alarm", arrange: () => armAlarm(RIDE), ...options });
+const renderRecentRide = (options) =>
+  renderApp({ url: "/alarm", arrange: () => addRecentRide(RIDE), ...options });
+const renderAtFirstStop = (url) =>
+  renderApp({
+    url,
+    arrange: ({ location }) => location.setPosition({ lat: 37.566, lng: 126.982 }),
+  });
+
+test("acceptance check 9: a position 2 stops before the target fires a notification", async () => {
+  const { adapters } = await renderAtFirstStop("/alarm");
+  await pressControl(/Line 2/);
+  await pressControl(/Hongik Univ/, "radio");
+  await pressControl("Start alarm");
+  expect(await screen.findByRole("heading", { name: "6 stops" })).toBeOnTheScreen();
+  expect(getAlarmState()).toBe("armed");
+
+  await act(() => adapters.rideTracking.emitFix(RIDE.stops[4]));
+
+  expect(adapters.notifications.delivered).toMatchObject([{ title: "Get ready to get off" }]);
+  expect(getAlarmState()).toBe("fired");
+  expect(screen.getByText("Get ready to get off")).toBeOnTheScreen();
+});
+
+test("changing the boarding stop changes the direction", async () => {
+  await renderAtFirstStop("/alarm/stops?routeId=seoul-line-2&lat=37.55741&lng=126.95608");
+  expect(await screen.findByText("3 stops · 6 min")).toBeOnTheScreen();
+
+  await pressControl(/Get on at/, "tab");
+  await enterText("Where do you get on?", "신촌");
+  await pressControl(/Sinchon/, "radio");
+  await pressControl("Start alarm");
+
+  await screen.findByRole("heading", { name: "2 stops" });
+  expect(getRunningAlarm().ride.stops.map(({ name }) => name)).toEqual([
+    "Sinchon",
+    "Ewha Womans Univ.",
+    "Ahyeon",
+  ]);
+});
+
+test.each([
+  [REPEAT_LABEL, "To Hongik Univ."],
+  ["Ride back from Hongik Univ. to Euljiro 1-ga", "To Euljiro 1-ga"],
+])("offline, one tap on “%s” arms the alarm", async (label, expectedText) => {
+  await renderRecentRide({ isOnline: false });
+
+  await pressControl(label);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("the permissions are explained before they are requested", async () => {
+  const { adapters } = await renderRecentRide();
+  adapters.notifications.access = "undetermined";
+  adapters.rideTracking.access = "undetermined";
+  await pressControl(REPEAT_LABEL);
+  await screen.findByText("What the alarm needs");
+  expect(adapters.notifications.access).toBe("undetermined");
+
+  await pressControl("Start alarm");
+
+  expect(await screen.findByText("To Hongik Univ.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["notifications", "denied", /without notifications/],
+  ["notifications", "undetermined", /without notifications/],
+  ["rideTracking", "denied", /without your location/],
+  ["rideTracking", "approximate", /Turn on precise location/],
+  ["rideTracking", "servicesOff", /Location is switched off/],
+])(
+  "with %s %s, the alarm is not armed and Settings is offered",
+  async (name, promptAnswer, message) => {
+    const { adapters } = await renderRecentRide();
+    Object.assign(adapters[name], { access: "undetermined", promptAnswer });
+    await pressControl(REPEAT_LABEL);
+
+    await pressControl("Start alarm");
+    await pressControl("Open Settings");
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(adapters.links.settingsOpenCount).toBe(1);
+    expect(getRunningAlarm()).toBeNull();
+  },
+);
+
+test("a lost alarm says that it estimates, and recovers when the current stop is tapped", async () => {
+  await renderArmedApp();
+  await pressControl("I’m on board");
+  await advanceTime(125_000);
+  expect(screen.getByText(/estimates from the timetable/)).toBeOnTheScreen();
+
+  await pressControl(/Chungjeongno/);
+
+  expect(screen.getByRole("heading", { name: "4 stops" })).toBeOnTheScreen();
+  expect(getAlarmState()).toBe("armed");
+});
+
+test("the banner on another screen cancels the alarm, and Undo restores it", async () => {
+  const { adapters } = await renderArmedApp({ url: "/help" });
+  expect(await screen.findByText("6 stops to Hongik Univ.")).toBeOnTheScreen();
+
+  await pressControl("Cancel alarm");
+  expect([getAlarmState(), adapters.rideTracking.isTracking]).toEqual(["cancelled", false]);
+
+  await pressControl("Undo");
+  expect([getAlarmState(), adapters.rideTracking.isTracking]).toEqual(["armed", true]);
+});
+
+test("the alarm resumes tracking after a restart", async () => {
+  const { adapters } = await renderArmedApp();
+  await act(() => adapters.rideTracking.emitFix(RIDE.stops[1]));
+  adapters.rideTracking.isTracking = false;
+
+  await restartApp(adapters, { url: "/help" });
+
+  expect(await screen.findByText("5 stops to Hongik Univ.")).toBeOnTheScreen();
+  expect(adapters.rideTracking.isTracking).toBe(true);
+});
+
+test("pressing a notification opens the alarm", async () => {
+  const { adapters } = await renderArmedApp({ url: "/help" });
+  await screen.findByText("6 stops to Hongik Univ.");
+
+  act(() => adapters.notifications.pressNotification());
+
+  expect(await screen.findByRole("heading", { name: "6 stops" })).toBeOnTheScreen();
+});
+
+test("the test alert presents a notification", async () => {
+  const { adapters } = await renderApp({ url: "/alarm" });
+
+  await pressControl("Alarm options");
+  await pressControl(/Send a test alert/);
+
+  expect(adapters.notifications.delivered).toMatchObject([{ title: "Stop alarm" }]);
+});
+
+test("the exact-alarm setting is offered until it has been opened", async () => {
+  const adapters = createFakeAdapters();
+  adapters.notifications.openExactAlarmSettings = jest.fn(async () => {});
+  await renderArmedApp({ adapters });
+
+  await pressControl("Allow on-time alerts");
+
+  expect(adapters.notifications.openExactAlarmSettings).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText("Allow on-time alerts")).toBeNull();
+});
