@@ -9,9 +9,10 @@ import { Text } from "@/components/ui/text";
 
 interface SessionFrameProps {
   title: string;
-  /** A change remounts `children` and scrolls to the top. */
+  /** A change remounts `children` and scrolls to the top, unless `keepsContentMounted` is set. */
   stepIndex: number;
   stepCount: number;
+  keepsContentMounted?: boolean;
   actions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -22,6 +23,7 @@ export function SessionFrame({
   title,
   stepIndex,
   stepCount,
+  keepsContentMounted = false,
   actions,
   footer,
   children,
@@ -42,7 +44,7 @@ export function SessionFrame({
           {`${stepNumber}/${stepCount}`}
         </Text>
       </View>
-      <ScreenScroll key={stepIndex}>{children}</ScreenScroll>
+      <ScreenScroll key={keepsContentMounted ? undefined : stepIndex}>{children}</ScreenScroll>
       {footer}
     </Screen>
   );

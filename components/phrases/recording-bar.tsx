@@ -1,0 +1,96 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Mic from "lucide-react-native/icons/mic";
+import MicOff from "lucide-react-native/icons/mic-off";
+import Square from "lucide-react-native/icons/square";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { useAdapters } from "@/hooks/useAdapters";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { ScoredRecorder } from "@/hooks/useScoredRecorder";
+import { LevelMeter } from "./level-meter";
+
+interface RecorderProps {
+  recorder: ScoredRecorder;
+  /** Asks for another recording, for a reason other than `recorder.rejection`. */
+  retryMessage?: string;
+}
+
+interface RetryNoticeProps {
+  message: string;
+}
+
+function RetryNotice({ message }: RetryNoticeProps) {
+  useAnnouncement(message);
+  return <Notice tone="warning" icon={CircleAlert} message={message} />;
+}
+
+function RecorderStatus({ recorder, retryMessage }: RecorderProps) {
+  const { t } = useTranslation();
+  const { links } = useAdapters();
+  if (recorder.phase === "recording") return <LevelMeter />;
+  if (recorder.isDenied) {
+    return (
+      <Notice icon={MicOff} message={t("phrases.recording.denied")}>
+        <Button size="small" label={t("common.openSettings")} onPress={links.openSettings} />
+      </Notice>
+    );
+  }
+  const message = recorder.rejection ? t(`phrases.rejections.${recorder.rejection}`) : retryMessage;
+  if (message) return <RetryNotice message={message} />;
+  if (recorder.recording && !recorder.isScoring) return null;
+  return (
+    <Text size={12} maxFontSizeMultiplier={1.4} className="text-center text-muted-foreground">
+      {recorder.isScoring ? t("phrases.recording.scoring") : t("phrases.recording.privacy")}
+    </Text>
+  );
+}
+
+function RecordButton({ recorder, retryMessage }: RecorderProps) {
+  const { t } = useTranslation();
+  if (recorder.phase === "recording") {
+    return (
+      <Button
+        variant="danger"
+        icon={Square}
+        label={t("phrases.recording.stop")}
+        layoutClassName="flex-1"
+        onPress={recorder.stopRecording}
+      />
+    );
+  }
+  const hasAttempt = recorder.recording !== undefined || recorder.rejection !== undefined;
+  return (
+    <Button
+      variant={recorder.scores && !retryMessage ? "soft" : "primary"}
+      haptic="impact"
+      icon={Mic}
+      label={hasAttempt ? t("learn.result.retry") : t("phrases.recording.start")}
+      disabled={recorder.isDenied}
+      isLoading={recorder.phase === "starting"}
+      layoutClassName="flex-1"
+      onPress={recorder.startRecording}
+    />
+  );
+}
+
+interface RecordingBarProps extends RecorderProps {
+  /** Other buttons, hidden while recording. */
+  children?: ReactNode;
+}
+
+export function RecordingBar({ children, ...props }: RecordingBarProps) {
+  return (
+    <BottomBar className="flex-col">
+      <RecorderStatus {...props} />
+      <View className="flex-row gap-2">
+        <RecordButton {...props} />
+        {props.recorder.phase !== "recording" && children}
+      </View>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,138 @@
+import Snail from "lucide-react-native/icons/snail";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { PlayButton } from "@/components/audio/play-button";
+import { VoiceLabel } from "@/components/audio/voice-label";
+import { ChoiceList } from "@/components/quiz/choice-list";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useAutoplay } from "@/hooks/useAutoplay";
+import { useContentText } from "@/hooks/useContentText";
+import { useSpokenAudio } from "@/hooks/useSpokenAudio";
+import { playHaptic } from "@/lib/haptics";
+import type { Phrase } from "@/lib/learning/content";
+import type { Choice } from "@/lib/learning/quiz";
+import { SLOW_RATE } from "@/lib/practice/activities";
+import { createKoreanChoice } from "@/lib/practice/choices";
+import type {
+  PhraseChoiceQuestion,
+  PhraseQuestion,
+  SentenceQuestion,
+} from "@/lib/practice/questions";
+import { matchesPhrase, type WordTile } from "@/lib/practice/word-tiles";
+import { usePhrasePreferencesStore } from "@/stores/phrase-preferences";
+import { SentenceBuilder } from "./sentence-builder";
+
+interface QuestionProps<Question> {
+  question: Question;
+  onAnswer: (isCorrect: boolean) => void;
+}
+
+interface ListeningPromptProps {
+  phrase: Phrase;
+}
+
+function ListeningPrompt({ phrase }: ListeningPromptProps) {
+  const { t } = useTranslation();
+  const { play } = useSpokenAudio();
+  useAutoplay(phrase);
+  return (
+    <>
+      <PlayButton item={phrase} size="large" variant="primary" label={t("audio.listen")} />
+      <IconButton
+        variant="card"
+        color="primary"
+        icon={Snail}
+        label={t("practice.listenSlowly")}
+        onPress={() => play(phrase, { rate: SLOW_RATE })}
+      />
+    </>
+  );
+}
+
+function ChoiceAnswer({ question, onAnswer }: QuestionProps<PhraseChoiceQuestion>) {
+  const getText = useContentText("phrases");
+  const showsRomanization = usePhrasePreferencesStore((state) => state.showsRomanization);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const choices = question.options.map((option): Choice => {
+    const isCorrect = option.id === question.phrase.id;
+    return question.kind === "listening"
+      ? { id: option.id, label: getText(option.id, "translation"), isCorrect }
+      : createKoreanChoice(option, { isCorrect, showsRomanization });
+  });
+
+  function selectChoice({ id, isCorrect }: Choice): void {
+    setSelectedId(id);
+    onAnswer(isCorrect);
+  }
+
+  return <ChoiceList choices={choices} selectedId={selectedId} onSelect={selectChoice} />;
+}
+
+function SentenceAnswer({
+  question: { phrase, tiles },
+  onAnswer,
+}: QuestionProps<SentenceQuestion>) {
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function submitSentence(selectedTiles: WordTile[]): void {
+    const isCorrect = matchesPhrase(selectedTiles, phrase);
+    playHaptic(isCorrect ? "success" : "error");
+    setIsSubmitted(true);
+    onAnswer(isCorrect);
+  }
+
+  return (
+    <SentenceBuilder
+      tiles={tiles}
+      minTileCount={tiles.length}
+      isLocked={isSubmitted}
+      onSubmit={submitSentence}
+    />
+  );
+}
+
+/** The body of a SessionFrame. It holds the learner's answer, so each question needs a new mount. */
+export function PhraseQuestionView({ question, onAnswer }: QuestionProps<PhraseQuestion>) {
+  const { t } = useTranslation();
+  const { play } = useSpokenAudio();
+  const { kind, phrase } = question;
+  const translation = useContentText("phrases")(phrase.id, "translation");
+
+  function handleAnswer(isCorrect: boolean): void {
+    if (kind !== "listening") play(phrase);
+    onAnswer(isCorrect);
+  }
+
+  return (
+    <>
+      <Text role="heading" variant="section" className="text-center">
+        {t(`practice.instructions.${kind}`)}
+      </Text>
+      <Card className="max-h-44 grow flex-row items-center justify-center gap-3 border-soft bg-soft py-2">
+        {kind === "listening" ? (
+          <ListeningPrompt phrase={phrase} />
+        ) : (
+          <Text
+            size={20}
+            weight="semibold"
+            maxFontSizeMultiplier={1.2}
+            className="shrink py-2 text-center"
+          >
+            {translation}
+          </Text>
+        )}
+        {kind === "sentence" && (
+          <PlayButton item={phrase} variant="primary" label={t("audio.listen")} />
+        )}
+      </Card>
+      {question.kind === "sentence" ? (
+        <SentenceAnswer question={question} onAnswer={handleAnswer} />
+      ) : (
+        <ChoiceAnswer question={question} onAnswer={handleAnswer} />
+      )}
+      <VoiceLabel item={phrase} className="justify-center" />
+    </>
+  );
+}

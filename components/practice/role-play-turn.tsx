@@ -1,0 +1,117 @@
+import Target from "lucide-react-native/icons/target";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { VoiceLabel } from "@/components/audio/voice-label";
+import { RecordingBar } from "@/components/phrases/recording-bar";
+import { SessionFrame } from "@/components/quiz/session-frame";
+import { Icon } from "@/components/ui/icon";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Text } from "@/components/ui/text";
+import { useAutoplay } from "@/hooks/useAutoplay";
+import { useContentText } from "@/hooks/useContentText";
+import { useLearningContent } from "@/hooks/useLearningContent";
+import { useSpokenAudio } from "@/hooks/useSpokenAudio";
+import { useSpokenReply } from "@/hooks/useSpokenReply";
+import type { Dialogue, DialogueTurn } from "@/lib/learning/content";
+import {
+  type CompletedTurn,
+  countRemainingTurns,
+  listReplies,
+  REPLY_MODES,
+  type ReplyMode,
+  type TurnAnswer,
+} from "@/lib/practice/role-play";
+import { ReplyFeedback } from "./reply-feedback";
+import { ReplyBuilder, ReplyPicker, SpokenReplyOptions } from "./reply-inputs";
+import { SpeechBubble } from "./speech-bubble";
+
+interface RolePlayTurnProps {
+  dialogue: Dialogue;
+  turn: DialogueTurn;
+  turnIndex: number;
+  mode: ReplyMode;
+  onChangeMode: (mode: ReplyMode) => void;
+  onComplete: (completedTurn: CompletedTurn) => void;
+}
+
+/** It holds the learner's answer, so each turn needs a new mount. */
+export function RolePlayTurn({
+  dialogue,
+  turn,
+  turnIndex,
+  mode,
+  onChangeMode,
+  onComplete,
+}: RolePlayTurnProps) {
+  const { t } = useTranslation();
+  const { play } = useSpokenAudio();
+  const getText = useContentText("dialogues");
+  const { phrasesById } = useLearningContent();
+  const [replies] = useState(() => listReplies(turn, phrasesById));
+  const [answer, setAnswer] = useState<TurnAnswer>();
+  const [hasMistake, setHasMistake] = useState(false);
+  // A slow score can arrive after the learner has changed to another mode.
+  const spokenReply = useSpokenReply(replies, (reply) => mode === "say" && submitAnswer({ reply }));
+  const isRecorderIdle = spokenReply.recorder.phase === "idle";
+  useAutoplay(turn.line);
+
+  function submitAnswer(nextAnswer: TurnAnswer): void {
+    setAnswer(nextAnswer);
+    if (nextAnswer.reply?.isCorrect) play(nextAnswer.reply.phrase);
+    else setHasMistake(true);
+  }
+
+  function dismissFeedback(): void {
+    if (answer?.reply?.isCorrect) onComplete({ turn, reply: answer.reply, hasMistake });
+    else setAnswer(undefined);
+  }
+
+  const ReplyInput = mode === "build" ? ReplyBuilder : ReplyPicker;
+  return (
+    <SessionFrame
+      title={getText(dialogue.id, "title")}
+      stepIndex={turnIndex}
+      stepCount={turnIndex + countRemainingTurns(dialogue, turn.id)}
+      footer={
+        answer ? (
+          <ReplyFeedback answer={answer} replies={replies} onContinue={dismissFeedback} />
+        ) : (
+          mode === "say" && <RecordingBar {...spokenReply} />
+        )
+      }
+    >
+      {turnIndex === 0 && (
+        <Text className="text-muted-foreground">{getText(dialogue.id, "setting")}</Text>
+      )}
+      <View className="gap-1.5">
+        <SpeechBubble
+          item={turn.line}
+          partnerName={getText(dialogue.id, "partner")}
+          canPlay={isRecorderIdle}
+        />
+        <VoiceLabel item={turn.line} />
+      </View>
+      <View className="flex-row items-center gap-2.5">
+        <Icon icon={Target} color="primary" />
+        <Text role="heading" variant="header" className="flex-1">
+          {getText(turn.id, "goal")}
+        </Text>
+      </View>
+      <SegmentedControl
+        label={t("practice.rolePlay.modeLabel")}
+        options={REPLY_MODES.map((value) => ({
+          value,
+          label: t(`practice.rolePlay.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={(nextMode) => isRecorderIdle && !answer && onChangeMode(nextMode)}
+      />
+      {mode === "say" && !answer ? (
+        <SpokenReplyOptions replies={replies} canPlay={isRecorderIdle} />
+      ) : (
+        <ReplyInput replies={replies} answer={answer} onAnswer={submitAnswer} />
+      )}
+    </SessionFrame>
+  );
+}
