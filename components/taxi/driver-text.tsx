@@ -58,7 +58,12 @@ export function DriverText({ destination, layout }: DriverTextProps) {
   return (
     <View className="gap-5">
       <View>
-        <FittedKoreanText text={DRIVER_TEXT.request} maxSize={requestSize} {...textProps} />
+        <FittedKoreanText
+          text={DRIVER_TEXT.request}
+          maxSize={requestSize}
+          {...textProps}
+          lineCount={1}
+        />
         {isTranslated && (
           <Text variant="caption" className="text-taxi-foreground">
             {t("taxi.request")}

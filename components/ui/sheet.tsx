@@ -39,7 +39,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const colors = useThemeColors();
   return (
     <View
-      style={[style, { backgroundColor: colors.card, borderRadius: 24, pointerEvents: "none" }]}
+      style={[
+        style,
+        {
+          backgroundColor: colors.card,
+          borderTopLeftRadius: 24,
+          borderTopRightRadius: 24,
+          pointerEvents: "none",
+        },
+      ]}
     />
   );
 }
@@ -68,6 +76,11 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
+  function handleSnap(snapIndex: number): void {
+    // The library ignores a dismissal that precedes the opening animation.
+    if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -86,6 +99,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={null}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView

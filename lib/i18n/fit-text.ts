@@ -1,7 +1,5 @@
-// A Hangul syllable is at most one em wide; digits and Latin letters are narrower.
-const NARROW_CHARACTER_EMS = 0.65;
-// Wrapping at spaces leaves part of each line empty.
-const LINE_FILL_RATIO = 0.85;
+// Wrapping at spaces leaves part of each further line empty.
+const LINE_FILL_RATIO = 0.75;
 
 interface FitLimits {
   width: number;
@@ -11,11 +9,15 @@ interface FitLimits {
   lineCount: number;
 }
 
+function getCharacterEms(character: string): number {
+  if (/[ ,.!]/.test(character)) return 0.3;
+  if (/[0-9?()-]/.test(character)) return 0.68;
+  return /[가-힣]/.test(character) ? 0.88 : 1;
+}
+
+/** Returns an upper bound of the width of `text` in Pretendard Bold. */
 export function measureEms(text: string): number {
-  return [...text].reduce(
-    (total, character) => total + (character < "\u1100" ? NARROW_CHARACTER_EMS : 1),
-    0,
-  );
+  return [...text].reduce((total, character) => total + getCharacterEms(character), 0);
 }
 
 /** Returns the largest font size at which no word of `text` has to break. */
@@ -24,6 +26,18 @@ export function fitFontSize(
   { width, minSize, maxSize, lineCount }: FitLimits,
 ): number {
   const longestWordEms = Math.max(...text.split(/\s+/).map(measureEms));
-  const sizeForLines = (width * lineCount * LINE_FILL_RATIO) / measureEms(text);
+  const sizeForLines = (width * (1 + (lineCount - 1) * LINE_FILL_RATIO)) / measureEms(text);
   return Math.max(minSize, Math.floor(Math.min(maxSize, width / longestWordEms, sizeForLines)));
+}
+
+/** Breaks `text` at spaces. Android would otherwise break Korean between any two syllables. */
+export function wrapWords(text: string, lineWidthEms: number): string {
+  const lines: string[] = [];
+  for (const word of text.split(/\s+/)) {
+    const extendedLine = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && measureEms(extendedLine) <= lineWidthEms)
+      lines.splice(-1, 1, extendedLine);
+    else lines.push(word);
+  }
+  return lines.join("\n");
 }
