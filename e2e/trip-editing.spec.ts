@@ -6,6 +6,7 @@ import {
   getDayTab,
   getStops,
   liftStop,
+  movePointerTo,
   readStopNames,
   selectCalendarDays,
   setKoreaTime,
@@ -82,6 +83,7 @@ test("holding a stop at the edge of the tabs scrolls to the last day", async ({ 
   const { y, height } = await getDayTab(app, page, 1).boundingBox();
 
   await liftStop(page, 0);
+  await movePointerTo(page, getDayTab(app, page, 4));
   await page.mouse.move(page.viewportSize().width - 24, y + height / 2, { steps: 10 });
   await expect(getDayTab(app, page, 7)).toBeInViewport({ ratio: 1 });
   await page.mouse.up();

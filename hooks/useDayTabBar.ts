@@ -19,7 +19,8 @@ export interface DayTabBar {
   /** The tab under the finger during a drag. */
   hoveredDayIndex: number | null;
   setScrollOffset: (scrollOffset: number) => void;
-  startDrag: () => void;
+  /** Call on layout and when a drag starts, since a banner moves the tabs without a layout event. */
+  measureFrame: () => void;
   moveDrag: (point: Point) => void;
   /** Returns the index of the tab on which the drag ended. */
   endDrag: () => number | null;
@@ -73,14 +74,14 @@ export function useDayTabBar(tabCount: number, selectedDayIndex: number): DayTab
     tabWidth,
     hoveredDayIndex,
     setScrollOffset: (scrollOffset) => updateDrag({ scrollOffset }),
-    startDrag: () =>
+    measureFrame: () =>
       frameRef.current?.measure((_x, _y, frameWidth, height, x, y) =>
         updateDrag({ frame: { x, y, width: frameWidth, height } }),
       ),
     moveDrag: (point) => updateDrag({ point }),
     endDrag() {
       const dayIndex = updateDrag({});
-      updateDrag({ frame: undefined, point: undefined });
+      updateDrag({ point: undefined });
       return dayIndex;
     },
   };

@@ -85,7 +85,7 @@ export function DayTabs({ trip, selectedDayIndex, tabBar, onSelect }: DayTabsPro
     );
   }
   return (
-    <View ref={tabBar.frameRef} collapsable={false} className="pb-2">
+    <View ref={tabBar.frameRef} collapsable={false} className="pb-2" onLayout={tabBar.measureFrame}>
       <ScrollView
         ref={tabBar.scrollRef}
         horizontal

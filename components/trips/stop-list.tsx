@@ -36,7 +36,7 @@ export function StopList({
   function handleDragStart(): void {
     playHaptic("impact");
     setIsDragging(true);
-    tabBar.startDrag();
+    tabBar.measureFrame();
   }
 
   function handleDragEnd({ data, fromIndex, toIndex }: SortableGridDragEndParams<TimedStop>): void {
@@ -65,6 +65,7 @@ export function StopList({
       )}
       scrollableRef={scrollRef}
       dragActivationDelay={0}
+      dragActivationFailOffset={24}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       activeItemShadowOpacity={0}

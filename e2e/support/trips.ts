@@ -43,7 +43,7 @@ export async function selectCalendarDays(page: Page, ...daysOfMonth: number[]) {
 /** Submits the open plan form for 15 March onward, and returns the server's plan. */
 export async function requestPlan(app: AppDriver, page: Page, region: string, dayCount: number) {
   await app.tap(app.t("home.changeRegion", { region: app.t("places.regions.seoul") }));
-  await app.tap(app.t(`places.regions.${region}`), "radio");
+  await tapInSheet(page, app.t(`places.regions.${region}`), "radio");
   await selectCalendarDays(page, 15, 14 + dayCount);
   const plan = waitForReply(page, "/plans");
   await app.tap(app.t("plans.form.submit"));
@@ -53,7 +53,9 @@ export async function requestPlan(app: AppDriver, page: Page, region: string, da
 
 export async function movePointerTo(page: Page, target: Locator) {
   const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: DRAG_STEP_COUNT });
+  await page.mouse.move(x + width / 2, y + height / 2 + 4, { steps: DRAG_STEP_COUNT });
+  // In a browser, gesture-handler drops a move that crosses the handle's edge, so end with short moves.
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 4 });
 }
 
 /** Presses the stop's handle and waits until the row lifts, which adds its copy to the portal. */
@@ -73,11 +75,25 @@ export async function dragStop(page: Page, stopIndex: number, target: Locator) {
 
 export async function closeSheet(app: AppDriver, page: Page) {
   await expect(page.getByRole("dialog")).toHaveCount(1);
-  await app.tap(app.t("common.close"));
+  await tapInSheet(page, app.t("common.close"));
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }
 
-export async function selectTripOption(app: AppDriver, label: string) {
+export async function selectTripOption(app: AppDriver, page: Page, label: string) {
   await app.tap(app.t("trips.menu.title"));
-  await app.tap(label);
+  await tapInSheet(page, label);
+}
+
+/** A sheet mounts below the viewport, where Playwright could scroll to it and click before it opens. */
+export async function waitForSheet(page: Page, content: Locator) {
+  const title = page.getByRole("dialog").filter({ has: content }).getByRole("heading").first();
+  await expect(title).toBeInViewport({ ratio: 1 });
+  // hover waits until the title has stopped moving.
+  await title.hover();
+}
+
+export async function tapInSheet(page: Page, name: string, role: "button" | "radio" = "button") {
+  const control = page.getByRole(role, { name, exact: true });
+  await waitForSheet(page, control);
+  await control.click();
 }

@@ -198,9 +198,9 @@ test("the map shows the selected day", async () => {
 
   await pressControl("Show this day on the map");
 
-  expect(
-    await screen.findByRole("button", { name: /Sample Beach.*10:00–11:00/ }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "10:00–11:00" })).toHaveTextContent(
+    /Sample Beach/,
+  );
 });
 
 test("Set alarm opens the alarm for the stop at which the ride ends", async () => {

@@ -1,5 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { SIGNATURE_ROUTES } from "@/dev/api/fixtures/collections";
 import { PALACE, TOWER } from "@/dev/api/fixtures/places";
 import { createDateRange } from "@/lib/plans/date-range";
 import { changeDates } from "@/lib/trips/edit-days";
@@ -157,4 +158,13 @@ test("Place Detail adds its place to the selected day", async () => {
   await pressControl("Add to Day 2");
 
   expect(getPlaceIdsByDay(useTripDraftStore.getState().draft.trip)[1]).toContain(TOWER.id);
+});
+
+test("a signature route becomes a draft with its stops in order", async () => {
+  const [route] = SIGNATURE_ROUTES;
+  await renderApp({ url: `/routes/${route.id}` });
+
+  await pressControl("Use as my trip");
+
+  expect(getStopLabels()).toEqual(route.places.map(({ name }) => expect.stringContaining(name)));
 });

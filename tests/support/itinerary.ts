@@ -1,10 +1,14 @@
 import { screen } from "expo-router/testing-library";
+import { ScrollView } from "react-native";
 import { TWO_DAY_PLAN } from "@/dev/api/fixtures/plans";
 import { buildPlanDetails } from "@/lib/trips/details";
 import { storeTripDetails } from "@/stores/trip-details";
 import { setDraft } from "@/stores/trip-draft";
 import { pressControl, renderApp } from "./render-app";
 import { createSampleTrip } from "./trips";
+
+// Reanimated warns about a scroll view without a native tag, and Jest assigns none.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 /** Starts the app with the sample trip as its draft, by default on its itinerary. */
 export async function renderDraft({

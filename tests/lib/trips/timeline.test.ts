@@ -132,7 +132,11 @@ test("a day without downloaded details has estimates and unknown hours", () => {
 test("a day that starts just after midnight is in that evening's opening hours", () => {
   const details = buildDetails([{ ...toPlanPlace(MARKET), schedule: [SCHEDULES.bar] }], []);
 
-  const [{ arrivalMinutes, conflict }] = buildTimeline(createDay([MARKET], "00:05"), details, "en");
+  const [{ arrivalMinutes, conflict }] = buildTimeline(
+    createDay([{ ...MARKET, visitMinutes: 60 }], "00:05"),
+    details,
+    "en",
+  );
 
   expect([formatClockTime(arrivalMinutes), conflict]).toEqual(["00:05", null]);
 });
