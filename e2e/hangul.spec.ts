@@ -10,7 +10,7 @@ async function playFirstLetterAsGuest(app: AppDriver) {
   await app.tap("Play 아");
 }
 
-test("acceptance check 1: a guest opens and plays a letter without a sign-in prompt", async ({
+test("acceptance check 1: a guest opens a letter and plays a phrase without a sign-in prompt", async ({
   app,
   page,
 }) => {
@@ -18,8 +18,13 @@ test("acceptance check 1: a guest opens and plays a letter without a sign-in pro
   await app.open("/", { hasOnboarded: false });
 
   await playFirstLetterAsGuest(app);
-
   await expect.poll(audio.getEndedUrls).toContainEqual(expect.stringContaining("syllable-a"));
+  await app.tap("Back");
+  await app.tap(/^Phrases/);
+  await app.tap(/^Greetings/);
+  await app.tap(/^Play 안녕하세요/);
+
+  await expect.poll(audio.getEndedUrls).toContainEqual(expect.stringContaining("greetings-hello"));
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 

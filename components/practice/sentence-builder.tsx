@@ -46,9 +46,9 @@ export function SentenceBuilder({ tiles, minTileCount, isLocked, onSubmit }: Sen
 
   return (
     <View className="gap-3">
-      <View className="min-h-[68px] flex-row flex-wrap items-center gap-2 rounded-card bg-muted p-3">
+      <View className="min-h-[68px] flex-row flex-wrap content-center gap-2 rounded-card bg-muted p-3">
         {selectedTiles.length === 0 && (
-          <Text className="flex-1 self-center text-center text-muted-foreground">
+          <Text className="flex-1 text-center text-muted-foreground">
             {t("practice.sentences.hint")}
           </Text>
         )}

@@ -1,0 +1,27 @@
+import { act } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import type { FakeAdapters } from "@/dev/fakes";
+import { advanceTime, pressControl } from "./render-app";
+
+// The recorder notices Stop at its next level reading.
+const STOP_LATENCY_MS = 50;
+// userEvent holds each press for this long.
+const PRESS_DURATION_MS = 130;
+
+export async function recordForDuration(durationMs: number) {
+  await pressControl(/^(Record|Try again)$/);
+  await advanceTime(durationMs - PRESS_DURATION_MS);
+  await pressControl("Stop recording");
+  await advanceTime(STOP_LATENCY_MS);
+}
+
+export function listPlayedIds({ audioPlayer }: FakeAdapters) {
+  return audioPlayer.getPlays().map(({ source }) => source.id);
+}
+
+export async function emitAppState(state: "active" | "background") {
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
+  });
+  await advanceTime(STOP_LATENCY_MS);
+}
