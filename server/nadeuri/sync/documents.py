@@ -16,7 +16,7 @@ MAX_DOCUMENT_BYTES = 512 * 1024
 class DocumentModel(CamelModel):
     """Keeps unknown fields, so an app that is newer than the server loses none of its data."""
 
-    model_config = ConfigDict(extra="allow")
+    model_config = ConfigDict(extra="allow", json_schema_serialization_defaults_required=False)
 
 
 def save_document(

@@ -14,7 +14,7 @@ from nadeuri.taxi_cards.schemas import TaxiCardRead, TaxiCardWrite
 router = APIRouter(prefix="/taxi-cards", tags=["taxi-cards"])
 
 
-@router.put("/{card_id}")
+@router.put("/{card_id}", response_model_exclude_unset=True)
 def save_taxi_card(
     card_id: UUID,
     body: TaxiCardWrite,

@@ -13,19 +13,19 @@ from nadeuri.trips.schemas import TripRead, TripWrite
 router = APIRouter(prefix="/trips", tags=["trips"])
 
 
-@router.get("")
+@router.get("", response_model_exclude_unset=True)
 def list_trips(
     session: SessionDep, user: CurrentUser, limit: Limit = DEFAULT_PAGE_SIZE, offset: Offset = 0
 ) -> Page[TripRead]:
     return service.list_trips(session, user.id, limit, offset)
 
 
-@router.get("/{trip_id}")
+@router.get("/{trip_id}", response_model_exclude_unset=True)
 def get_trip(trip_id: UUID, session: SessionDep, user: CurrentUser) -> TripRead:
     return service.get_trip(session, user.id, trip_id)
 
 
-@router.put("/{trip_id}")
+@router.put("/{trip_id}", response_model_exclude_unset=True)
 def save_trip(
     trip_id: UUID, body: TripWrite, origin: WriteOriginQuery, session: SessionDep, user: CurrentUser
 ) -> TripRead:

@@ -1,4 +1,4 @@
-"""The core of a trip. The app adds visit times, routes and place facts, which are kept as sent."""
+"""The core of a trip. The app adds place names, reasons and notes, which are kept as sent."""
 
 from enum import StrEnum
 from uuid import UUID
@@ -7,7 +7,7 @@ from pydantic import Field
 
 from nadeuri.core.clock import get_utc_now
 from nadeuri.core.enums import Region
-from nadeuri.core.schemas import CalendarDate, ShortText, Slug
+from nadeuri.core.schemas import CalendarDate, ClockTime, ShortText, Slug
 from nadeuri.plans.enums import Budget, Pace
 from nadeuri.sync.documents import DocumentModel
 from nadeuri.sync.fields import Counter, Timestamp
@@ -25,10 +25,14 @@ class TripStop(DocumentModel):
     place_id: Slug
     order: Counter | None = None
     travel_min_next: Counter | None = None
+    visit_minutes: Counter | None = None
+    earliest_start: ClockTime | None = None
 
 
 class TripDay(DocumentModel):
     index: Counter | None = None
+    date: CalendarDate | None = None
+    start_time: ClockTime | None = None
     stops: list[TripStop] = Field(max_length=MAX_STOPS_PER_DAY)
 
 

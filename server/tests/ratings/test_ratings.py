@@ -6,6 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from nadeuri.ratings.average import compute_average
+from tests.learning.factories import add_lessons
 from tests.ratings.requests import get_summary, post_rating
 
 
@@ -49,6 +50,17 @@ def test_place_list_and_detail_show_the_average(client, auth_headers, place):
     replies = [client.get("/places").json()["items"][0], client.get(f"/places/{place.id}").json()]
 
     assert [(reply["ratingAvg"], reply["ratingCount"]) for reply in replies] == [(4.0, 1)] * 2
+
+
+def test_lesson_has_its_own_average(client, auth_headers, content):
+    add_lessons(content)
+    content.add_place("letter-a")
+    content.import_all()
+
+    post_rating(client, auth_headers, "letter-a", stars=2, target_type="lesson")
+
+    summaries = [get_summary(client, "letter-a", kind) for kind in ("lesson", "place")]
+    assert [summary["ratingAvg"] for summary in summaries] == [2.0, None]
 
 
 def test_ratings_survive_a_content_import(client, auth_headers, place, content):
