@@ -15,15 +15,14 @@ export function RatingInput({ targetType, targetId }: RatingTarget) {
   const requireSignIn = useRequireSignIn();
   const { data: summary } = useRatingSummary(target);
   const ownStars = useRatingsStore((state) => state.ratings[getRatingId(target)]?.stars ?? 0);
-  const label = ownStars > 0 ? t("ratings.yours") : t(`ratings.prompts.${targetType}`);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <View className="shrink">
-        <Text variant="label">{label}</Text>
+        <Text variant="label">{t(`ratings.prompts.${targetType}`)}</Text>
         {targetType === "lesson" && summary && <RatingAverage {...summary} />}
       </View>
       <StarPicker
-        label={label}
+        label={t("ratings.yours")}
         selectedStars={ownStars}
         onSelect={(stars) => requireSignIn(() => saveRating({ ...target, stars }))}
       />
