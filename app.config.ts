@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
 import permissions from "./locales/en/permissions.json";
 import { version } from "./package.json";
 
@@ -38,7 +39,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP is allowed only for a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     // Lets the stop alarm sound during a Focus mode.
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
@@ -87,4 +92,16 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
 };
 
-export default config;
+/** Removes remote push and background fetch, which the libraries' plugins add unconditionally. */
+const removeUnusedCapabilities: ConfigPlugin = (baseConfig) => {
+  const configWithoutPush = withEntitlementsPlist(baseConfig, (mod) => {
+    delete mod.modResults["aps-environment"];
+    return mod;
+  });
+  return withInfoPlist(configWithoutPush, (mod) => {
+    mod.modResults.UIBackgroundModes = ["location"];
+    return mod;
+  });
+};
+
+export default removeUnusedCapabilities(config);

@@ -11,6 +11,8 @@ function readSharedWords(name: string): string[] {
 }
 
 const english = readLocale("en");
+// app.config.ts reads the permission prompts at build time.
+const interfaceKeys = Object.keys(english).filter((key) => !key.startsWith("permissions."));
 
 function checkLanguage(language: string): string[] {
   const sharedWords = ["all", language].flatMap(readSharedWords);
@@ -20,9 +22,7 @@ function checkLanguage(language: string): string[] {
     sharedWords,
   });
   if (language === "en") {
-    problems.push(
-      ...findUnusedKeys(Object.keys(english), readAppSource()).map((key) => `${key}: unused`),
-    );
+    problems.push(...findUnusedKeys(interfaceKeys, readAppSource()).map((key) => `${key}: unused`));
   }
   return problems.map((problem) => `locales/${language}: ${problem}`);
 }
