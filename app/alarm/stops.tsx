@@ -8,6 +8,7 @@ import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useTransitRoute } from "@/hooks/useTransitRoute";
+import { formatRouteName } from "@/lib/alarm/wording";
 
 const positionSchema = z.object({ lat: z.coerce.number(), lng: z.coerce.number() });
 
@@ -18,7 +19,7 @@ function RouteStops({ routeId }: { routeId: string }) {
   const query = useTransitRoute(routeId);
   return (
     <Screen>
-      <ScreenHeader title={query.data?.name ?? t("alarm.title")} />
+      <ScreenHeader title={query.data ? formatRouteName(t, query.data) : t("alarm.title")} />
       <QueryBoundary query={query} skeleton={<RouteListSkeleton />}>
         {(route) => <StopPicker route={route} destinationPosition={position} />}
       </QueryBoundary>

@@ -33,7 +33,7 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
   useAnnouncement(instruction ?? headline);
 
   return (
-    <View className="items-center">
+    <View className="items-center gap-1 py-1">
       <View className="flex-row items-center gap-2">
         <LineBadge label={ride.label} color={ride.color} />
         <Text variant="caption" className="shrink text-muted-foreground">
@@ -53,9 +53,9 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
         <Text className="text-center text-muted-foreground">{details.join(" · ")}</Text>
       )}
       {instruction ? (
-        <View className="mt-4 flex-row items-center justify-center gap-3 self-stretch rounded-card bg-primary p-4">
-          <Icon icon={BellRing} color="primaryForeground" size={24} />
-          <Text variant="section" className="shrink text-primary-foreground">
+        <View className="mt-3 flex-row items-center justify-center gap-3 self-stretch rounded-card border-2 border-warning bg-warning-soft p-4">
+          <Icon icon={BellRing} color="warning" size={24} />
+          <Text variant="section" className="shrink">
             {instruction}
           </Text>
         </View>

@@ -1,15 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import Check from "lucide-react-native/icons/check";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { StopName } from "@/components/transit/stop-name";
+import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import type { RideSelection } from "@/hooks/useRideSelection";
-import { getDestination, type Ride, type Stop } from "@/lib/alarm/ride";
+import { getDestination, type Stop } from "@/lib/alarm/ride";
 import {
   isSameStop,
   listRidesByDirection,
@@ -17,64 +13,36 @@ import {
   type TransitRoute,
 } from "@/lib/alarm/ride-planning";
 import { matchesStopQuery } from "@/lib/alarm/stop-search";
-import { formatDirection } from "@/lib/alarm/wording";
-import { mergeClasses } from "@/lib/class-names";
-import { TrackMarker } from "./track-marker";
+import { type StopOption, StopRow } from "./stop-row";
 
-interface StopOption {
-  stop: Stop;
-  /** The default ride to `stop`. Absent when a boarding stop is being selected. */
-  ride?: Ride;
+interface DirectionChipsProps {
+  groups: StopOption[][];
+  activeGroup: StopOption[] | undefined;
+  onSelect: (group: StopOption[]) => void;
 }
 
-interface StopRowProps extends StopOption {
-  color: string;
-  isFirst: boolean;
-  isLast: boolean;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function StopRow({ stop, ride, color, isFirst, isLast, isSelected, onPress }: StopRowProps) {
+function DirectionChips({ groups, activeGroup, onSelect }: DirectionChipsProps) {
   const { t } = useTranslation();
   return (
-    <View className="px-4">
-      {isFirst && ride && (
-        <Text
-          role="heading"
-          variant="caption"
-          weight="semibold"
-          className="pb-1 pt-3 text-muted-foreground"
-        >
-          {formatDirection(t, ride)}
-        </Text>
-      )}
-      <Touchable
-        role="radio"
-        aria-checked={isSelected}
-        haptic="selection"
-        className={mergeClasses(
-          "min-h-14 flex-row items-center gap-3 rounded-button px-3",
-          isSelected ? "bg-soft" : "bg-background",
-        )}
-        onPress={onPress}
-      >
-        <TrackMarker
-          color={color}
-          hasTrackAbove={!isFirst}
-          hasTrackBelow={!isLast}
-          isLarge={isSelected}
-        />
-        <View className="flex-1 py-2">
-          <StopName stop={stop} />
-        </View>
-        {ride && (
-          <Text variant="caption" className="max-w-[30%] text-right text-muted-foreground">
-            {t("alarm.stopCount", { count: ride.stops.length - 1 })}
-          </Text>
-        )}
-        {isSelected && <Icon icon={Check} color="primary" size={18} />}
-      </Touchable>
+    <View
+      role="radiogroup"
+      aria-label={t("alarm.stops.direction")}
+      className="flex-row flex-wrap gap-x-2 px-4"
+    >
+      {groups.map((group) => {
+        const nextStop = group[0]?.ride?.stops[1];
+        return (
+          <Chip
+            key={nextStop?.id}
+            role="radio"
+            aria-checked={group === activeGroup}
+            isSelected={group === activeGroup}
+            layoutClassName="max-w-full py-1"
+            label={t("alarm.toward", { stop: nextStop?.name })}
+            onPress={() => onSelect(group)}
+          />
+        );
+      })}
     </View>
   );
 }
@@ -99,7 +67,15 @@ export function StopList({ route, selection, query, header, onSelect }: StopList
   const origin = selection.activeField === "destination" ? selection.boarding : undefined;
   const selectedStop = selection[selection.activeField];
   const groups = useMemo(() => listOptionGroups(route, origin), [route, origin]);
-  const rows = groups.flatMap((group) =>
+  const [requestedGroup, setRequestedGroup] = useState<StopOption[]>();
+  const isSelected = ({ stop }: StopOption): boolean =>
+    selectedStop !== undefined && isSameStop(stop, selectedStop);
+  const activeGroup =
+    groups.find((group) => group === requestedGroup) ??
+    groups.find((group) => group.some(isSelected)) ??
+    groups[0];
+  const visibleGroups = groups.filter((group) => query !== "" || group === activeGroup);
+  const rows = visibleGroups.flatMap((group) =>
     group
       .filter(({ stop }) => matchesStopQuery(stop, query))
       .map((option, index, { length }) => ({
@@ -118,11 +94,23 @@ export function StopList({ route, selection, query, header, onSelect }: StopList
         <StopRow
           {...item}
           color={route.color}
-          isSelected={selectedStop !== undefined && isSameStop(item.stop, selectedStop)}
+          hasHeading={item.isFirst && groups.length === visibleGroups.length}
+          isSelected={isSelected(item)}
           onPress={() => onSelect(item.stop)}
         />
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {groups.length > visibleGroups.length && (
+            <DirectionChips
+              groups={groups}
+              activeGroup={activeGroup}
+              onSelect={setRequestedGroup}
+            />
+          )}
+        </>
+      }
       ListEmptyComponent={
         <EmptyState
           picture="search"

@@ -1,10 +1,12 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/hooks/useFormatters";
+import { formatRouteName } from "@/lib/alarm/wording";
 import type { Schemas } from "@/lib/api/types";
 import { LineBadge } from "./line-badge";
 
@@ -16,20 +18,19 @@ interface RouteRowProps {
 }
 
 export function RouteRow({ route, onPress }: RouteRowProps) {
+  const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const { name, label, color, description, nearestStopName, distanceMeters } = route;
-  // A bus's name is its number, which the badge already shows.
-  const [title, subtitle] = name === label && description ? [description] : [name, description];
+  const { label, color, description, nearestStopName, distanceMeters } = route;
   return (
     <Touchable className="min-h-16 flex-row items-center gap-3 px-4 py-2.5" onPress={onPress}>
-      <View className="min-w-12 items-center">
+      <View className="min-w-14 items-center">
         <LineBadge label={label} color={color} />
       </View>
       <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" className="text-muted-foreground">
-            {subtitle}
+        <Text variant="label">{formatRouteName(t, route)}</Text>
+        {description ? (
+          <Text variant="caption" numberOfLines={2} className="text-muted-foreground">
+            {description}
           </Text>
         ) : null}
         {nearestStopName && typeof distanceMeters === "number" ? (

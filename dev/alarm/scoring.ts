@@ -1,8 +1,8 @@
-import { MAX_EARLY_STOP_COUNT } from "@/lib/alarm/alerts";
 import { type RecordedRide, replayRide } from "./replay";
 
 export const MIN_STOP_COUNT = 3;
 export const MAX_STOP_COUNT = 15;
+const MAX_EARLY_STOP_COUNT = 4;
 
 export interface Trial {
   ride: RecordedRide;

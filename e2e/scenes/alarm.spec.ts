@@ -81,6 +81,9 @@ test.describe("without permissions", () => {
     await app.tap(/신사/, "radio");
     await app.tap(app.t("alarm.start"));
     await expect(app.getText(app.t("alarm.access.notifications.denied"))).toBeVisible();
+    await app.capture("alarm-permissions");
+    await app.tap(app.t("alarm.start"));
+    await expect(app.getText(app.t("alarm.access.location.denied"))).toBeVisible();
     await app.capture("alarm-denied");
   });
 });

@@ -4,9 +4,10 @@ import { getApproachOffset, getNextStopOffset, getTriggerOffset } from "./thresh
 
 export const ALERT_KINDS = ["lost", "getOff", "nextStop"] as const;
 export const LOST_TIMEOUT_MS = 120_000;
-export const MAX_EARLY_STOP_COUNT = 4;
-// The share by which a ride can be faster or slower than its timetable.
-const TIMETABLE_TOLERANCE = 0.15;
+// Congestion can clear at any moment, so a slow pace counts only down to this value.
+const MIN_BUS_PACE = 0.75;
+// A ride can be 15% faster than its timetable, and the system can deliver a notification late.
+const BACKUP_FRACTION = 0.85;
 const BACKUP_MARGIN_SECONDS = 30;
 // Gives the next fix time to arrive, so that a vehicle held before a threshold sets nothing off.
 const MIN_BACKUP_DELAY_SECONDS = 30;
@@ -30,20 +31,11 @@ function createOffsetAlert(kind: AlertKind, progress: Progress, delaySeconds: nu
 }
 
 function getTriggerDelaySeconds(path: RidePath, { offsetSeconds, pace }: Progress): number {
-  const triggerOffset = getTriggerOffset(path);
-  if (offsetSeconds >= triggerOffset) return 0;
-
   // Trains keep their timetable. A bus on an empty road can be twice as fast as its estimate.
-  const assumedPace = path.mode === "bus" ? Math.max(1, pace) : 1;
-  const getSecondsTo = (offset: number): number => (offset - offsetSeconds) / assumedPace;
-  const earliestOffset = path.stops.at(-1 - MAX_EARLY_STOP_COUNT)?.offsetSeconds ?? 0;
-  const preferredSeconds = Math.max(
-    getSecondsTo(triggerOffset),
-    getSecondsTo(earliestOffset) * (1 + TIMETABLE_TOLERANCE),
-  );
-  const latestSeconds =
-    getSecondsTo(getDurationSeconds(path)) * (1 - TIMETABLE_TOLERANCE) - BACKUP_MARGIN_SECONDS;
-  return Math.min(preferredSeconds, latestSeconds);
+  const assumedPace = path.mode === "bus" ? Math.max(MIN_BUS_PACE, pace) : 1;
+  const triggerSeconds = (getTriggerOffset(path) - offsetSeconds) / assumedPace;
+  const remainingSeconds = (getDurationSeconds(path) - offsetSeconds) / assumedPace;
+  return Math.min(triggerSeconds, remainingSeconds * BACKUP_FRACTION - BACKUP_MARGIN_SECONDS);
 }
 
 /** Returns the undelivered alerts, each at the time when it is due if no further fix arrives. */

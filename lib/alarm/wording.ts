@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import type { Schemas } from "@/lib/api/types";
 import type { Formatters } from "@/lib/i18n/formatters";
 import type { LocalNotification } from "@/lib/platform/notifications";
 import type { Alert, AlertKind } from "./alerts";
@@ -14,6 +15,13 @@ export function getNotificationId(kind: AlertKind | "test"): string {
 /** Adds the Korean name, which is what the signs show. */
 export function formatStopName(t: TFunction, { name, nameKo }: Stop): string {
   return name === nameKo ? name : t("alarm.stopWithKorean", { name, nameKo });
+}
+
+export function formatRouteName(
+  t: TFunction,
+  { mode, name }: Schemas["TransitRouteBadge"],
+): string {
+  return mode === "bus" ? t("alarm.routes.busName", { name }) : name;
 }
 
 export function formatDirection(t: TFunction, ride: Ride): string {

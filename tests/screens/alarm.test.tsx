@@ -68,6 +68,20 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test("a running alarm is replaced only after a confirmation", async () => {
+  await renderArmedApp({ url: "/alarm/stops?routeId=seoul-line-2" });
+  await pressControl(/Chungjeongno/, "radio");
+  await pressControl("Toward City Hall", "radio");
+  await pressControl(/Euljiro/, "radio");
+  await pressControl("Start alarm");
+  await screen.findByText(/This replaces the alarm/);
+  expect(getRunningAlarm().ride).toEqual(RIDE);
+
+  await pressControl("Start alarm");
+
+  expect(await screen.findByText("To Euljiro 1-ga")).toBeOnTheScreen();
+});
+
 test("the permissions are explained before they are requested", async () => {
   const { adapters } = await renderRecentRide();
   adapters.notifications.access = "undetermined";
