@@ -1,8 +1,9 @@
 import { memo } from "react";
 import { Path } from "react-native-svg";
 import type { Viewport } from "@/lib/map/projection";
-import { buildPathData, getBasemap, type Shape } from "./basemap-data";
+import { getBasemap } from "./basemap-data";
 import type { BasemapPalette } from "./palette";
+import { buildPathData, type Shape } from "./shapes";
 
 const RAIL_MIN_ZOOM = 8;
 const STREET_MIN_ZOOM = 10.5;
@@ -29,6 +30,7 @@ export const BasemapLayers = memo(function BasemapLayers({
     <>
       <Path d={land} stroke={palette.shallows} strokeWidth={8} />
       <Path d={land} fill={palette.land} />
+      <Path d={buildLayer(basemap.settledLand, RAIL_MIN_ZOOM)} fill={palette.land} />
       <Path d={buildLayer(basemap.towns)} fill={palette.town} fillRule="evenodd" />
       <Path d={buildLayer(basemap.parks, STREET_MIN_ZOOM)} fill={palette.land} />
       <Path d={buildLayer(basemap.rivers)} fill={palette.water} />

@@ -19,7 +19,7 @@ from nadeuri.content.text_files import load_domain_texts, write_json_file
 from nadeuri.core.enums import Language
 from nadeuri.core.settings import DEFAULT_CONTENT_DIRECTORY
 from nadeuri.geo import content as geo_content
-from nadeuri.geo.records import CenterRecord, LandRecord, ProvinceRecord
+from nadeuri.geo.records import CenterRecord, ProvinceRecord
 from nadeuri.geo.spatial import convert_to_degrees
 from nadeuri.places import content as place_content
 from nadeuri.places.enums import Category
@@ -141,7 +141,7 @@ def build_labels(source: ContentSource, provinces: Iterable[ProvinceRecord]) -> 
 
 
 def build_ground_layers(source: ContentSource, streets: BaseGeometry) -> dict[str, str]:
-    provinces, outlines = geo_content.load_content(source)
+    provinces = geo_content.load_content(source)
     places = [entry.record for entry in place_content.load_content(source)]
     urban_centers = [
         center
@@ -153,16 +153,12 @@ def build_ground_layers(source: ContentSource, streets: BaseGeometry) -> dict[st
         [buffer_by_meters(line, 160) for line in shapely.get_parts(streets)]
     )
     towns = buffer_by_meters(roadside | build_disks(urban_centers, 550), 380, -620, 240)
-    outlines = outlines or LandRecord()
-    # Countries are simplified separately, which leaves gaps along their borders.
-    abroad = buffer_by_meters(shapely.union_all(shapely.from_wkt(outlines.abroad)), 2500, -2500)
-    polygons = [abroad.simplify(convert_to_degrees(300)), *shapely.from_wkt(outlines.south_korea)]
-    # The coarse outline lacks reclaimed land, which would leave streets and places in the sea.
-    land = shapely.union_all([*polygons, towns, roadside, build_disks(places, 120)])
+    # The map's coarse coastline lacks reclaimed land, which would leave streets in the sea.
+    settled_land = shapely.union_all([towns, roadside, build_disks(places, 120)])
     greens = build_disks((place for place in places if place.category in GREEN_CATEGORIES), 330)
     parks = buffer_by_meters(greens - buffer_by_meters(streets & greens, 45), -70, 70)
     return {
-        "land": encode_layer(buffer_by_meters(land, 350, -350), 25),
+        "settledLand": encode_layer(buffer_by_meters(settled_land, 350, -350), 50),
         "towns": encode_layer(towns, 25),
         "parks": encode_layer(parks & towns),
     }
@@ -189,7 +185,7 @@ def write_basemap() -> None:
         "rivers": encode_layer(build_rivers()),
         "streets": encode_layer(build_streets(feed, MAX_STREET_SEGMENT_METERS), 25),
         **build_rail_layers(feed),
-        "labels": build_labels(source, geo_content.load_content(source).provinces_by_file.values()),
+        "labels": build_labels(source, geo_content.load_content(source).values()),
     }
     write_json_file(OUTPUT_PATH, layers)
 

@@ -1,4 +1,4 @@
-"""Create the tables of areas, land outlines, boundaries and spots."""
+"""Create the tables of areas, boundaries and spots."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -13,11 +13,6 @@ def upgrade() -> None:
         "geo_province",
         sa.Column("id", sa.String, primary_key=True),
         sa.Column("record", JSONB, nullable=False),
-    )
-    op.create_table(
-        "geo_land_outline",
-        sa.Column("is_abroad", sa.Boolean, primary_key=True),
-        sa.Column("polygons_wkt", JSONB, nullable=False),
     )
     op.create_table(
         "geo_boundary",
@@ -39,5 +34,4 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("geo_spot")
     op.drop_table("geo_boundary")
-    op.drop_table("geo_land_outline")
     op.drop_table("geo_province")

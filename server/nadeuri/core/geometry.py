@@ -1,6 +1,10 @@
 from math import asin, cos, radians, sin, sqrt
 
 EARTH_RADIUS_METERS = 6_371_000
+METERS_PER_DEGREE = EARTH_RADIUS_METERS * radians(1)
+
+# (lat, lng) in degrees.
+Point = tuple[float, float]
 
 
 def compute_distance_meters(

@@ -1,6 +1,6 @@
 """Finds the neighborhood of a point, or that the point is at sea or abroad."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Literal, NamedTuple
 
 import numpy as np
@@ -10,16 +10,11 @@ from shapely.geometry.base import BaseGeometry
 from nadeuri.core.geometry import compute_distance_meters
 from nadeuri.geo.centers import CenterIndex
 from nadeuri.geo.labels import PointType
-from nadeuri.geo.records import LandRecord
 from nadeuri.geo.spatial import convert_to_degrees
+from nadeuri.geo.territory import LandEstimate, is_abroad
 
-# content/geo/land.json is clipped to this extent, beyond which every point counts as abroad.
-OUTLINE_EXTENT = shapely.box(112, 21, 146, 52)
 # Beaches and piers lie outside the official polygons.
 BOUNDARY_TOLERANCE_METERS = 250
-# The coarse outline lacks reclaimed land and small islands, which the center circles restore.
-OUTLINE_TOLERANCE_METERS = 600
-LAND_RADIUS_RATIO = 1.4
 # A regional boundary file must not turn the rest of the country into sea.
 MIN_NATIONWIDE_COVERAGE = 0.95
 
@@ -38,32 +33,25 @@ class Area(NamedTuple):
 
 
 class AreaIndex:
-    def __init__(
-        self, centers: CenterIndex, land: LandRecord, boundaries: Mapping[str, BaseGeometry]
-    ) -> None:
+    def __init__(self, centers: CenterIndex, boundaries: Mapping[str, BaseGeometry]) -> None:
         self._centers = centers
-        self._domestic_land = _build_outline_tree(land.south_korea, OUTLINE_TOLERANCE_METERS)
-        self._foreign_land = _build_outline_tree(land.abroad, 0)
+        self._land = LandEstimate(centers)
         self._boundary_addresses = list(boundaries)
         self._boundaries = shapely.STRtree(list(boundaries.values()))
         self._is_nationwide = self._compute_coverage() >= MIN_NATIONWIDE_COVERAGE
 
     def find_area(self, lat: float, lng: float) -> Area | Offshore:
-        point = shapely.Point(lng, lat)
-        if area := self._find_by_boundary(point):
+        if area := self._find_by_boundary(shapely.Point(lng, lat)):
             return area
-        if not OUTLINE_EXTENT.contains(point) or _find_containing(self._foreign_land, point):
+        if is_abroad(lat, lng):
             return PointType.ABROAD
-        match = None if self._is_nationwide else self._centers.find_nearest(lat, lng)
-        if match and (
-            match.distance_meters <= match.radius_meters * LAND_RADIUS_RATIO
-            or _find_containing(self._domestic_land, point)
-        ):
+        is_on_land = not self._is_nationwide and self._land.contains_point(lat, lng)
+        if is_on_land and (match := self._centers.find_nearest(lat, lng)):
             return Area(match.address_ko, match.common_address_ko, match.distance_meters)
         return PointType.SEA
 
     def _find_by_boundary(self, point: shapely.Point) -> Area | None:
-        indexes = _find_containing(self._boundaries, point) or list(
+        indexes = list(self._boundaries.query(point, predicate="intersects")) or list(
             self._boundaries.query_nearest(point, convert_to_degrees(BOUNDARY_TOLERANCE_METERS))
         )
         if not indexes:
@@ -74,19 +62,9 @@ class AreaIndex:
 
     def _compute_coverage(self) -> float:
         """Return the share of the center points that lie inside a boundary."""
-        if not self._boundary_addresses or not self._centers.lats.size:
+        coordinates = self._centers.coordinates
+        if not self._boundary_addresses or not coordinates.lats.size:
             return 0
-        points = shapely.points(self._centers.lngs, self._centers.lats)
+        points = shapely.points(coordinates.lngs, coordinates.lats)
         center_indexes, _ = self._boundaries.query(points, predicate="intersects")
-        return np.unique(center_indexes).size / self._centers.lats.size
-
-
-def _build_outline_tree(polygons_wkt: Sequence[str], margin_meters: float) -> shapely.STRtree:
-    margin = convert_to_degrees(margin_meters)
-    return shapely.STRtree(
-        [shapely.from_wkt(text).buffer(margin, quad_segs=2) for text in polygons_wkt]
-    )
-
-
-def _find_containing(tree: shapely.STRtree, point: shapely.Point) -> list[int]:
-    return list(tree.query(point, predicate="intersects"))
+        return np.unique(center_indexes).size / coordinates.lats.size

@@ -2,14 +2,13 @@
 
 from collections.abc import Sequence
 from itertools import takewhile
-from math import cos, radians
 from typing import NamedTuple
 
 import numpy as np
 
+from nadeuri.core.coordinates import CoordinateArray
 from nadeuri.core.geometry import compute_distance_meters
 from nadeuri.geo.records import ProvinceRecord
-from nadeuri.geo.spatial import convert_to_degrees
 
 # A neighborhood whose relative distance is at most this multiple of the least may hold the point.
 CANDIDATE_DISTANCE_RATIO = 1.7
@@ -21,7 +20,6 @@ class CenterMatch(NamedTuple):
     address_ko: str
     common_address_ko: str
     distance_meters: float
-    radius_meters: int
 
 
 class CenterIndex:
@@ -32,26 +30,22 @@ class CenterIndex:
             for province in provinces
             for center in province.centers
         ]
-        self.lats = np.array([center.lat for center in self._centers])
-        self.lngs = np.array([center.lng for center in self._centers])
-        radii = np.array([convert_to_degrees(center.radius_meters) for center in self._centers])
-        self._squared_radii = radii**2
+        self.coordinates = CoordinateArray(self._centers)
+        self.radii_meters = np.array([center.radius_meters for center in self._centers])
 
     def find_nearest(self, lat: float, lng: float) -> CenterMatch | None:
         """Rank by distance relative to the radius, so that a large area keeps its outskirts."""
         if not self._centers:
             return None
-        squared_distances = (self.lats - lat) ** 2 + ((self.lngs - lng) * cos(radians(lat))) ** 2
-        scores = squared_distances / self._squared_radii
+        scores = self.coordinates.compute_distances_meters(lat, lng) / self.radii_meters
         best_index = int(scores.argmin())
-        candidates = np.flatnonzero(scores <= scores[best_index] * CANDIDATE_DISTANCE_RATIO**2)
+        candidates = np.flatnonzero(scores <= scores[best_index] * CANDIDATE_DISTANCE_RATIO)
         center, words = self._centers[best_index], self._address_words[best_index]
         common_words = _find_common_prefix([self._address_words[index] for index in candidates])
         return CenterMatch(
             address_ko=" ".join(words),
             common_address_ko=" ".join(common_words),
             distance_meters=compute_distance_meters(lat, lng, center.lat, center.lng),
-            radius_meters=center.radius_meters,
         )
 
 

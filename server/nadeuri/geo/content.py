@@ -1,5 +1,3 @@
-from typing import NamedTuple
-
 from sqlmodel import Session
 
 from nadeuri.content.domains import Domain
@@ -8,34 +6,26 @@ from nadeuri.content.source import ContentSource, cache_by_source
 from nadeuri.content.text_files import check_english_texts, load_domain_texts
 from nadeuri.core.enums import Language
 from nadeuri.geo.labels import LABEL_IDS, NAME_PLACEHOLDER, TEXT_FIELD, NamePattern
-from nadeuri.geo.models import LandOutlineRow, ProvinceRow
-from nadeuri.geo.records import LandRecord, ProvinceRecord
+from nadeuri.geo.models import ProvinceRow
+from nadeuri.geo.records import ProvinceRecord
 
 DOMAINS = (Domain.GEO,)
-LAND_FILE = "geo/land.json"
-
-
-class GeoContent(NamedTuple):
-    provinces_by_file: dict[str, ProvinceRecord]
-    land: LandRecord | None
 
 
 @cache_by_source
-def load_content(source: ContentSource) -> GeoContent:
-    provinces_by_file = {
+def load_content(source: ContentSource) -> dict[str, ProvinceRecord]:
+    """Return each province, keyed by its file."""
+    return {
         file: province
         for file in source.list_files("geo/provinces/*.json")
         if (province := source.read_model(file, ProvinceRecord))
     }
-    return GeoContent(provinces_by_file, source.read_model(LAND_FILE, LandRecord))
 
 
 def check_content(source: ContentSource) -> None:
-    provinces_by_file, land = load_content(source)
+    provinces_by_file = load_content(source)
     if not provinces_by_file:
         return
-    if land is None:
-        source.report_problem(LAND_FILE, None, None, "expected the land outlines")
     source.check_unique_ids((file, province.id) for file, province in provinces_by_file.items())
     text_ids = set(LABEL_IDS)
     for file, province in provinces_by_file.items():
@@ -47,20 +37,12 @@ def check_content(source: ContentSource) -> None:
 
 
 def import_content(session: Session, source: ContentSource) -> list[TableChanges]:
-    provinces_by_file, land = load_content(source)
+    provinces_by_file = load_content(source)
     province_rows = [
         ProvinceRow(id=province.id, record=province.model_dump(mode="json"))
         for province in provinces_by_file.values()
     ]
-    outlines = {False: land.south_korea, True: land.abroad} if land else {}
-    outline_rows = [
-        LandOutlineRow(is_abroad=is_abroad, polygons_wkt=list(polygons))
-        for is_abroad, polygons in outlines.items()
-    ]
-    return [
-        sync_rows(session, ProvinceRow, province_rows),
-        sync_rows(session, LandOutlineRow, outline_rows),
-    ]
+    return [sync_rows(session, ProvinceRow, province_rows)]
 
 
 def _check_center_districts(source: ContentSource, file: str, province: ProvinceRecord) -> None:

@@ -12,8 +12,8 @@ from nadeuri.geo.areas import AreaIndex
 from nadeuri.geo.centers import CenterIndex
 from nadeuri.geo.labels import Labels
 from nadeuri.geo.landmarks import LandmarkIndex
-from nadeuri.geo.models import BoundaryRow, LandOutlineRow, ProvinceRow, SpotRow
-from nadeuri.geo.records import LandRecord, ProvinceRecord
+from nadeuri.geo.models import BoundaryRow, ProvinceRow, SpotRow
+from nadeuri.geo.records import ProvinceRecord
 from nadeuri.geo.spots import Spot, SpotIndex
 from nadeuri.places.catalog import get_place_catalog
 from nadeuri.places.enums import SourceName
@@ -31,13 +31,11 @@ def get_address_composer(session: Session) -> AddressComposer:
 
 @cache_by_content_version
 def get_area_index(session: Session) -> AreaIndex:
-    outlines = {row.is_abroad: row.polygons_wkt for row in session.exec(select(LandOutlineRow))}
-    land = LandRecord(south_korea=outlines.get(False, ()), abroad=outlines.get(True, ()))
     boundaries = {
         row.address_ko: shapely.from_wkb(row.geometry_wkb)
         for row in session.exec(select(BoundaryRow).order_by(col(BoundaryRow.address_ko)))
     }
-    return AreaIndex(CenterIndex(_get_provinces(session)), land, boundaries)
+    return AreaIndex(CenterIndex(_get_provinces(session)), boundaries)
 
 
 @cache_by_content_version

@@ -13,13 +13,6 @@ class ProvinceRow(SQLModel, table=True):
     record: dict[str, Any] = Field(sa_type=JSONB)
 
 
-class LandOutlineRow(SQLModel, table=True):
-    __tablename__ = "geo_land_outline"
-
-    is_abroad: bool = Field(primary_key=True)
-    polygons_wkt: list[str] = Field(sa_type=JSONB)
-
-
 class BoundaryRow(SQLModel, table=True):
     """A neighborhood's polygon. Only `nadeuri geo import` writes this table."""
 

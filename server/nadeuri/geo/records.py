@@ -1,10 +1,6 @@
 """The files in content/geo/."""
 
-from typing import Annotated
-
-import shapely
-from pydantic import AfterValidator, Field
-from shapely.errors import GEOSException
+from pydantic import Field
 
 from nadeuri.core.schemas import ContentModel, RequiredText, Slug
 
@@ -15,19 +11,6 @@ MIN_KOREA_LNG, MAX_KOREA_LNG = 124.5, 132.0
 
 def is_in_korea_extent(lat: float, lng: float) -> bool:
     return MIN_KOREA_LAT <= lat <= MAX_KOREA_LAT and MIN_KOREA_LNG <= lng <= MAX_KOREA_LNG
-
-
-def _validate_polygon(text: str) -> str:
-    try:
-        geometry = shapely.from_wkt(text)
-    except GEOSException as error:
-        raise ValueError(f"not valid WKT: {error}") from error
-    if not isinstance(geometry, shapely.Polygon) or not geometry.is_valid:
-        raise ValueError("expected a valid POLYGON")
-    return text
-
-
-PolygonText = Annotated[str, AfterValidator(_validate_polygon)]
 
 
 class CenterRecord(ContentModel):
@@ -50,10 +33,3 @@ class ProvinceRecord(ContentModel):
     aliases: tuple[RequiredText, ...] = ()
     districts: dict[RequiredText, Slug]
     centers: tuple[CenterRecord, ...]
-
-
-class LandRecord(ContentModel):
-    """Coarse outlines of the land in and around South Korea."""
-
-    south_korea: tuple[PolygonText, ...] = ()
-    abroad: tuple[PolygonText, ...] = ()

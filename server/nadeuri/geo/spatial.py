@@ -1,15 +1,15 @@
 """Conversions between meters and the degrees that Shapely's planar geometry works in."""
 
-from math import cos, degrees, radians
+from math import cos, radians
 
 import shapely
 
-from nadeuri.core.geometry import EARTH_RADIUS_METERS
+from nadeuri.core.geometry import METERS_PER_DEGREE
 
 
 def convert_to_degrees(distance_meters: float) -> float:
     """Return the difference in latitude that spans `distance_meters`."""
-    return degrees(distance_meters / EARTH_RADIUS_METERS)
+    return distance_meters / METERS_PER_DEGREE
 
 
 def build_search_box(lat: float, lng: float, radius_meters: float) -> shapely.Polygon:

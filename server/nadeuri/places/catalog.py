@@ -1,7 +1,6 @@
 """All places in memory, for every feature that reads them."""
 
 from collections.abc import Iterable, Iterator
-from math import cos, radians
 
 import numpy as np
 from pydantic import InstanceOf
@@ -10,9 +9,10 @@ from sqlmodel import Session, select
 from nadeuri.content.cache import cache_by_content_version
 from nadeuri.content.domains import Domain
 from nadeuri.content.texts import RecordText, get_domain_texts
+from nadeuri.core.coordinates import CoordinateArray
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.errors import NotFoundError
-from nadeuri.core.geometry import EARTH_RADIUS_METERS, compute_distance_meters
+from nadeuri.core.geometry import compute_distance_meters
 from nadeuri.places.models import PlaceRow
 from nadeuri.places.records import PlaceRecord
 
@@ -54,8 +54,7 @@ class PlaceCatalog:
             region: tuple(place for place in self.places if place.region == region)
             for region in Region
         }
-        self._lats = np.array([place.lat for place in self.places])
-        self._lngs = np.array([place.lng for place in self.places])
+        self._coordinates = CoordinateArray(self.places)
 
     def get_place(self, place_id: str) -> Place:
         if place_id not in self.places_by_id:
@@ -70,10 +69,9 @@ class PlaceCatalog:
         self, lat: float, lng: float, radius_meters: float
     ) -> Iterator[tuple[Place, float]]:
         """Yield (place, distance in meters) within `radius_meters`, nearest first."""
-        # An equirectangular projection ranks all places in one vectorized step.
-        degrees = np.hypot(self._lats - lat, (self._lngs - lng) * cos(radians(lat)))
-        indexes = np.flatnonzero(np.radians(degrees) * EARTH_RADIUS_METERS <= radius_meters)
-        for index in indexes[np.argsort(degrees[indexes], kind="stable")]:
+        distances_meters = self._coordinates.compute_distances_meters(lat, lng)
+        indexes = np.flatnonzero(distances_meters <= radius_meters)
+        for index in indexes[np.argsort(distances_meters[indexes], kind="stable")]:
             place = self.places[index]
             yield place, compute_distance_meters(lat, lng, place.lat, place.lng)
 

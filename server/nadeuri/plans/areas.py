@@ -6,8 +6,9 @@ from typing import NamedTuple
 
 import numpy as np
 
+from nadeuri.core.coordinates import FloatArray
 from nadeuri.plans.day import DayFrame
-from nadeuri.plans.pool import FloatArray, PlacePool
+from nadeuri.plans.pool import PlacePool
 from nadeuri.plans.scoring import EXCLUDED
 from nadeuri.plans.timeline import Role, Visit
 from nadeuri.plans.traits import get_point, is_best_after_dark

@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from datetime import date
 
 from nadeuri.core.clock import parse_clock_time
+from nadeuri.core.geometry import Point
 from nadeuri.plans.enums import Budget, Pace
 from nadeuri.plans.pace import PACE_PROFILES, PaceProfile
 from nadeuri.plans.timeline import GetTravelTime, Progress, Timeline, Window
-from nadeuri.routing.footpaths import Point
 from nadeuri.weather.conditions import DayWeather
 
 EARLIEST_START_MINUTE = parse_clock_time("08:00")

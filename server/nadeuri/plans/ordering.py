@@ -2,7 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from typing import NamedTuple
 
+from nadeuri.plans.order_bounds import OrderBounds
 from nadeuri.plans.timeline import Progress, Timeline, Visit, round_up_to_step
 
 # Costs are in minutes of travel.
@@ -19,6 +21,14 @@ def find_best_order(
     return list(search.best_order)
 
 
+class _Branch(NamedTuple):
+    visit: Visit
+    rest: tuple[Visit, ...]
+    progress: Progress
+    cost: float
+    min_total_cost: float
+
+
 class _OrderSearch:
     def __init__(
         self, visits: tuple[Visit, ...], timeline: Timeline, idle_minute_cost: float
@@ -27,31 +37,20 @@ class _OrderSearch:
         self._idle_minute_cost = idle_minute_cost
         self._explored: dict[tuple[Visit, ...], list[tuple[float, Progress]]] = defaultdict(list)
         self._best_cost = self._compute_cost(timeline.trace_visits(visits)[-1])
-        self._deadlines = {
-            visit: visit.windows[-1].latest_start if visit.windows else -1 for visit in visits
-        }
-        self._min_inbound_minutes = {
-            visit: min(
-                (
-                    timeline.get_travel(other.point, visit.point).cost
-                    for other in visits
-                    if other is not visit
-                ),
-                default=0,
-            )
-            for visit in visits
-        }
+        self._bounds = OrderBounds(visits, timeline)
         self.best_order = visits
 
     def extend_order(
         self, order: tuple[Visit, ...], remaining: tuple[Visit, ...], progress: Progress
     ) -> None:
-        for index, visit in enumerate(remaining):
-            rest = remaining[:index] + remaining[index + 1 :]
-            next_progress = self._timeline.append_visit(progress, visit)
-            cost = self._compute_cost(next_progress)
-            if cost + self._compute_lower_bound(rest, next_progress) >= self._best_cost:
-                continue
+        branches = [
+            self._build_branch(remaining, index, progress) for index in range(len(remaining))
+        ]
+        # The most promising branch comes first, so that its result prunes the others.
+        branches.sort(key=lambda branch: branch.min_total_cost)
+        for visit, rest, next_progress, cost, min_total_cost in branches:
+            if min_total_cost >= self._best_cost:
+                break
             if not rest:
                 self._best_cost, self.best_order = cost, (*order, visit)
             elif not self._is_dominated(state := (visit, *rest), cost, next_progress):
@@ -65,13 +64,17 @@ class _OrderSearch:
             + progress.travel_cost
         )
 
-    def _compute_lower_bound(self, remaining: tuple[Visit, ...], progress: Progress) -> int:
-        bound = 0
-        for visit in remaining:
-            bound += self._min_inbound_minutes[visit]
-            if progress.earliest_departure > self._deadlines[visit]:
-                bound += CONFLICT_COST
-        return bound
+    def _build_branch(
+        self, remaining: tuple[Visit, ...], index: int, progress: Progress
+    ) -> _Branch:
+        visit, rest = remaining[index], remaining[:index] + remaining[index + 1 :]
+        next_progress = self._timeline.append_visit(progress, visit)
+        cost = self._compute_cost(next_progress)
+        min_total_cost = cost + self._bounds.sum_travel_costs(rest)
+        if min_total_cost < self._best_cost:
+            conflict_count = self._bounds.count_conflicts(rest, next_progress.earliest_departure)
+            min_total_cost += CONFLICT_COST * conflict_count
+        return _Branch(visit, rest, next_progress, cost, min_total_cost)
 
     def _is_dominated(self, state: tuple[Visit, ...], cost: float, progress: Progress) -> bool:
         """Whether `state` was already reached at no more cost, with as wide a departure range."""

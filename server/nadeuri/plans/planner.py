@@ -8,12 +8,13 @@ from typing import NamedTuple
 import numpy as np
 
 from nadeuri.core.clock import get_season
+from nadeuri.core.coordinates import FloatArray
 from nadeuri.core.errors import InvalidRequestError
 from nadeuri.plans.areas import AreaFinder
 from nadeuri.plans.day import DayFrame, DayStart, Preferences, build_day_frame
 from nadeuri.plans.fallback import find_fallback_visit
 from nadeuri.plans.ordering import find_best_order
-from nadeuri.plans.pool import FloatArray, PlacePool
+from nadeuri.plans.pool import PlacePool
 from nadeuri.plans.scheduling import ScheduledStop, schedule_visits
 from nadeuri.plans.scoring import EXCLUDED
 from nadeuri.plans.selection import SelectionLimits, select_visits

@@ -1,7 +1,6 @@
 """The places that a region's plans draw on, as arrays, so that a request loops over few."""
 
 from collections.abc import Callable, Iterable, Mapping
-from math import cos, radians
 from typing import TypeVar
 
 import numpy as np
@@ -9,19 +8,18 @@ from numpy.typing import NDArray
 from sqlmodel import Session
 
 from nadeuri.content.cache import cache_by_content_version
+from nadeuri.core.coordinates import CoordinateArray, FloatArray
 from nadeuri.core.enums import Region, Season
-from nadeuri.core.geometry import EARTH_RADIUS_METERS
+from nadeuri.core.geometry import Point
 from nadeuri.places.catalog import Place, PlaceCatalog, get_place_catalog
 from nadeuri.places.enums import Setting
 from nadeuri.plans.enums import Budget
 from nadeuri.plans.scoring import score_base, score_budget, score_season, score_weather
 from nadeuri.plans.traits import is_meal_only, serves_meals
-from nadeuri.routing.footpaths import Point
 from nadeuri.weather.conditions import Condition
 
 SMALL_REGIONS = (Region.SOKCHO, Region.YANGYANG, Region.SEORAKSAN)
 
-FloatArray = NDArray[np.float64]
 FactorT = TypeVar("FactorT")
 
 
@@ -38,8 +36,7 @@ class PlacePool:
         self.is_meal_only = self._build_mask(is_meal_only)
         self.is_outdoor = self._build_mask(lambda place: place.setting is Setting.OUTDOOR)
         self._indexes_by_id = {place.id: index for index, place in enumerate(self.places)}
-        self._lats = np.array([place.lat for place in self.places])
-        self._lngs = np.array([place.lng for place in self.places])
+        self._coordinates = CoordinateArray(self.places)
         self._base_scores = self._tabulate_scores(score_base, [region])[region]
         self._budget_scores = self._tabulate_scores(score_budget, Budget)
         self._season_scores = self._tabulate_scores(score_season, Season)
@@ -54,10 +51,7 @@ class PlacePool:
         )
 
     def compute_distances_km(self, point: Point) -> FloatArray:
-        lat, lng = point
-        degrees = np.hypot(self._lats - lat, (self._lngs - lng) * cos(radians(lat)))
-        distances_km: FloatArray = np.radians(degrees) * (EARTH_RADIUS_METERS / 1000)
-        return distances_km
+        return self._coordinates.compute_distances_meters(*point) / 1000
 
     def find_indexes(self, place_ids: Iterable[str]) -> list[int]:
         return [index for index in map(self._indexes_by_id.get, place_ids) if index is not None]

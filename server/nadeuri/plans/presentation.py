@@ -7,6 +7,7 @@ from functools import lru_cache
 
 from nadeuri.core.clock import format_clock_time
 from nadeuri.core.enums import Language
+from nadeuri.core.geometry import Point
 from nadeuri.places.catalog import Place
 from nadeuri.places.summaries import format_schedule_day
 from nadeuri.plans.enums import Budget
@@ -16,7 +17,6 @@ from nadeuri.plans.reasons import ROLE_REASONS, build_reason
 from nadeuri.plans.schemas import PlanDay, PlanPlace, PlanStop
 from nadeuri.plans.timeline import round_up_to_step
 from nadeuri.plans.windows import get_role_window
-from nadeuri.routing.footpaths import Point
 from nadeuri.routing.schemas import Journey
 from nadeuri.routing.travel_times import TravelTimes
 

@@ -7,6 +7,7 @@ from sqlmodel import Session
 from nadeuri.core.clock import list_dates, parse_clock_time
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.errors import InvalidRequestError
+from nadeuri.core.geometry import Point
 from nadeuri.places.catalog import PlaceCatalog, get_place_catalog
 from nadeuri.plans.day import DayStart, Preferences
 from nadeuri.plans.enums import NoteCode
@@ -22,7 +23,6 @@ from nadeuri.plans.schemas import (
     PlanOptions,
     PlanRequest,
 )
-from nadeuri.routing.footpaths import Point
 from nadeuri.routing.service import get_travel_times
 from nadeuri.weather.conditions import Condition, DayWeather
 from nadeuri.weather.service import get_weather

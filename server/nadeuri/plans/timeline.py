@@ -7,8 +7,8 @@ from functools import cache, partial
 from itertools import pairwise
 from typing import NamedTuple
 
+from nadeuri.core.geometry import Point
 from nadeuri.places.catalog import Place
-from nadeuri.routing.footpaths import Point
 from nadeuri.routing.travel_times import TravelTime
 
 TIME_STEP_MINUTES = 5

@@ -1,9 +1,9 @@
 """What a place's category and tags mean to a plan."""
 
 from nadeuri.core.enums import Season
+from nadeuri.core.geometry import Point
 from nadeuri.places.catalog import Place
 from nadeuri.places.enums import Category, Setting, Tag, TimeOfDay
-from nadeuri.routing.footpaths import Point
 
 MEAL_TAGS = frozenset({Tag.STREET_FOOD, Tag.SEAFOOD})
 WATER_SPORT_TAGS = frozenset({Tag.SWIMMING, Tag.SURFING})

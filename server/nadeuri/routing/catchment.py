@@ -4,8 +4,9 @@ from typing import NamedTuple
 
 import numpy as np
 
+from nadeuri.core.geometry import Point
 from nadeuri.routing.arrays import select_fastest
-from nadeuri.routing.footpaths import Footpaths, Point
+from nadeuri.routing.footpaths import Footpaths
 from nadeuri.routing.rides import compute_rides
 from nadeuri.routing.visits import VisitIndex
 from nadeuri.transit.network import IntArray, TransitNetwork

@@ -2,11 +2,11 @@
 
 import numpy as np
 
+from nadeuri.core.coordinates import FloatArray
+from nadeuri.core.geometry import Point
 from nadeuri.routing.arrays import expand_ranges, find_group_starts
-from nadeuri.transit.network import FloatArray, IntArray, TransitNetwork
+from nadeuri.transit.network import IntArray, TransitNetwork
 from nadeuri.transit.walking import WALKING_SECONDS_PER_METER
-
-Point = tuple[float, float]
 
 MAX_FOOTPATH_METERS = 200
 # A station is one point, but its exits and platforms spread well beyond it.

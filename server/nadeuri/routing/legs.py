@@ -6,9 +6,8 @@ from typing import NamedTuple
 import numpy as np
 
 from nadeuri.core.enums import Language
-from nadeuri.core.geometry import compute_distance_meters
+from nadeuri.core.geometry import Point, compute_distance_meters
 from nadeuri.routing.catchment import NO_STOP, Step
-from nadeuri.routing.footpaths import Point
 from nadeuri.routing.rides import find_ride_options
 from nadeuri.routing.schemas import RideLeg, WalkLeg
 from nadeuri.routing.search import PathFinder

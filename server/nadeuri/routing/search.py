@@ -9,9 +9,10 @@ from typing import NamedTuple
 
 import numpy as np
 
+from nadeuri.core.geometry import Point
 from nadeuri.routing.arrays import UNREACHABLE_SECONDS
 from nadeuri.routing.catchment import Catchment, Step, compute_catchment, trace_catchment
-from nadeuri.routing.footpaths import Footpaths, Point
+from nadeuri.routing.footpaths import Footpaths
 from nadeuri.routing.hubs import MAX_BUS_HUB_COUNT, NOT_A_HUB, HubGraph, HubTree
 from nadeuri.routing.visits import VisitIndex, build_visits
 from nadeuri.transit.network import TransitNetwork

@@ -4,9 +4,9 @@ from sqlmodel import Session
 from nadeuri.content.cache import cache_by_content_version
 from nadeuri.core.enums import Language
 from nadeuri.core.errors import InvalidRequestError
+from nadeuri.core.geometry import Point
 from nadeuri.core.schemas import Latitude, Longitude
 from nadeuri.places.catalog import get_place_catalog
-from nadeuri.routing.footpaths import Point
 from nadeuri.routing.schemas import Journey
 from nadeuri.routing.search import PathFinder
 from nadeuri.routing.travel_times import TravelTimes

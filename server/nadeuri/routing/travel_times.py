@@ -5,9 +5,8 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from nadeuri.core.enums import Language
-from nadeuri.core.geometry import compute_distance_meters
+from nadeuri.core.geometry import Point, compute_distance_meters
 from nadeuri.routing.catchment import NO_STOP, Step
-from nadeuri.routing.footpaths import Point
 from nadeuri.routing.legs import build_legs
 from nadeuri.routing.schemas import Journey
 from nadeuri.routing.search import Connection, PathFinder

@@ -6,11 +6,11 @@ import numpy as np
 from numpy.typing import ArrayLike, NDArray
 from scipy.spatial import KDTree
 
+from nadeuri.core.coordinates import FloatArray
 from nadeuri.core.geometry import EARTH_RADIUS_METERS
 from nadeuri.transit.feed import Feed, Route, Stop, TransitMode
 
 IntArray = NDArray[np.signedinteger[Any]]
-FloatArray = NDArray[np.float64]
 BoolArray = NDArray[np.bool_]
 
 

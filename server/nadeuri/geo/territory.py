@@ -1,0 +1,39 @@
+"""Tells South Korea's land from the sea and from other countries."""
+
+from math import cos, radians
+
+import shapely
+from tzfpy import get_tzs
+
+from nadeuri.core.clock import KOREA_TIME_ZONE
+from nadeuri.core.geometry import METERS_PER_DEGREE
+from nadeuri.geo.centers import CenterIndex
+
+# Neighborhoods are not round, so circles of their exact area would leave gaps along the coast.
+LAND_RADIUS_RATIO = 1.4
+# Shortens longitudes so that a circle in degrees is round at the country's mean latitude.
+LONGITUDE_SCALE = cos(radians(36))
+HIGH_SEAS_ZONE_PREFIX = "Etc/"
+
+
+def is_abroad(lat: float, lng: float) -> bool:
+    """Return whether the point is on the land or in the territorial waters of another country."""
+    zones = [zone for zone in get_tzs(lng, lat) if not zone.startswith(HIGH_SEAS_ZONE_PREFIX)]
+    return bool(zones) and KOREA_TIME_ZONE.key not in zones
+
+
+class LandEstimate:
+    """The circles around all neighborhood centers, and whatever those circles enclose."""
+
+    def __init__(self, centers: CenterIndex) -> None:
+        coordinates = centers.coordinates
+        points = shapely.points(coordinates.lngs * LONGITUDE_SCALE, coordinates.lats)
+        radii_degrees = centers.radii_meters * LAND_RADIUS_RATIO / METERS_PER_DEGREE
+        circles = shapely.union_all(shapely.buffer(points, radii_degrees, quad_segs=4))
+        self._outlines = shapely.STRtree(
+            [shapely.Polygon(part.exterior) for part in shapely.get_parts(circles)]
+        )
+
+    def contains_point(self, lat: float, lng: float) -> bool:
+        point = shapely.Point(lng * LONGITUDE_SCALE, lat)
+        return self._outlines.query(point, predicate="intersects").size > 0
