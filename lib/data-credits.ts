@@ -25,6 +25,7 @@ export const DATA_CREDITS = [
     subject: "areas",
     publishers: [
       "This data is derived from administrative-dong boundaries released by Statistics Korea SGIS (https://sgis.kostat.go.kr) under KOGL Type 1, modified by vuski/admdongkor (https://github.com/vuski/admdongkor), distributed under CC BY 4.0.",
+      "© OpenStreetMap contributors (ODbL; borders)",
     ],
   },
   {
