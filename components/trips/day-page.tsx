@@ -61,9 +61,6 @@ export function DayPage({ tabBar, hasRoutingFailed, onSelectDay, ...dayProps }: 
         ) : (
           <View className="gap-3 px-4 pb-20 pt-2">
             <DayNotes {...dayProps} onSelectDay={onSelectDay} />
-            {hasRoutingFailed && sumTravelTime(timeline).isEstimated && (
-              <Notice icon={CloudOff} message={t("trips.travel.pending")} />
-            )}
             <DayTools {...dayProps} />
             <DayStart {...dayProps} />
             <StopList
@@ -75,6 +72,9 @@ export function DayPage({ tabBar, hasRoutingFailed, onSelectDay, ...dayProps }: 
             />
             {/* The negative margin covers the last row's empty route area. */}
             <Button variant="ghost" layoutClassName="-mt-12 ml-[34px] self-start" {...addAction} />
+            {hasRoutingFailed && sumTravelTime(timeline).isEstimated && (
+              <Notice icon={CloudOff} message={t("trips.travel.pending")} />
+            )}
             <AnotherPlanButton tripId={trip.id} />
           </View>
         )}

@@ -34,29 +34,31 @@ export function Stepper({
   }
 
   return (
-    <View className="flex-row items-center gap-2 px-4 py-2">
-      <Text variant="label" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2 px-4 py-2">
+      <Text variant="label" className="shrink grow-[9]">
         {label}
       </Text>
-      <IconButton
-        variant="soft"
-        haptic="selection"
-        icon={Minus}
-        label={decrementLabel}
-        disabled={value <= min}
-        onPress={() => changeValue((Math.ceil(value / step) - 1) * step)}
-      />
-      <Text variant="label" maxFontSizeMultiplier={1.4} className="min-w-20 text-center">
-        {formatValue(value)}
-      </Text>
-      <IconButton
-        variant="soft"
-        haptic="selection"
-        icon={Plus}
-        label={incrementLabel}
-        disabled={value >= max}
-        onPress={() => changeValue((Math.floor(value / step) + 1) * step)}
-      />
+      <View className="grow flex-row items-center justify-between gap-1">
+        <IconButton
+          variant="soft"
+          haptic="selection"
+          icon={Minus}
+          label={decrementLabel}
+          disabled={value <= min}
+          onPress={() => changeValue((Math.ceil(value / step) - 1) * step)}
+        />
+        <Text variant="label" maxFontSizeMultiplier={1.4} className="min-w-20 text-center">
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          variant="soft"
+          haptic="selection"
+          icon={Plus}
+          label={incrementLabel}
+          disabled={value >= max}
+          onPress={() => changeValue((Math.floor(value / step) + 1) * step)}
+        />
+      </View>
     </View>
   );
 }

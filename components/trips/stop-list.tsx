@@ -1,7 +1,10 @@
 import { useState } from "react";
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
-import Sortable, { type SortableGridDragEndParams } from "react-native-sortables";
+import Sortable, {
+  type DragStartParams,
+  type SortableGridDragEndParams,
+} from "react-native-sortables";
 import type { DayTabBar } from "@/hooks/useDayTabBar";
 import { useStopActions } from "@/hooks/useStopActions";
 import { getPlaceCover } from "@/lib/covers/cover-art";
@@ -9,6 +12,7 @@ import { playHaptic } from "@/lib/haptics";
 import { attachPlaceCovers } from "@/lib/places/covers";
 import type { TimedStop } from "@/lib/trips/timeline";
 import type { DayProps } from "./day-props";
+import { DragPreview } from "./drag-preview";
 import { StopRow } from "./stop-row";
 
 const getStopKey = ({ stop }: TimedStop): string => stop.id;
@@ -29,18 +33,18 @@ export function StopList({
   onSelectDay,
   onSelectStop,
 }: StopListProps) {
-  const [isDragging, setIsDragging] = useState(false);
+  const [draggedStopId, setDraggedStopId] = useState<string | null>(null);
   const { moveToIndex, moveToDay } = useStopActions(trip.id, dayIndex);
   const covers = attachPlaceCovers(timeline.map(({ place }) => place));
 
-  function handleDragStart(): void {
+  function handleDragStart({ key }: DragStartParams): void {
     playHaptic("impact");
-    setIsDragging(true);
+    setDraggedStopId(key);
     tabBar.measureFrame();
   }
 
   function handleDragEnd({ data, fromIndex, toIndex }: SortableGridDragEndParams<TimedStop>): void {
-    setIsDragging(false);
+    setDraggedStopId(null);
     const targetDayIndex = tabBar.endDrag() ?? dayIndex;
     const timedStop = data[toIndex];
     if (!timedStop) return;
@@ -55,13 +59,18 @@ export function StopList({
       data={timeline}
       keyExtractor={getStopKey}
       renderItem={({ item, index }) => (
-        <StopRow
-          timedStop={item}
-          nextStop={timeline[index + 1]}
-          art={covers[index]?.art ?? getPlaceCover(item.place)}
-          isDragging={isDragging}
-          onPress={() => onSelectStop(item)}
-        />
+        <DragPreview
+          label={item.place.name}
+          isCollapsed={item.stop.id === draggedStopId && tabBar.hoveredDayIndex !== null}
+        >
+          <StopRow
+            timedStop={item}
+            nextStop={timeline[index + 1]}
+            art={covers[index]?.art ?? getPlaceCover(item.place)}
+            isDragging={draggedStopId !== null}
+            onPress={() => onSelectStop(item)}
+          />
+        </DragPreview>
       )}
       scrollableRef={scrollRef}
       dragActivationDelay={0}
@@ -69,9 +78,7 @@ export function StopList({
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       activeItemShadowOpacity={0}
-      // The dragged row covers the tabs, so it turns translucent above them.
-      activeItemOpacity={tabBar.hoveredDayIndex === null ? 1 : 0.3}
-      inactiveItemOpacity={0.7}
+      inactiveItemOpacity={1}
       itemExiting={null}
       onDragStart={handleDragStart}
       onDragMove={({ touchData }) =>

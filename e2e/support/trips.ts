@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import type { AppDriver } from "./fixtures";
 
 const DRAG_STEP_COUNT = 12;
+const LIFT_TIMEOUT_MS = 3_000;
 
 /** A stop's accessible name starts with its arrival time. */
 export const getStops = (page: Page) => page.getByRole("button", { name: /^\d\d:\d\d, / });
@@ -62,9 +63,14 @@ export async function movePointerTo(page: Page, target: Locator) {
 export async function liftStop(page: Page, stopIndex: number) {
   const handles = page.getByTestId("drag-handle");
   const handleCount = await handles.count();
-  await handles.nth(stopIndex).hover();
-  await page.mouse.down();
-  await expect(handles).toHaveCount(handleCount + 1);
+  // The list ignores a press until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up();
+    await expect(handles).toHaveCount(handleCount);
+    await handles.nth(stopIndex).hover();
+    await page.mouse.down();
+    await expect(handles).toHaveCount(handleCount + 1, { timeout: LIFT_TIMEOUT_MS });
+  }).toPass();
 }
 
 export async function dragStop(page: Page, stopIndex: number, target: Locator) {

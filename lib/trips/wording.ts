@@ -5,7 +5,7 @@ import type { Formatters } from "@/lib/i18n/formatters";
 import type { DateRange } from "@/lib/plans/date-range";
 import { formatClockTime } from "./clock-time";
 import type { TimedStop } from "./timeline";
-import type { Trip, TripDay } from "./trip";
+import { hasNote, type Trip, type TripDay } from "./trip";
 
 export interface TextContext extends Formatters {
   t: TFunction;
@@ -50,10 +50,14 @@ export function describeVisit(timedStop: TimedStop, { t, formatDuration }: TextC
     .join(" · ");
 }
 
-export function describeNotes({ date, notes }: TripDay, { t, formatDate }: TextContext): string[] {
+export function describeNotes(day: TripDay, { t, formatDate }: TextContext): string[] {
+  // late_start already explains the short day.
+  const notes = day.notes.filter(
+    ({ code }) => code !== "fewer_stops" || !hasNote(day, "late_start"),
+  );
   return notes.map(({ code, regions }) =>
     t(`plans.notes.${code}`, {
-      month: formatDate(date, "month"),
+      month: formatDate(day.date, "month"),
       regions: regions.map((region) => t(`places.regions.${region}`)).join(", "),
     }),
   );
