@@ -31,20 +31,19 @@ function StopFieldTab({ field, selection, onActivate }: StopFieldTabProps) {
     <Touchable
       role="tab"
       aria-selected={isActive}
-      layoutClassName="flex-1"
       className={mergeClasses(
-        "min-h-20 gap-0.5 rounded-card border px-3 py-2.5",
+        "min-h-[52px] flex-row items-center gap-2 rounded-button border px-3.5 py-1",
         isActive ? "border-primary bg-soft" : "border-border bg-card",
       )}
       onPress={() => onActivate(field)}
     >
-      <Text size={12} weight="semibold" className="text-primary">
+      <Text size={12} weight="semibold" className="w-[28%] text-primary">
         {t(`alarm.stops.fields.${field}`)}
       </Text>
       {stop ? (
         <StopName stop={stop} />
       ) : (
-        <Text className="text-muted-foreground">{t("alarm.stops.choose")}</Text>
+        <Text className="shrink text-muted-foreground">{t("alarm.stops.choose")}</Text>
       )}
     </Touchable>
   );
@@ -78,7 +77,7 @@ export function StopPicker({ route, destinationPosition }: StopPickerProps) {
 
   const header = (
     <View className="gap-3 px-4 py-2">
-      <View role="tablist" className="flex-row gap-2">
+      <View role="tablist" className="gap-2">
         <StopFieldTab field="boarding" selection={selection} onActivate={activateField} />
         <StopFieldTab field="destination" selection={selection} onActivate={activateField} />
       </View>

@@ -9,7 +9,7 @@ interface StopNameProps {
 /** A stop's name above its Korean name, which is what the signs show. */
 export function StopName({ stop, isMuted = false }: StopNameProps) {
   return (
-    <View className="shrink grow">
+    <View className="min-w-0 shrink grow">
       <Text variant="label" className={isMuted ? "text-muted-foreground" : "text-foreground"}>
         {stop.name}
       </Text>

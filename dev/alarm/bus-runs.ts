@@ -28,6 +28,7 @@ const routeFileSchema = z.object({
 
 type Report = z.infer<typeof reportSchema>;
 type RouteStop = Coordinates & { order: number };
+type Sample = { time: number; index: number };
 type VisitedStop = TimedStop & { unixTime: number };
 
 /** One vehicle's position reports, in time order, and the stops of its route. */
@@ -61,6 +62,12 @@ function getFractionalIndex(stops: RouteStop[], report: Report): number {
   return index + Math.max(0, 1 - getDistance(report, end) / Math.max(1, getDistance(start, end)));
 }
 
+/** A report such as the 43 in 1, 43, 2 would date 40 arrivals within one minute. */
+function isSpike(previous: Sample | undefined, sample: Sample, next: Sample | undefined): boolean {
+  if (!previous || !next) return false;
+  return sample.index - Math.max(previous.index, next.index) > MAX_STOP_COUNT;
+}
+
 /** Returns the stops that the run passed, each with a time interpolated between two reports. */
 function listVisitedStops(
   { reports, stops }: BusRun,
@@ -71,7 +78,10 @@ function listVisitedStops(
       time: report.unix_time,
       index: getFractionalIndex(stops, report),
     }))
-    .filter(({ index }) => index >= 0);
+    .filter(({ index }) => index >= 0)
+    .filter(
+      (sample, sampleIndex, all) => !isSpike(all[sampleIndex - 1], sample, all[sampleIndex + 1]),
+    );
   let offsetSeconds = 0;
   return stops.flatMap((stop, index) => {
     offsetSeconds += getSegmentSeconds(getDistance(stops[index - 1] ?? stop, stop));
