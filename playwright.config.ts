@@ -1,9 +1,13 @@
-import { execFileSync } from "node:child_process";
+import { execSync } from "node:child_process";
 import { defineConfig } from "@playwright/test";
 import { API_PORT, API_URL, APP_PORT, APP_URL } from "./e2e/support/addresses";
 
+// The headless shell, where it is installed, needs much less CPU than the full browser.
 const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+  process.env.CHROMIUM_PATH ??
+  execSync("command -v chromium-headless-shell || command -v chromium", {
+    encoding: "utf8",
+  }).trim();
 
 const apiServer = {
   command: `.venv/bin/python -m dev --port ${API_PORT} --no-reload --temporary-database`,

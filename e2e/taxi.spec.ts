@@ -29,6 +29,7 @@ test("a visitor who has never reached the server pins a hotel and opens it from 
   await app.tap("Continue as guest");
   await app.tap("Taxi card");
   await app.tap("Add an address");
+  await app.waitForControl(page.getByRole("textbox"));
   await page.getByRole("textbox", { name: "Address in Korean" }).fill("서울 중구 예시로 1");
   await app.tap("Save card");
   await app.tap(/^Pin as My stay/);

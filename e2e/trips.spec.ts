@@ -9,9 +9,7 @@ import {
   readStopNames,
   requestPlan,
   setKoreaTime,
-  tapInSheet,
   waitForReply,
-  waitForSheet,
 } from "./support/trips";
 
 const GANGNEUNG_STATION = { latitude: 37.7641, longitude: 128.8996 };
@@ -51,7 +49,7 @@ test("a fresh install leads through onboarding, Home and a plan to a place", asy
   await expect(getStops(page).nth(3)).toBeAttached();
   const [firstName] = await readStopNames(page);
   await getStops(page).first().click();
-  await tapInSheet(page, "About this place");
+  await app.tap("About this place");
 
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByRole("heading", { name: firstName })).toBeVisible();
@@ -126,7 +124,7 @@ test("a trip saved on another device opens offline with its places and taxi card
   await app.open("/plan/new");
   const { place, arrivalTime } = (await requestPlan(app, page, "seoul", 2)).days[1].stops[1];
   await app.tap("Save trip");
-  await waitForSheet(page, page.getByRole("textbox"));
+  await app.waitForControl(page.getByRole("textbox"));
   await completeSignIn(app, page, email);
   const otherPage = await (await browser.newContext()).newPage();
   const otherApp = await createAppDriver(otherPage);
@@ -143,7 +141,7 @@ test("a trip saved on another device opens offline with its places and taxi card
   await otherApp.tap(/^2 days in Seoul/);
   await getDayTab(otherApp, otherPage, 2).click();
   await otherPage.getByRole("button", { name: `${arrivalTime}, ${place.name}` }).click();
-  await tapInSheet(otherPage, "About this place");
+  await otherApp.tap("About this place");
   await expect(otherApp.getText("Foreign cards")).toBeVisible();
   await otherApp.tap("Taxi");
 

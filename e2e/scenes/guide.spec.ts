@@ -66,6 +66,12 @@ test("not found", async ({ app }) => {
   await app.capture("not-found");
 });
 
+test("about", async ({ app }) => {
+  await app.open("/about");
+  await expect(app.getText(app.t("profile.about.credits"))).toBeVisible();
+  await app.capture("about");
+});
+
 test("profile", async ({ app }) => {
   await app.open("/profile");
   await expect(app.getText(app.t("profile.appearance"))).toBeVisible();

@@ -19,6 +19,7 @@ test("new taxi card", async ({ app, page }) => {
   await expect(app.getText(app.t("taxi.emptyTitle"))).toBeVisible();
   await app.capture("taxi-empty");
   await app.tap(app.t("taxi.addAddress"));
+  await app.waitForControl(page.getByRole("textbox"));
   await page.getByRole("textbox").first().fill("161 Sajik-ro, Jongno-gu, Seoul");
   await app.capture("taxi-form");
 });

@@ -11,8 +11,6 @@ import {
   selectCalendarDays,
   selectTripOption,
   setKoreaTime,
-  tapInSheet,
-  waitForSheet,
 } from "../support/trips";
 
 const HONGDAE = { latitude: 37.5563, longitude: 126.9236 };
@@ -55,7 +53,7 @@ test("itinerary", async ({ app, page }) => {
   await app.capture("itinerary-end");
   await getStops(page).first().click();
   await app.capture("itinerary-stop-sheet");
-  await tapInSheet(page, app.t("trips.swap.title"));
+  await app.tap(app.t("trips.swap.title"));
   await expect(page.getByRole("progressbar")).toBeHidden();
   await app.capture("itinerary-swap-sheet");
   await closeSheet(app, page);
@@ -75,11 +73,11 @@ test("trip options", async ({ app, page, context }) => {
   const plan = await requestPlan(app, page, "busan", 7);
   await app.tap(app.t("trips.menu.title"));
   await app.capture("itinerary-menu");
-  await tapInSheet(page, app.t("trips.menu.rename"));
+  await app.tap(app.t("trips.menu.rename"));
   await app.capture("itinerary-rename");
   await closeSheet(app, page);
-  await selectTripOption(app, page, app.t("trips.dates.title"));
-  await waitForSheet(page, page.getByRole("checkbox"));
+  await selectTripOption(app, app.t("trips.dates.title"));
+  await app.waitForControl(page.getByRole("checkbox"));
   await selectCalendarDays(page, 17, 22);
   await app.capture("itinerary-dates");
   await closeSheet(app, page);
@@ -88,7 +86,7 @@ test("trip options", async ({ app, page, context }) => {
   await closeSheet(app, page);
   await context.setOffline(true);
   await getStops(page).first().click();
-  await tapInSheet(page, app.t("trips.stop.moveLater"));
+  await app.tap(app.t("trips.stop.moveLater"));
   await expect(page.getByRole("dialog")).toBeHidden();
   await app.capture("itinerary-offline");
 });
@@ -102,7 +100,7 @@ test("saved trips", async ({ app, page }) => {
   await page.goto("/places/gyeongbokgung");
   await app.tap(app.t("trips.add.toTrip"));
   await app.capture("trips-add-sheet");
-  await tapInSheet(page, app.t("trips.add.newTrip"));
+  await app.tap(app.t("trips.add.newTrip"));
   await expect(getStops(page)).toHaveCount(1);
   await page.goto("/trips");
   await expect(app.getText(app.t("trips.list.groups.upcoming"))).toBeVisible();

@@ -60,8 +60,23 @@ export async function createAppDriver(page: Page, language = "en") {
     globalThis.nadeuriApiUrl = url;
   }, API_URL);
 
+  /** A sheet mounts below the viewport, where Playwright could scroll to it before it opens. */
+  async function waitForControl(control: Locator) {
+    await control.first().waitFor();
+    const sheetTitle = page
+      .getByRole("dialog")
+      .filter({ has: control })
+      .getByRole("heading")
+      .first();
+    if ((await sheetTitle.count()) === 0) return;
+    await expect(sheetTitle).toBeInViewport({ ratio: 1 });
+    // hover waits until the title has stopped moving.
+    await sheetTitle.hover();
+  }
+
   return {
     t: createTranslator(language),
+    waitForControl,
 
     /** Opens `url` as a guest who has finished onboarding. */
     async open(url = "/", preferences = {}) {
@@ -70,7 +85,9 @@ export async function createAppDriver(page: Page, language = "en") {
     },
 
     async tap(name: string | RegExp, role: Parameters<Page["getByRole"]>[0] = "button") {
-      await page.getByRole(role, { name, exact: true }).click();
+      const control = page.getByRole(role, { name, exact: true });
+      await waitForControl(control);
+      await control.click();
     },
 
     /** Finds text on the visible screen only; screens lower in the stack stay in the DOM. */

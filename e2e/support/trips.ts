@@ -44,7 +44,7 @@ export async function selectCalendarDays(page: Page, ...daysOfMonth: number[]) {
 /** Submits the open plan form for 15 March onward, and returns the server's plan. */
 export async function requestPlan(app: AppDriver, page: Page, region: string, dayCount: number) {
   await app.tap(app.t("home.changeRegion", { region: app.t("places.regions.seoul") }));
-  await tapInSheet(page, app.t(`places.regions.${region}`), "radio");
+  await app.tap(app.t(`places.regions.${region}`), "radio");
   await selectCalendarDays(page, 15, 14 + dayCount);
   const plan = waitForReply(page, "/plans");
   await app.tap(app.t("plans.form.submit"));
@@ -81,25 +81,11 @@ export async function dragStop(page: Page, stopIndex: number, target: Locator) {
 
 export async function closeSheet(app: AppDriver, page: Page) {
   await expect(page.getByRole("dialog")).toHaveCount(1);
-  await tapInSheet(page, app.t("common.close"));
+  await app.tap(app.t("common.close"));
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }
 
-export async function selectTripOption(app: AppDriver, page: Page, label: string) {
+export async function selectTripOption(app: AppDriver, label: string) {
   await app.tap(app.t("trips.menu.title"));
-  await tapInSheet(page, label);
-}
-
-/** A sheet mounts below the viewport, where Playwright could scroll to it and click before it opens. */
-export async function waitForSheet(page: Page, content: Locator) {
-  const title = page.getByRole("dialog").filter({ has: content }).getByRole("heading").first();
-  await expect(title).toBeInViewport({ ratio: 1 });
-  // hover waits until the title has stopped moving.
-  await title.hover();
-}
-
-export async function tapInSheet(page: Page, name: string, role: "button" | "radio" = "button") {
-  const control = page.getByRole(role, { name, exact: true });
-  await waitForSheet(page, control);
-  await control.click();
+  await app.tap(label);
 }
