@@ -26,6 +26,9 @@ export function Touchable({
   disabled,
   ...props
 }: TouchableProps) {
+  // Yoga expands a content-sized parent of a growing child to all of the available height.
+  const fillsPressable = /\b(grow|flex-1)\b/.test(layoutClassName ?? "");
+
   function handlePress(): void {
     if (haptic) playHaptic(haptic);
     onPress();
@@ -41,7 +44,7 @@ export function Touchable({
     >
       {({ pressed }) => (
         <View
-          className={mergeClasses("grow", className)}
+          className={mergeClasses(fillsPressable && "grow", className)}
           style={[pressed && styles.pressed, disabled && styles.disabled]}
         >
           {children}
