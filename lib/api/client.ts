@@ -1,5 +1,6 @@
 import createClient, { type Client } from "openapi-fetch";
 import type { HttpAdapter } from "@/lib/platform/http";
+import { applyTimeout } from "@/lib/timeout";
 import { ApiError, OFFLINE_ERROR_CODE } from "./errors";
 import type { paths } from "./schema";
 import type { Schemas } from "./types";
@@ -19,7 +20,7 @@ export function createApiClient(http: HttpAdapter, token?: string): ApiClient {
   return createClient<paths>({
     baseUrl: http.baseUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : undefined,
-    // The signal also covers the body, which can stall after the headers have arrived.
+    // readReply only stops waiting; the signal closes the connection.
     fetch: (request) => http.fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
   });
 }
@@ -39,7 +40,8 @@ function createReplyError({ error, response: { status } }: Reply<unknown>): ApiE
 
 /** Resolves to the body of a successful reply. Every failure rejects with an `ApiError`. */
 export async function readReply<Data>(pendingReply: Promise<Reply<Data>>): Promise<Data> {
-  const reply = await pendingReply.catch((cause: unknown) => {
+  // On Android, expo/fetch never settles the read of a body that is truncated or aborted.
+  const reply = await applyTimeout(pendingReply, REQUEST_TIMEOUT_MS).catch((cause: unknown) => {
     throw new ApiError({ code: OFFLINE_ERROR_CODE, message: `Request failed: ${cause}` });
   });
   if (!reply.response.ok) throw createReplyError(reply);

@@ -1,6 +1,7 @@
 import type { Schemas } from "@/lib/api/types";
 import { getKoreaTime } from "@/lib/dates/korea-time";
-import type { Coordinates, LocationAdapter } from "@/lib/platform/location";
+import type { LocationAdapter } from "@/lib/platform/location";
+import { applyTimeout } from "@/lib/timeout";
 import { DEFAULT_START_TIME } from "@/lib/trips/trip";
 import { createDateRange } from "./date-range";
 import type { PlanOptions } from "./options";
@@ -14,16 +15,6 @@ export interface PlanInput {
   seed: number;
 }
 
-function getPositionWithTimeout(location: LocationAdapter): Promise<Coordinates | null> {
-  return new Promise((resolve) => {
-    const timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    location
-      .getPosition()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timeout));
-  });
-}
-
 export async function buildPlanRequest(
   { options, isFromNow, seed }: PlanInput,
   location: LocationAdapter,
@@ -32,7 +23,9 @@ export async function buildPlanRequest(
   const request = { region, startDate, endDate, budget, pace, seed };
   const { date, time } = getKoreaTime();
   if (isFromNow) {
-    const startPosition = await getPositionWithTimeout(location);
+    const startPosition = await applyTimeout(location.getPosition(), POSITION_TIMEOUT_MS).catch(
+      () => null,
+    );
     return {
       ...request,
       ...createDateRange(date),

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import type { LocationAdapter } from "@/lib/platform/location";
+import { applyTimeout } from "@/lib/timeout";
 
 const MAX_FIX_AGE_MS = 2 * 60_000;
 const FIX_TIMEOUT_MS = 4_000;
@@ -28,13 +29,8 @@ export const nativeLocation: LocationAdapter = {
 
   async getPosition() {
     if (!(await hasPermission())) return null;
-    return new Promise((resolve) => {
-      const timeout = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-      readFix()
-        .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }))
-        // The library rejects when location services are switched off.
-        .catch(() => resolve(null))
-        .finally(() => clearTimeout(timeout));
-    });
+    // The library rejects when location services are switched off.
+    const fix = await applyTimeout(readFix(), FIX_TIMEOUT_MS).catch(() => null);
+    return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
   },
 };

@@ -1,6 +1,7 @@
 import * as Speech from "expo-speech";
 import { runPlayback } from "@/lib/platform/playback";
 import type { SpeechAdapter } from "@/lib/platform/speech";
+import { applyTimeout } from "@/lib/timeout";
 
 // A speech engine that fails to initialize, or lacks a listed voice's data, reports nothing.
 export const ENGINE_TIMEOUT_MS = 3_000;
@@ -17,12 +18,7 @@ function getVoiceRank({ identifier, quality }: Speech.Voice): number {
 }
 
 function listVoices(): Promise<Speech.Voice[]> {
-  return new Promise((resolve) => {
-    const timeout = setTimeout(() => resolve([]), ENGINE_TIMEOUT_MS);
-    Speech.getAvailableVoicesAsync()
-      .then(resolve, () => resolve([]))
-      .finally(() => clearTimeout(timeout));
-  });
+  return applyTimeout(Speech.getAvailableVoicesAsync(), ENGINE_TIMEOUT_MS).catch(() => []);
 }
 
 export const nativeSpeech: SpeechAdapter = {

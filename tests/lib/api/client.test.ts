@@ -2,6 +2,8 @@ import { createErrorResponse } from "@/dev/api/define-route";
 import { createApiClient, REQUEST_TIMEOUT_MS, readReply } from "@/lib/api/client";
 import { getErrorCause } from "@/lib/api/error-cause";
 
+jest.useFakeTimers({ advanceTimers: true });
+
 function requestHealth(fetch) {
   return readReply(createApiClient({ baseUrl: "http://api.test", fetch }).GET("/health"));
 }
@@ -30,6 +32,15 @@ test("a request that reaches the timeout counts as offline", async () => {
 
   expect(timeoutSpy).toHaveBeenCalledWith(REQUEST_TIMEOUT_MS);
   expect(cause).toBe("offline");
+});
+
+test("a body that never finishes counts as offline after the timeout", async () => {
+  const response = Object.assign(new Response("{}"), { text: () => new Promise(() => {}) });
+  const cause = requestHealth(async () => response).catch(getErrorCause);
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await cause).toBe("offline");
 });
 
 test("a validation error keeps its code and field", async () => {
