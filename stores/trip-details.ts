@@ -29,8 +29,9 @@ export const useTripDetailsStore = createPersistedStore<TripDetails>(
   EMPTY_DETAILS,
 );
 
+/** Keeps only what a stored trip uses, so a reply that arrives after sign-out leaves nothing. */
 export function storeTripDetails(update: TripDetails): void {
   useTripDetailsStore.setState((details) =>
-    mergeDetails(pruneDetails(details, getAllTrips()), update),
+    pruneDetails(mergeDetails(details, update), getAllTrips()),
   );
 }

@@ -1,6 +1,8 @@
 import { SESSION_GRANT } from "@/dev/api/fixtures/account";
+import { TWO_DAY_PLAN } from "@/dev/api/fixtures/plans";
 import { createFakeSecureStorage } from "@/dev/fakes/secure-storage";
 import { createFakeStorage } from "@/dev/fakes/storage";
+import { buildPlanDetails, EMPTY_DETAILS } from "@/lib/trips/details";
 import { addBookmark, useBookmarksStore } from "@/stores/bookmarks";
 import { hydrateStores } from "@/stores/persistence";
 import {
@@ -11,6 +13,7 @@ import {
   useSessionStore,
 } from "@/stores/session";
 import { useSyncStateStore } from "@/stores/sync-state";
+import { storeTripDetails, useTripDetailsStore } from "@/stores/trip-details";
 
 function startSession(storedItems = {}) {
   const adapters = {
@@ -70,4 +73,12 @@ test("a backup restored on another phone is an expired session with its own clie
 
   expect(useSessionStore.getState().account.isExpired).toBe(true);
   expect(useSyncStateStore.getState().clientId).toMatch(/^[0-9a-f-]{36}$/);
+});
+
+test("trip details that arrive after the session has ended are not stored", () => {
+  endSession(startSession());
+
+  storeTripDetails(buildPlanDetails(TWO_DAY_PLAN));
+
+  expect(useTripDetailsStore.getState()).toEqual(EMPTY_DETAILS);
 });
