@@ -1,9 +1,11 @@
 import { act } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { SUBWAY_RIDE } from "@/dev/api/fixtures/plans";
 import { createFakeAdapters } from "@/dev/fakes";
 import { addRecentRide, getRunningAlarm, useAlarmStore } from "@/stores/alarm";
 import { armAlarm } from "@/stores/alarm-controller";
 import { RIDE } from "@/tests/support/alarm";
+import { renderDraft } from "@/tests/support/itinerary";
 import {
   advanceTime,
   enterText,
@@ -38,6 +40,16 @@ test("acceptance check 9: a position 2 stops before the target fires a notificat
   expect(adapters.notifications.delivered).toMatchObject([{ title: "Get ready to get off" }]);
   expect(getAlarmState()).toBe("fired");
   expect(screen.getByText("Get ready to get off")).toBeOnTheScreen();
+});
+
+test("“Set alarm” on an itinerary's transit leg arms the alarm for that leg", async () => {
+  await renderDraft();
+
+  await pressControl("Set alarm");
+  await pressControl("Start alarm");
+
+  expect(await screen.findByText("To Market Gate")).toBeOnTheScreen();
+  expect(getRunningAlarm().ride.stops).toEqual(SUBWAY_RIDE.legs[0].stops);
 });
 
 test("changing the boarding stop changes the direction", async () => {
