@@ -1,8 +1,8 @@
-import { focusManager } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 import { updateContentPack } from "@/stores/content-pack";
 import { useAdapters } from "./useAdapters";
 import { useApiClient } from "./useApiClient";
+import { useIsForeground } from "./useIsForeground";
 import { useIsOnline } from "./useIsOnline";
 import { useLanguage } from "./useLanguage";
 
@@ -15,10 +15,10 @@ export function useContentUpdates(): void {
   const { fileCache } = useAdapters();
   const language = useLanguage();
   const isOnline = useIsOnline();
-  const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!isOnline || !isFocused) return;
+    if (!isOnline || !isForeground) return;
     const controller = new AbortController();
     const timeout = setTimeout(() => {
       updateContentPack({ api, fileCache, language, signal: controller.signal }).catch(() => {
@@ -29,5 +29,5 @@ export function useContentUpdates(): void {
       clearTimeout(timeout);
       controller.abort();
     };
-  }, [api, fileCache, isFocused, isOnline, language]);
+  }, [api, fileCache, isForeground, isOnline, language]);
 }

@@ -1,10 +1,11 @@
-import { focusManager, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { ACCOUNT_TOPIC, openLiveConnection } from "@/lib/sync/live-connection";
 import { useLiveTopicsStore } from "@/stores/live-topics";
 import { useTokenStore } from "@/stores/session";
 import { requestSync } from "@/stores/sync-status";
 import { useAdapters } from "./useAdapters";
+import { useIsForeground } from "./useIsForeground";
 import { useIsOnline } from "./useIsOnline";
 
 /** Holds a socket while the app is in the foreground and has an account or a topic to follow. */
@@ -14,7 +15,7 @@ export function useLiveUpdates(): void {
   const token = useTokenStore((state) => state.token);
   const hasTopics = useLiveTopicsStore((state) => state.topics.length > 0);
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const shouldConnect = isOnline && isForeground && (token !== null || hasTopics);
 
   useEffect(() => {

@@ -22,8 +22,6 @@ const accountSchema = z.object({
   isExpired: z.boolean(),
 });
 
-export type Account = z.infer<typeof accountSchema>;
-
 /** The owner of the account-scoped stores, or null for a guest. */
 export const useSessionStore = createPersistedStore(
   {

@@ -1,6 +1,6 @@
 import { getDurationSeconds, getStop, type RidePath } from "./ride";
 
-export const TRIGGER_STOPS_BEFORE = 2;
+const TRIGGER_STOPS_BEFORE = 2;
 const TRIGGER_LEAD_SECONDS = 120;
 // Announced at the last but one stop, "the next stop" would be taken to mean that stop.
 const NEXT_STOP_SEGMENT_FRACTION = 0.25;

@@ -2,7 +2,6 @@ export const COLOR_THEMES = ["celadon", "persimmon", "blossom", "indigo"] as con
 export const COLOR_MODES = ["system", "light", "dark"] as const;
 
 export type ColorTheme = (typeof COLOR_THEMES)[number];
-export type ColorMode = (typeof COLOR_MODES)[number];
 export type ColorScheme = "light" | "dark";
 
 const FIXED_COLORS = {

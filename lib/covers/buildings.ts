@@ -75,7 +75,7 @@ export function drawPavilion(x: number, bottom: number): Layer[] {
 }
 
 /** A grid of small windows with a regular subset left unlit. */
-export function drawWindows(left: number, top: number, width: number, height: number): string {
+function drawWindows(left: number, top: number, width: number, height: number): string {
   const columnCount = Math.floor(width / 6);
   const rowCount = Math.floor(height / 8);
   return repeatShape(top + 4, top + height - 7, rowCount, (y, rowIndex) =>

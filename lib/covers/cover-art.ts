@@ -101,9 +101,3 @@ export function separateNeighborCovers(covers: readonly CoverArt[]): CoverArt[] 
   }
   return separatedCovers;
 }
-
-/** True when a status bar drawn over the cover needs light content. */
-export function isDarkCover({ motif, palette }: CoverArt): boolean {
-  // The ceramics scene has an interior wall in the ink color where other scenes have sky.
-  return palette === "night" || motif === "ceramics";
-}

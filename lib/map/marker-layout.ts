@@ -4,7 +4,7 @@ import { type Point, projectToScreen, type Size, type Viewport } from "./project
 
 /** The side of a pin's touch target, in points. Its center is on the marker's position. */
 export const PIN_SIZE = 44;
-export const LABEL_SIZE: Size = { width: 116, height: 40 };
+const LABEL_SIZE: Size = { width: 116, height: 40 };
 export const MAX_LABEL_COUNT = 12;
 // The boxes have transparent margins, so they can overlap by this many points unseen.
 const OVERLAP_TOLERANCE = 7;
