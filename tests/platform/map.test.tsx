@@ -66,6 +66,25 @@ test("a marker is tracked only until its first layout has painted", () => {
   expect(getProps("Marker").tracksViewChanges).toBe(false);
 });
 
+test("inserting a marker remounts the following one on Android only", () => {
+  render(buildSurface());
+  const mountedMarker = screen.getByLabelText("Palace");
+  const insertedMarker = { ...MARKER, key: "market", accessibilityLabel: "Market" };
+
+  screen.rerender(buildSurface({ markers: [insertedMarker, MARKER] }));
+
+  expect(screen.getByLabelText("Palace") !== mountedMarker).toBe(Platform.OS === "android");
+});
+
+test("unchanged markers stay mounted", () => {
+  render(buildSurface());
+  const mountedMarker = screen.getByLabelText("Palace");
+
+  screen.rerender(buildSurface({ markers: [{ ...MARKER }] }));
+
+  expect(screen.getByLabelText("Palace") === mountedMarker).toBe(true);
+});
+
 test("a marker's pin is anchored on its position for both map providers", () => {
   render(buildSurface());
 

@@ -1,11 +1,21 @@
-import { useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Fragment, useImperativeHandle, useRef } from "react";
+import { Platform, StyleSheet } from "react-native";
 import MapView, { type LatLng, type MapPressEvent, Polyline } from "react-native-maps";
-import type { MapSurfaceProps } from "@/lib/platform/map";
+import type { MapMarker, MapSurfaceProps } from "@/lib/platform/map";
 import { NativeMarker } from "./map-marker";
 import { convertToCamera, convertToLatLng, convertToRegion } from "./map-region";
 
 const CAMERA_ANIMATION_MS = 350;
+
+/**
+ * On Android, the library overwrites the child at an inserted marker's index, which then cannot
+ * be removed. Remounting all markers together makes every insertion an append.
+ */
+function getMarkerGroupKey(markers: MapMarker[]): string | undefined {
+  if (Platform.OS !== "android") return undefined;
+  // React Native mounts children in zIndex order.
+  return markers.map(({ key, zIndex }) => `${key}/${zIndex}`).join();
+}
 
 export function NativeMapSurface({
   ref,
@@ -62,9 +72,11 @@ export function NativeMapSurface({
           lineJoin="round"
         />
       )}
-      {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} />
-      ))}
+      <Fragment key={getMarkerGroupKey(markers)}>
+        {markers.map((marker) => (
+          <NativeMarker key={marker.key} marker={marker} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }
