@@ -5,19 +5,18 @@ import { useEffect } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AccountHost } from "@/components/account/account-host";
+import { AlarmHost } from "@/components/alarm/alarm-host";
 import { ContentUpdater } from "@/components/audio/content-updater";
 import { AppTheme } from "@/components/shell/app-theme";
 import { BannerLayout } from "@/components/shell/banner-layout";
 import { ToastHost } from "@/components/shell/toast-host";
 import { TripDownloader } from "@/components/trips/trip-downloader";
-import { useAlarmLifecycle } from "@/hooks/useAlarmLifecycle";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { usePreferencesStore } from "@/stores/preferences";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/crash-screen";
 
 export default function RootLayout() {
-  useAlarmLifecycle();
   const areFontsReady = useAppFonts();
   const hasOnboarded = usePreferencesStore((state) => state.hasOnboarded);
 
@@ -46,6 +45,7 @@ export default function RootLayout() {
           </KeyboardAvoidingView>
         </BottomSheetModalProvider>
         <ToastHost />
+        <AlarmHost />
         <ContentUpdater />
         <TripDownloader />
       </AppTheme>

@@ -20,7 +20,7 @@ export interface NotificationsAdapter {
   schedule(notification: LocalNotification, atMs: number): Promise<void>;
   cancelScheduled(id: string): Promise<void>;
   getScheduledIds(): Promise<string[]>;
-  /** Returns the function that unsubscribes. */
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
   subscribeToPresses(listener: () => void): () => void;
   /** Null where scheduled notifications are exact without a setting. */
   openExactAlarmSettings: (() => Promise<void>) | null;

@@ -13,6 +13,9 @@ jest.mock("expo-notifications", () => ({
   AndroidNotificationPriority: { MAX: "max" },
   AndroidNotificationVisibility: { PUBLIC: 1 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -76,6 +79,24 @@ test("a blocked channel counts as denied on Android", async () => {
   jest.mocked(Notifications.getNotificationChannelAsync).mockResolvedValue({ importance: 2 });
 
   expect(await nativeNotifications.getAccess()).toBe(IS_ANDROID ? "denied" : "granted");
+});
+
+test("the press that launched the app is reported and cleared", () => {
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({});
+  const listener = jest.fn();
+
+  nativeNotifications.subscribeToPresses(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test("a launch without a press reports none", () => {
+  const listener = jest.fn();
+
+  nativeNotifications.subscribeToPresses(listener);
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test("only Android 12 and later opens the app's exact-alarm setting", async () => {

@@ -191,3 +191,15 @@ test("the exact-alarm setting is offered until it has been opened", async () => 
   expect(adapters.notifications.openExactAlarmSettings).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Allow on-time alerts")).toBeNull();
 });
+
+test("a launch from a notification opens the alarm", async () => {
+  const adapters = createFakeAdapters();
+  adapters.notifications.subscribeToPresses = (listener) => {
+    listener();
+    return () => {};
+  };
+
+  const { getPathname } = await renderArmedApp({ url: "/", adapters });
+
+  expect(getPathname()).toBe("/alarm");
+});

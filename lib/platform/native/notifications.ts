@@ -91,7 +91,13 @@ export const nativeNotifications: NotificationsAdapter = {
   },
 
   subscribeToPresses(listener) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(listener);
+    function handlePress(): void {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+    // The event of a press that launches the app precedes this subscription.
+    if (Notifications.getLastNotificationResponse()) handlePress();
+    const subscription = Notifications.addNotificationResponseReceivedListener(handlePress);
     return () => subscription.remove();
   },
 
