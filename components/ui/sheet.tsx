@@ -8,7 +8,7 @@ import {
 import X from "lucide-react-native/icons/x";
 import { createContext, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useThemeColors } from "@/hooks/useThemeColors";
@@ -49,6 +49,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
         },
       ]}
     />
+  );
+}
+
+/** Keeps VoiceOver in the sheet. A modal view hides only its siblings, here the screen behind. */
+function VoiceOverContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, { pointerEvents: "box-none" }]}>
+      {children}
+    </View>
   );
 }
 
@@ -98,6 +107,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={Platform.OS === "ios" ? VoiceOverContainer : undefined}
       handleComponent={null}
       onChange={handleSnap}
       onDismiss={handleDismiss}
