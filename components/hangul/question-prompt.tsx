@@ -1,9 +1,8 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { PlayButton } from "@/components/audio/play-button";
 import { Text } from "@/components/ui/text";
+import { useAutoplay } from "@/hooks/useAutoplay";
 import { useContentText } from "@/hooks/useContentText";
-import { useSpokenAudio } from "@/hooks/useSpokenAudio";
 import type { ChoiceQuestion, SignQuestion } from "@/lib/hangul/questions";
 import type { SpokenItem } from "@/lib/learning/content";
 import { WordSign } from "./word-sign";
@@ -14,12 +13,7 @@ interface ListeningPromptProps {
 
 function ListeningPrompt({ item }: ListeningPromptProps) {
   const { t } = useTranslation();
-  const { play } = useSpokenAudio();
-
-  useEffect(() => {
-    play(item);
-  }, [item, play]);
-
+  useAutoplay(item);
   return <PlayButton item={item} size="large" variant="primary" label={t("audio.listen")} />;
 }
 
