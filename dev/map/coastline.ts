@@ -3,22 +3,20 @@ import type { GeometryCollection, Topology } from "topojson-specification";
 import { type Point, projectToWorld } from "@/lib/map/projection";
 import { type Box, createShape, cullPoints, overlapsBox, type Shape } from "./shapes";
 
-const EXTENT: Box = {
-  min: projectToWorld({ lat: 52, lng: 112 }),
-  max: projectToWorld({ lat: 21, lng: 146 }),
-};
+// In degrees, with longitude as x and latitude as y.
+const EXTENT: Box = { min: { x: 112, y: 21 }, max: { x: 146, y: 52 } };
 // Eurasia's ring crosses the antimeridian, so longitudes west of the Bering Strait are unwrapped.
 const BERING_STRAIT_LNG = -169;
 
-function projectPosition([lng = 0, lat = 0]: number[]): Point {
-  return projectToWorld({ lat, lng: lng < BERING_STRAIT_LNG ? lng + 360 : lng });
+function convertToPoint([lng = 0, lat = 0]: number[]): Point {
+  return { x: lng < BERING_STRAIT_LNG ? lng + 360 : lng, y: lat };
 }
 
-function clampToExtent({ x, y }: Point): Point {
-  return {
-    x: Math.min(Math.max(x, EXTENT.min.x), EXTENT.max.x),
-    y: Math.min(Math.max(y, EXTENT.min.y), EXTENT.max.y),
-  };
+function projectWithinExtent({ x, y }: Point): Point {
+  return projectToWorld({
+    lng: Math.min(Math.max(x, EXTENT.min.x), EXTENT.max.x),
+    lat: Math.min(Math.max(y, EXTENT.min.y), EXTENT.max.y),
+  });
 }
 
 /** Returns the land rings of East Asia from the world-atlas package. */
@@ -29,6 +27,7 @@ export function loadCoastline(): Shape[] {
     .features.flatMap(({ geometry }) =>
       geometry.type === "MultiPolygon" ? geometry.coordinates.flat() : [],
     )
-    .map((ring) => createShape(cullPoints(ring.map(projectPosition), EXTENT).map(clampToExtent)))
-    .filter((shape) => overlapsBox(shape, EXTENT));
+    .map((ring) => createShape(ring.map(convertToPoint)))
+    .filter((ring) => overlapsBox(ring, EXTENT))
+    .map(({ points }) => createShape(cullPoints(points, EXTENT).map(projectWithinExtent)));
 }

@@ -50,7 +50,7 @@ def serve_api(
 def _run_uvicorn(port: int, reload: bool) -> None:
     source_directories = [str(SERVER_DIRECTORY / name) for name in ("nadeuri", "dev")]
     uvicorn.run(
-        "dev.app:create_dev_app",
+        "dev.app:start_dev_app",
         factory=True,
         host=ALL_INTERFACES,
         port=port,

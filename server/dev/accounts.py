@@ -12,9 +12,8 @@ from nadeuri.auth.service import grant_session
 from nadeuri.auth.settings import AuthSettings
 from nadeuri.core.database import SessionDep
 from nadeuri.core.errors import NotFoundError
-from nadeuri.core.jobs import JobQueue
 from nadeuri.core.mail import Mailer
-from nadeuri.settings import ServerSettings, SettingsDep
+from nadeuri.settings import SettingsDep
 
 # A constant, so that sessions survive the restart that follows each edit of a source file.
 DEVELOPMENT_SECRET = "development-only-0123456789-abcdefghijklmnop"
@@ -57,14 +56,6 @@ def extract_code(message: EmailMessage) -> str:
 
 def create_auth_settings() -> AuthSettings:
     return AuthSettings(auth_secret=SecretStr(DEVELOPMENT_SECRET))
-
-
-def create_mailer() -> ConsoleMailer:
-    return ConsoleMailer()
-
-
-def create_job_queue(settings: ServerSettings, mailer: Mailer) -> JobQueue:
-    return InProcessJobQueue(mailer)
 
 
 async def _require_loopback_client(request: Request) -> None:

@@ -1,14 +1,17 @@
+from threading import Thread
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.accounts import (
+    ConsoleMailer,
+    InProcessJobQueue,
     add_test_login_routes,
     create_auth_settings,
-    create_job_queue,
-    create_mailer,
 )
 from dev.database import get_database_url
 from nadeuri.app import create_app
+from nadeuri.content.cache import preload_indexes
 from nadeuri.core.logs import configure_logging
 from nadeuri.settings import ServerSettings
 
@@ -21,8 +24,8 @@ LOCAL_ORIGIN_PATTERN = (
 def create_dev_app() -> FastAPI:
     configure_logging()
     settings = ServerSettings(database_url=get_database_url(), auth=create_auth_settings())
-    mailer = create_mailer()
-    app = create_app(settings, mailer, create_job_queue(settings, mailer))
+    mailer = ConsoleMailer()
+    app = create_app(settings, mailer, InProcessJobQueue(mailer))
     add_test_login_routes(app, mailer)
     # The browser preview is served from another port. Phones do not use CORS.
     app.add_middleware(
@@ -32,4 +35,11 @@ def create_dev_app() -> FastAPI:
         allow_headers=["*"],
         expose_headers=["*"],
     )
+    return app
+
+
+def start_dev_app() -> FastAPI:
+    app = create_dev_app()
+    # In a thread, because the reloader restarts the server after every edit.
+    Thread(target=preload_indexes, args=[app.state.engine], daemon=True).start()
     return app

@@ -33,6 +33,8 @@ UNITS_PER_DEGREE = 10_000
 MAX_STREET_SEGMENT_METERS = 2200
 MAX_TOWN_SEGMENT_METERS = 750
 MAX_URBAN_RADIUS_METERS = 1000
+# A larger area that streets enclose can be a bay.
+MAX_HILL_WIDTH_METERS = 2000
 GREEN_CATEGORIES = {Category.PARK, Category.GARDEN, Category.MOUNTAIN, Category.PALACE}
 
 
@@ -50,6 +52,14 @@ def buffer_by_meters(geometry: BaseGeometry, *distances_meters: float) -> BaseGe
     for distance_meters in distances_meters:
         geometry = geometry.buffer(convert_to_degrees(distance_meters), quad_segs=6)
     return geometry
+
+
+def fill_small_holes(geometry: BaseGeometry) -> BaseGeometry:
+    max_area = convert_to_degrees(MAX_HILL_WIDTH_METERS) ** 2
+    holes = [
+        shapely.Polygon(ring) for part in shapely.get_parts(geometry) for ring in part.interiors
+    ]
+    return shapely.union_all([geometry, *(hole for hole in holes if hole.area <= max_area)])
 
 
 def build_disks(
@@ -158,7 +168,9 @@ def build_ground_layers(source: ContentSource, streets: BaseGeometry) -> dict[st
     greens = build_disks((place for place in places if place.category in GREEN_CATEGORIES), 330)
     parks = buffer_by_meters(greens - buffer_by_meters(streets & greens, 45), -70, 70)
     return {
-        "settledLand": encode_layer(buffer_by_meters(settled_land, 350, -350), 50),
+        "settledLand": encode_layer(
+            fill_small_holes(buffer_by_meters(settled_land, 350, -350)), 50
+        ),
         "towns": encode_layer(towns, 25),
         "parks": encode_layer(parks & towns),
     }

@@ -1,6 +1,7 @@
 """Production entry: `uvicorn nadeuri.main:app`."""
 
 from nadeuri.app import create_app
+from nadeuri.content.cache import preload_indexes
 from nadeuri.core.arq_queue import ArqJobQueue, QueueSettings
 from nadeuri.core.commands import load_settings
 from nadeuri.core.logs import configure_logging
@@ -13,3 +14,4 @@ app = create_app(
     SmtpMailer(load_settings(SmtpSettings)),
     ArqJobQueue(load_settings(QueueSettings)),
 )
+preload_indexes(app.state.engine)

@@ -1,8 +1,10 @@
 """Background worker: `python -m nadeuri.worker`."""
 
 import asyncio
+import logging
 from contextlib import suppress
 
+import redis
 from arq import Worker, cron, func
 from arq.connections import RedisSettings
 from sqlalchemy import Engine
@@ -15,6 +17,8 @@ from nadeuri.core.logs import configure_logging
 from nadeuri.core.mail import Mailer
 from nadeuri.core.settings import Settings
 from nadeuri.core.smtp_mailer import SmtpMailer, SmtpSettings
+
+logger = logging.getLogger(__name__)
 
 
 def create_worker(settings: QueueSettings, engine: Engine, mailer: Mailer) -> Worker:
@@ -34,19 +38,27 @@ def create_worker(settings: QueueSettings, engine: Engine, mailer: Mailer) -> Wo
     )
 
 
-async def run_worker() -> None:
-    worker = create_worker(
-        load_settings(QueueSettings),
-        create_database_engine(load_settings(Settings).database_url),
-        SmtpMailer(load_settings(SmtpSettings)),
-    )
-    # arq cancels its main task on SIGINT and SIGTERM.
+async def run_worker(settings: QueueSettings, engine: Engine, mailer: Mailer) -> None:
+    """Run jobs until SIGINT or SIGTERM, on which arq cancels its main task."""
     with suppress(asyncio.CancelledError):
-        await worker.async_run()
-    await worker.close()
+        while True:
+            worker = create_worker(settings, engine, mailer)
+            try:
+                await worker.async_run()
+            # arq retries only its first connection, once a second, so a new worker takes over.
+            except (redis.ConnectionError, redis.TimeoutError):
+                logger.warning("Redis is unavailable; reconnecting")
+    with suppress(redis.RedisError):
+        await worker.close()
 
 
 # The `arq` command is not used, because it logs the arguments of every job.
 if __name__ == "__main__":
     configure_logging()
-    asyncio.run(run_worker())
+    asyncio.run(
+        run_worker(
+            load_settings(QueueSettings),
+            create_database_engine(load_settings(Settings).database_url),
+            SmtpMailer(load_settings(SmtpSettings)),
+        )
+    )

@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlmodel import Session
 
-from dev.accounts import create_auth_settings, create_job_queue, create_mailer
+from dev.accounts import ConsoleMailer, InProcessJobQueue, create_auth_settings
 from nadeuri.auth.service import grant_session
 
 
@@ -16,12 +16,12 @@ def auth_settings():
 
 @pytest.fixture
 def mailer():
-    return create_mailer()
+    return ConsoleMailer()
 
 
 @pytest.fixture
-def job_queue(settings, mailer):
-    return create_job_queue(settings, mailer)
+def job_queue(mailer):
+    return InProcessJobQueue(mailer)
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 from sqlmodel import Session, SQLModel
 from typer.testing import CliRunner
 
+from dev.accounts import ConsoleMailer, InProcessJobQueue, create_auth_settings
 from dev.database import create_temporary_database
 from nadeuri import cli
 from nadeuri.app import create_app
@@ -24,6 +25,12 @@ pytest_plugins = ["tests.account_fixtures"]
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("seeded")
+
+
+@pytest.hookimpl(trylast=True)
+def pytest_collection_modifyitems(items):
+    """Run the tests on the shipped content together: each change of database rebuilds indexes."""
+    items.sort(key=lambda item: "shipped_engine" not in item.fixturenames)
 
 
 @pytest.fixture(scope="session")
@@ -90,7 +97,7 @@ def client(app):
 
 @pytest.fixture(scope="session")
 def shipped_engine():
-    """An engine on a second database that holds content/. Tests only read from it."""
+    """An engine on a second database that holds content/. Tests leave it unchanged."""
     with create_temporary_database() as url:
         engine = create_database_engine(url)
         with Session(engine) as session, session.begin():
@@ -105,11 +112,12 @@ def shipped_session(shipped_engine):
         yield session
 
 
-@pytest.fixture
-def shipped_client(shipped_engine, auth_settings, mailer, job_queue):
+@pytest.fixture(scope="session")
+def shipped_client(shipped_engine):
     database_url = shipped_engine.url.render_as_string(hide_password=False)
-    settings = ServerSettings(database_url=database_url, auth=auth_settings)
-    with TestClient(create_app(settings, mailer, job_queue)) as client:
+    settings = ServerSettings(database_url=database_url, auth=create_auth_settings())
+    mailer = ConsoleMailer()
+    with TestClient(create_app(settings, mailer, InProcessJobQueue(mailer))) as client:
         yield client
 
 

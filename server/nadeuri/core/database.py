@@ -1,4 +1,6 @@
+import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -6,7 +8,12 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
 
+from nadeuri.core.errors import ServiceUnavailableError
+
 CONNECT_TIMEOUT_SECONDS = 3
+QUEUE_TIMEOUT_SECONDS = 20
+# Without it, a query to a host that has vanished blocks its thread for about 15 minutes.
+TCP_TIMEOUT_MS = 15_000
 
 
 def create_database_engine(database_url: str | URL, pool_size: int = 2) -> Engine:
@@ -17,20 +24,40 @@ def create_database_engine(database_url: str | URL, pool_size: int = 2) -> Engin
         pool_pre_ping=True,
         # Bound parameters hold personal data, which must not reach a logged exception.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # On a cluster created in the C locale, the default encoding makes psycopg return bytes.
+        client_encoding="utf8",
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_TIMEOUT_MS,
+        },
     )
 
 
 async def get_session(request: Request) -> AsyncIterator[Session]:
     """Yield the request's session. A service that writes commits it; the rest is rolled back."""
-    # Requests queue on the event loop. If they queued on the pool instead, they would occupy every
-    # worker thread while the requests that hold a connection wait for a thread to finish on.
-    async with request.app.state.session_semaphore:
+    async with _acquire_connection_slot(request.app.state.session_semaphore):
         session = Session(request.app.state.engine, expire_on_commit=False)
         try:
             yield session
         finally:
             await run_in_threadpool(session.close)
+
+
+@asynccontextmanager
+async def _acquire_connection_slot(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
+    # Requests queue on the event loop. If they queued on the pool instead, they would occupy every
+    # worker thread while the requests that hold a connection wait for a thread to finish on.
+    try:
+        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError:
+        raise ServiceUnavailableError(
+            f"No database connection was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
+        ) from None
+    try:
+        yield
+    finally:
+        semaphore.release()
 
 
 SessionDep = Annotated[Session, Depends(get_session, scope="function")]

@@ -1,9 +1,10 @@
-"""ETags and conditional requests for JSON responses."""
+"""ETags, conditional requests and precompressed bodies for JSON responses."""
 
+import gzip
 from hashlib import sha256
 from http import HTTPStatus
 
-from fastapi import Response
+from fastapi import Request, Response
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -11,6 +12,13 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 async def forbid_caching(response: Response) -> None:
     """Router dependency that keeps a user's data out of HTTP caches, the phone's included."""
     response.headers["Cache-Control"] = "no-store"
+
+
+def build_precompressed_response(request: Request, gzipped_json: bytes) -> Response:
+    if "gzip" not in request.headers.get("accept-encoding", ""):
+        return Response(gzip.decompress(gzipped_json), media_type="application/json")
+    headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+    return Response(gzipped_json, media_type="application/json", headers=headers)
 
 
 class ETagMiddleware:

@@ -1,3 +1,6 @@
+"""The map's list of all places. It grows with the content, so each language is encoded once."""
+
+import gzip
 from collections.abc import Callable
 from functools import cache, partial
 
@@ -5,23 +8,23 @@ from sqlmodel import Session
 
 from nadeuri.content.cache import cache_by_content_version
 from nadeuri.core.enums import Language
+from nadeuri.core.schemas import Page
 from nadeuri.places.catalog import PlaceCatalog, get_place_catalog
 from nadeuri.places.schemas import PlaceMarker
 
 
-def list_markers(session: Session, language: Language) -> list[PlaceMarker]:
-    get_markers = _create_marker_index(session)
-    return get_markers(language)
+def get_gzipped_markers(session: Session, language: Language) -> bytes:
+    encode_markers = _create_marker_encoder(session)
+    return encode_markers(language)
 
 
 @cache_by_content_version
-def _create_marker_index(session: Session) -> Callable[[Language], list[PlaceMarker]]:
-    """Return a function that builds the markers of a language on their first use."""
-    return cache(partial(_build_markers, get_place_catalog(session)))
+def _create_marker_encoder(session: Session) -> Callable[[Language], bytes]:
+    return cache(partial(_encode_markers, get_place_catalog(session)))
 
 
-def _build_markers(catalog: PlaceCatalog, language: Language) -> list[PlaceMarker]:
-    return [
+def _encode_markers(catalog: PlaceCatalog, language: Language) -> bytes:
+    markers = [
         PlaceMarker(
             id=place.id,
             name=place.get_name(language),
@@ -34,3 +37,6 @@ def _build_markers(catalog: PlaceCatalog, language: Language) -> list[PlaceMarke
         )
         for place in catalog.places
     ]
+    page = Page[PlaceMarker].from_items(markers)
+    # Without a timestamp, all processes produce the same bytes and so the same ETag.
+    return gzip.compress(page.model_dump_json().encode(), mtime=0)

@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import FileResponse
 
 from nadeuri.core.database import SessionDep
 from nadeuri.core.enums import Language
+from nadeuri.core.http_cache import build_precompressed_response
 from nadeuri.core.schemas import CalendarDate, Page, ShortText
 from nadeuri.places import markers, service
 from nadeuri.places.detail import get_place_detail
@@ -20,9 +21,9 @@ def list_places(place_filter: Annotated[PlaceFilter, Query()], session: SessionD
     return service.list_places(session, place_filter)
 
 
-@router.get("/markers")
-def list_markers(session: SessionDep, lang: Language = Language.EN) -> Page[PlaceMarker]:
-    return Page[PlaceMarker].from_items(markers.list_markers(session, lang))
+@router.get("/markers", response_model=Page[PlaceMarker])
+def list_markers(request: Request, session: SessionDep, lang: Language = Language.EN) -> Response:
+    return build_precompressed_response(request, markers.get_gzipped_markers(session, lang))
 
 
 @router.get("/photos/{file_name}", response_class=FileResponse, responses=PHOTO_RESPONSES)

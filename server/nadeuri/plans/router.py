@@ -1,6 +1,10 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, Depends, FastAPI, Request
 
 from nadeuri.core.database import SessionDep
+from nadeuri.core.limiter import SerialLimiter
 from nadeuri.core.schemas import Page
 from nadeuri.plans import alternatives, best_order, resolving, service
 from nadeuri.plans.schemas import (
@@ -15,7 +19,28 @@ from nadeuri.plans.schemas import (
     ResolveRequest,
 )
 
-router = APIRouter(prefix="/plans", tags=["plans"])
+# A full queue of typical plans drains in about 10 seconds.
+MAX_PENDING_PLAN_COUNT = 200
+
+
+@asynccontextmanager
+async def _create_limiter(app: FastAPI) -> AsyncIterator[None]:
+    app.state.plan_limiter = SerialLimiter(MAX_PENDING_PLAN_COUNT)
+    yield
+
+
+async def _acquire_slot(request: Request) -> AsyncIterator[None]:
+    """Resolved before SessionDep, so a waiting request holds no database connection."""
+    async with request.app.state.plan_limiter.acquire_slot():
+        yield
+
+
+router = APIRouter(
+    prefix="/plans",
+    tags=["plans"],
+    lifespan=_create_limiter,
+    dependencies=[Depends(_acquire_slot, scope="function")],
+)
 
 
 @router.post("")

@@ -6,18 +6,19 @@ from fastapi import APIRouter, FastAPI, Form, Request, UploadFile
 from fastapi.concurrency import run_in_threadpool
 
 from nadeuri.core.database import get_session
+from nadeuri.core.limiter import SerialLimiter
 from nadeuri.core.schemas import ShortText
 from nadeuri.scoring import service
-from nadeuri.scoring.errors import UploadTooLargeError
-from nadeuri.scoring.limiter import ScoringLimiter
+from nadeuri.scoring.errors import ScoringBusyError, UploadTooLargeError
 from nadeuri.scoring.schemas import PronunciationScore
 
 MAX_UPLOAD_BYTES = 2_000_000
+MAX_PENDING_RECORDING_COUNT = 64
 
 
 @asynccontextmanager
 async def _create_limiter(app: FastAPI) -> AsyncIterator[None]:
-    app.state.scoring_limiter = ScoringLimiter()
+    app.state.scoring_limiter = SerialLimiter(MAX_PENDING_RECORDING_COUNT, ScoringBusyError)
     yield
 
 
@@ -32,7 +33,7 @@ async def score_pronunciation(
     if (audio.size or 0) > MAX_UPLOAD_BYTES:
         message = f"size={audio.size} exceeds MAX_UPLOAD_BYTES={MAX_UPLOAD_BYTES}"
         raise UploadTooLargeError(message, field="audio")
-    limiter: ScoringLimiter = request.app.state.scoring_limiter
+    limiter: SerialLimiter = request.app.state.scoring_limiter
     async with limiter.acquire_slot():
         # With SessionDep, each waiting recording would hold one of the database connections.
         async with asynccontextmanager(get_session)(request) as session:

@@ -1,37 +1,14 @@
-import socket
-from email import message_from_bytes, policy
-
 import pytest
-from aiosmtpd.controller import Controller
 
+from dev.services import (
+    LOOPBACK_HOST,
+    RecordingHandler,
+    find_free_port,
+    hold_refusing_port,
+    run_smtp_server,
+)
 from nadeuri.core.smtp_mailer import SmtpMailer, SmtpSettings
 from tests.auth.requests import EMAIL, request_code
-
-LOOPBACK_HOST = "127.0.0.1"
-
-
-class RecordingHandler:
-    """Refuses one recipient with each of `refusals`, then accepts and records messages."""
-
-    def __init__(self):
-        self.refusals = []
-        self.messages = []
-
-    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
-        if self.refusals:
-            return f"{self.refusals.pop(0)} <{address}> refused"
-        envelope.rcpt_tos.append(address)
-        return "250 OK"
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
-def find_free_port():
-    with socket.socket() as probe:
-        probe.bind((LOOPBACK_HOST, 0))
-        return probe.getsockname()[1]
 
 
 def create_smtp_mailer(port):
@@ -46,24 +23,15 @@ def code(client, mailer):
 
 
 @pytest.fixture
-def free_port():
-    return find_free_port()
-
-
-@pytest.fixture
 def refusing_port():
-    """A loopback port that this test holds and that accepts no connection."""
-    with socket.socket() as holder:
-        holder.bind((LOOPBACK_HOST, 0))
-        yield holder.getsockname()[1]
+    with hold_refusing_port() as port:
+        yield port
 
 
 @pytest.fixture
 def smtp_server():
-    controller = Controller(RecordingHandler(), hostname=LOOPBACK_HOST, port=find_free_port())
-    controller.start()
-    yield controller
-    controller.stop()
+    with run_smtp_server(RecordingHandler(), find_free_port()) as controller:
+        yield controller
 
 
 @pytest.fixture

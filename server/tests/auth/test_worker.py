@@ -1,27 +1,27 @@
 """Runs the production worker and queue on a Redis server that each test starts."""
 
 import asyncio
-import subprocess
+from types import SimpleNamespace
 
 import pytest
 from redis import Redis
 from sqlmodel import func, select
 
 from dev.accounts import extract_code
+from dev.services import find_free_port, run_redis_server
 from nadeuri.auth import jobs
 from nadeuri.auth.models import AuthSession, RateCounter, SignInCode
 from nadeuri.core.arq_queue import ArqJobQueue, QueueSettings
-from nadeuri.worker import create_worker
+from nadeuri.worker import create_worker, run_worker
 from tests.auth.requests import EMAIL, request_code, verify_code
+
+WORKER_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
-def queue_settings(free_port, tmp_path):
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(free_port), "--save", ""]
-    with subprocess.Popen(command, cwd=tmp_path, stdout=subprocess.PIPE, text=True) as process:
-        assert any("Ready to accept connections" in line for line in process.stdout)
-        yield QueueSettings(redis_url=f"redis://127.0.0.1:{free_port}")
-        process.terminate()
+def queue_settings():
+    with run_redis_server(find_free_port()) as redis_url:
+        yield QueueSettings(redis_url=redis_url)
 
 
 @pytest.fixture
@@ -100,6 +100,30 @@ def test_finished_job_leaves_no_arguments_in_redis(
     with Redis.from_url(str(queue_settings.redis_url)) as redis:
         stored_values = [redis.get(key) for key in redis.scan_iter(_type="string")]
     assert EMAIL.encode() not in b"".join(stored_values)
+
+
+def test_worker_resumes_after_a_redis_restart(engine, monkeypatch):
+    port = find_free_port()
+    settings = QueueSettings(redis_url=f"redis://127.0.0.1:{port}")
+
+    async def mail_across_restart():
+        messages, is_disconnected = asyncio.Queue(), asyncio.Event()
+        monkeypatch.setattr("nadeuri.worker.logger.warning", lambda _: is_disconnected.set())
+        mailer = SimpleNamespace(send_message=messages.put)
+        worker_task = asyncio.create_task(run_worker(settings, engine, mailer))
+        codes = []
+        for code in ("111111", "222222"):
+            with run_redis_server(port):
+                queue = ArqJobQueue(settings)
+                await queue.enqueue_job("send_code_email", email=EMAIL, code=code, language="en")
+                await queue.close()
+                message = await asyncio.wait_for(messages.get(), WORKER_TIMEOUT_SECONDS)
+                codes.append(extract_code(message))
+            await asyncio.wait_for(is_disconnected.wait(), WORKER_TIMEOUT_SECONDS)
+        worker_task.cancel()
+        return codes
+
+    assert asyncio.run(mail_across_restart()) == ["111111", "222222"]
 
 
 def test_worker_purges_only_expired_rows(

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
@@ -52,6 +54,13 @@ def test_health_is_ok_with_a_database(client):
 @pytest.mark.parametrize("path", ["/health", "/places"])
 def test_unavailable_database_is_a_503(client_without_database, path):
     assert get_status_and_code(client_without_database.get(path)) == (503, "service_unavailable")
+
+
+def test_request_that_gets_no_connection_in_time_is_a_503(client, app, monkeypatch):
+    monkeypatch.setattr("nadeuri.core.database.QUEUE_TIMEOUT_SECONDS", 0)
+    app.state.session_semaphore = asyncio.Semaphore(0)
+
+    assert get_status_and_code(client.get("/places")) == (503, "service_unavailable")
 
 
 def test_server_recovers_from_a_closed_connection(client, app, session):

@@ -32,7 +32,7 @@ def compose_address(shipped_session):
         ("zh-Hans", "首尔特别市 钟路区 Sajik-ro 161"),
         ("zh-Hant", "首爾特別市 鍾路區 Sajik-ro 161"),
         ("vi", "161 Sajik-ro, quận Jongno, Seoul"),
-        ("th", "161 Sajik-ro, เขตชงโน, โซล"),
+        ("th", "161 Sajik-ro, เขตจงโน, โซล"),
         ("fr", "161 Sajik-ro, arrondissement de Jongno, Séoul"),
         ("de", "161 Sajik-ro, Bezirk Jongno, Seoul"),
         ("es", "161 Sajik-ro, distrito de Jongno, Seúl"),

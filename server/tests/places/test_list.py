@@ -106,6 +106,13 @@ def test_markers_cover_every_unarchived_place_in_lang(client):
     assert [item["name"] for item in items] == ["王宮", "Beach", "Museum", "Station"]
 
 
+def test_markers_are_uncompressed_for_a_client_without_gzip(client):
+    response = client.get("/places/markers", headers={"Accept-Encoding": "identity"})
+
+    assert "content-encoding" not in response.headers
+    assert response.json() == client.get("/places/markers").json()
+
+
 @pytest.mark.parametrize(
     ("field", "value"),
     [

@@ -24,7 +24,7 @@ def list_violations(validator, request):
     return validator.list_violations(request, post_json(validator.client, "/plans", request))
 
 
-def test_acceptance_5_gangneung_plan_has_three_valid_normal_days(validator):
+def test_acceptance_check_5_gangneung_plan_has_three_valid_normal_days(validator):
     request = build_request("gangneung", "2027-04-11", day_count=3, pace="normal")
 
     assert list_violations(validator, request) == []

@@ -5,8 +5,10 @@ import numpy as np
 import pytest
 
 from dev.recordings import build_recording, decode_clip, encode_recording
+from nadeuri.core.limiter import SerialLimiter
 from nadeuri.learning.files import load_curriculum
-from nadeuri.scoring import limiter, service
+from nadeuri.scoring import service
+from nadeuri.scoring.errors import ScoringBusyError
 from tests.learning.factories import (
     PRICE_ID,
     SHIPPED_SOURCE,
@@ -111,10 +113,11 @@ def test_first_imported_recording_becomes_the_reference(client, content, run_com
 
 
 @pytest.fixture
-def busy_client(monkeypatch, request):
+def busy_client(monkeypatch, shipped_client):
     """A client whose server is in the middle of scoring, and has no room for another recording."""
-    monkeypatch.setattr(limiter, "MAX_PENDING_COUNT", 1)
-    client = request.getfixturevalue("shipped_client")
+    state = shipped_client.app.state
+    original_limiter = state.scoring_limiter
+    state.scoring_limiter = SerialLimiter(max_pending_count=1, error_class=ScoringBusyError)
     started, released = Event(), Event()
     score_recording = service.score_recording
 
@@ -125,9 +128,10 @@ def busy_client(monkeypatch, request):
 
     monkeypatch.setattr(service, "score_recording", score_after_release)
     with ThreadPoolExecutor() as executor:
-        pending_response = executor.submit(post_recording, client, record_phrase())
+        pending_response = executor.submit(post_recording, shipped_client, record_phrase())
         assert started.wait(THREAD_TIMEOUT_SECONDS)
-        yield client
+        yield shipped_client
+        state.scoring_limiter = original_limiter
         released.set()
         assert pending_response.result().status_code == 200
 
