@@ -98,6 +98,8 @@ class AnchorFinder:
     def _find_implied_anchor(self) -> Anchor | None:
         """A name beside a category or tag that the place does not have: "Hongdae cafe"."""
         values = self._list_values(ChipKind.CATEGORY) or self._list_values(ChipKind.TAG)
+        if self._list_values(ChipKind.DIET):
+            values = {Category.FOOD}
         is_dining = values <= _DINING_CATEGORIES
         for segment_index, segment in enumerate(self.segments if values else ()):
             place_indexes = self._find_named_places(segment)

@@ -12,6 +12,7 @@ SUFFIXES_RECORD_ID = "grammar:suffixes"
 NEAR_LABEL_RECORD_ID = "template:near"
 NAME_PLACEHOLDER = "{name}"
 RELATIVE_DAY_OFFSETS = {"today": 0, "tomorrow": 1}
+DIETS = ("halal", "kosher", "vegan", "vegetarian", "pork-free", "gluten-free", "allergen-free")
 DESCRIPTIVE_KIND_WEIGHTS = {
     ChipKind.THEME: 4.0,
     ChipKind.SETTING: 3.0,
@@ -64,6 +65,7 @@ _VALUES_BY_KIND: dict[ChipKind, list[str]] = {
     ChipKind.SETTING: [*Setting],
     ChipKind.TIME_OF_DAY: [*TimeOfDay],
     ChipKind.WEEKDAY: [*Weekday, *RELATIVE_DAY_OFFSETS],
+    ChipKind.DIET: [*DIETS],
     ChipKind.FREE: [""],
     ChipKind.LOW_PRICE: [""],
     ChipKind.OPEN_NOW: [""],

@@ -15,9 +15,11 @@ from nadeuri.places.hours import HoursKind
 from nadeuri.places.open_state import is_open_at
 from nadeuri.places.schedule import ScheduleStatus, resolve_schedule
 from nadeuri.search.concepts import RELATIVE_DAY_OFFSETS, Concept, Constraint
+from nadeuri.search.diets import list_supported_diets
 from nadeuri.search.place_schemas import ChipKind
 from nadeuri.search.proximity import ProximityIndex
 from nadeuri.search.text_index import Scores
+from nadeuri.search.vocabulary import Vocabulary
 from nadeuri.themes.records import ThemeKind, ThemeRecord
 
 RELATED_GRADE = 0.7
@@ -41,13 +43,19 @@ RELATED_CONCEPT_IDS = {
     "category:spa": ("tag:hot-spring",),
     "category:viewpoint": ("tag:view",),
     "time-of-day:evening": ("time-of-day:night",),
+    "diet:halal": ("category:food", "diet:pork-free"),
+    "diet:kosher": ("category:food", "diet:pork-free"),
+    "diet:vegan": ("category:food", "diet:pork-free", "diet:vegetarian"),
+    "diet:vegetarian": ("category:food", "diet:pork-free"),
 }
 
 
 class FacetIndex:
-    def __init__(self, places: Sequence[Place], themes: Iterable[ThemeRecord]) -> None:
+    def __init__(
+        self, places: Sequence[Place], themes: Iterable[ThemeRecord], vocabulary: Vocabulary
+    ) -> None:
         self._places = places
-        self._grades = _build_grades(places, themes)
+        self._grades = _build_grades(places, themes, vocabulary)
         self._has_known_hours = np.array(
             [place.hours.kind != HoursKind.UNKNOWN for place in places], dtype=np.bool_
         )
@@ -97,7 +105,9 @@ def _resolve_date(day_name: str) -> date:
     return next(day for day in list_dates(today, len(Weekday)) if get_weekday(day) == day_name)
 
 
-def _build_grades(places: Sequence[Place], themes: Iterable[ThemeRecord]) -> dict[str, Scores]:
+def _build_grades(
+    places: Sequence[Place], themes: Iterable[ThemeRecord], vocabulary: Vocabulary
+) -> dict[str, Scores]:
     theme_concepts: dict[str, list[Concept]] = defaultdict(list)
     for theme in themes:
         for place_id in theme.place_ids:
@@ -108,7 +118,8 @@ def _build_grades(places: Sequence[Place], themes: Iterable[ThemeRecord]) -> dic
     for index, place in enumerate(places):
         for season in () if place.seasons else Season:
             grades[Concept(ChipKind.SEASON, season).id][index] = ALL_YEAR_GRADE
-        for concept in (*_iterate_concepts(place), *theme_concepts[place.id]):
+        diets = list_supported_diets(place, vocabulary)
+        for concept in (*_iterate_concepts(place), *diets, *theme_concepts[place.id]):
             grades[concept.id][index] = 1
             for related_id in RELATED_CONCEPT_IDS.get(concept.id, ()):
                 grades[related_id][index] = max(grades[related_id][index], RELATED_GRADE)

@@ -33,8 +33,9 @@ _SOUND_RULES = [
         ("io", "e"),
     )
 ]
-# anyascii reads Cyrillic х as "kh" and ы as "y", and spells out the kana length marks.
-_LETTER_SOUNDS = str.maketrans("хы", "hu", "ッー")
+# anyascii reads х as "kh", ы as "y", च as "c" and the Devanagari nasal mark as "m", and spells
+# out the kana length marks.
+_LETTER_SOUNDS = str.maketrans("хыच\u0902", "hujn", "ッー")
 # Thai writes these vowels before the consonant that they follow in speech.
 _THAI_LEADING_VOWEL = re.compile("([เแโใไ])(.)")
 

@@ -30,6 +30,8 @@ MAX_REGION_BONUS = 0.15
 
 # Separates a reading or a subtitle, as in 景福宮（キョンボックン） and "The King: Eternal Monarch".
 _NAME_PART_SEPARATOR = re.compile("[()（）:：~～〜]")
+# The city or county that follows the province in an address, as in 경기도 가평군.
+_ADDRESS_TOWN = re.compile(r"\S+ (\S+)[시군] ")
 
 
 class SearchIndex:
@@ -44,8 +46,8 @@ class SearchIndex:
         self.is_sight = np.array([place.is_sight for place in places], dtype=np.bool_)
         self.hub_indexes: list[int] = np.flatnonzero(~self.is_sight).tolist()
         self.popularity = _compute_popularity(places)
-        self.facets = FacetIndex(places, themes)
         self.vocabularies = {language: Vocabulary(language, search_texts) for language in Language}
+        self.facets = FacetIndex(places, themes, self.vocabularies[Language.EN])
         self.titles = PhraseTable[Meanings](
             {
                 key: (Concept(ChipKind.THEME, theme.id),)
@@ -73,7 +75,8 @@ class SearchIndex:
     def _build_summary_index(self, language: Language) -> TextIndex:
         suffixes = self.vocabularies[language].suffixes
         return TextIndex(
-            list_index_keys(place.get_summary(language), suffixes) for place in self.places
+            list_index_keys(f"{place.get_summary(language)} {_get_town_names(place)}", suffixes)
+            for place in self.places
         )
 
 
@@ -102,6 +105,12 @@ def _list_names(place: Place) -> dict[str, Language]:
     for language in Language:
         names.setdefault(place.get_name(language), language)
     return names
+
+
+def _get_town_names(place: Place) -> str:
+    """Return the town of `place` in Hangul and in Latin letters, or "" if it has none."""
+    match = _ADDRESS_TOWN.match(place.address_ko)
+    return f"{match[1]} {romanize(match[1])}" if match else ""
 
 
 def _iterate_phrase_keys(name: str, suffixes: Collection[str] = ()) -> Iterator[str]:

@@ -34,7 +34,8 @@ def find_negated_indexes(segments: Sequence[Segment]) -> set[int]:
             if Marker.CONJUNCTION not in segments[separator_index].meanings or not is_same_kind:
                 break
             negated_indexes.add(item_index)
-    return negated_indexes
+    # "Is there no halal food?" asks for halal food.
+    return {index for index in negated_indexes if not segments[index].is_diet}
 
 
 def _list_kinds(segment: Segment) -> list[str]:

@@ -3,6 +3,8 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field, replace
 
+import numpy as np
+
 from nadeuri.core.enums import Language
 from nadeuri.search.anchors import Anchor, AnchorFinder
 from nadeuri.search.concepts import Concept, Constraint
@@ -20,6 +22,8 @@ class ParsedQuery:
     constraints: list[Constraint] = field(default_factory=list)
     pinned_index: int | None = None
     named_indexes: list[int] = field(default_factory=list)
+    # Places with a longer name that contains one of the full names in the query.
+    partial_name_indexes: list[int] = field(default_factory=list)
     # Places whose name is also a description, such as Sokcho Beach.
     described_indexes: list[int] = field(default_factory=list)
     excluded_indexes: list[int] = field(default_factory=list)
@@ -64,6 +68,9 @@ class _QueryBuilder:
 
     def add_negated_segment(self, segment: Segment) -> None:
         self.query.excluded_indexes += segment.place_indexes
+        if segment.is_unknown:
+            coverage = intersect_matches(self._match_words(segment)).coverage
+            self.query.excluded_indexes += np.flatnonzero(coverage == 1).tolist()
         for concept in segment.concepts:
             self._add_constraint(Constraint(concept, is_negated=True))
 
@@ -75,8 +82,15 @@ class _QueryBuilder:
             for term in terms:
                 self._add_term(term)
         else:
+            self._add_keywords(segment)
+
+    def _add_keywords(self, segment: Segment) -> None:
+        keywords = self._match_words(segment)
+        self.query.keywords += keywords
+        if segment.place_indexes:
             self.query.named_indexes += segment.place_indexes
-            self.query.keywords += self._match_words(segment)
+            name_coverage = intersect_matches(keywords).name_coverage
+            self.query.partial_name_indexes += np.flatnonzero(name_coverage == 1).tolist()
 
     def _add_term(self, segment: Segment) -> None:
         constraints = list(filter(self._add_constraint, map(Constraint, segment.concepts)))

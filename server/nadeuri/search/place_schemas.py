@@ -16,6 +16,7 @@ class ChipKind(StrEnum):
     WEEKDAY = "weekday"
     NEAR = "near"
     THEME = "theme"
+    DIET = "diet"
 
 
 class Chip(CamelModel):

@@ -1,11 +1,10 @@
 """Grades that fall from 1 at a center to 0 at a radius."""
 
 from collections.abc import Sequence
-from math import cos, radians
 
 import numpy as np
 
-from nadeuri.core.geometry import EARTH_RADIUS_METERS
+from nadeuri.core.coordinates import CoordinateArray
 from nadeuri.places.catalog import Place
 from nadeuri.search.text_index import Mask, Scores
 
@@ -17,8 +16,7 @@ DAY_TRIP_RADIUS_METERS = 65_000
 class ProximityIndex:
     def __init__(self, places: Sequence[Place]) -> None:
         self._places_by_id = {place.id: place for place in places}
-        self._lats = np.array([place.lat for place in places])
-        self._lngs = np.array([place.lng for place in places])
+        self._coordinates = CoordinateArray(places)
 
     def grade_near_place(self, place_id: str, is_widened: bool) -> Scores:
         place = self._places_by_id[place_id]
@@ -28,10 +26,11 @@ class ProximityIndex:
     def grade_near_region(self, is_in_region: Mask) -> Scores:
         if not is_in_region.any():
             return np.zeros(len(is_in_region))
-        lat, lng = self._lats[is_in_region].mean(), self._lngs[is_in_region].mean()
+        lat = self._coordinates.lats[is_in_region].mean()
+        lng = self._coordinates.lngs[is_in_region].mean()
         return np.where(is_in_region, 1.0, self._grade_distances(lat, lng, DAY_TRIP_RADIUS_METERS))
 
     def _grade_distances(self, lat: float, lng: float, radius_meters: float) -> Scores:
-        degrees = np.sqrt((self._lats - lat) ** 2 + ((self._lngs - lng) * cos(radians(lat))) ** 2)
-        grades: Scores = np.maximum(1 - degrees * radians(EARTH_RADIUS_METERS) / radius_meters, 0)
+        distances_meters = self._coordinates.compute_distances_meters(lat, lng)
+        grades: Scores = np.maximum(1 - distances_meters / radius_meters, 0)
         return grades

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from nadeuri.search.concepts import Concept, Marker
 from nadeuri.search.index import SearchIndex
+from nadeuri.search.place_schemas import ChipKind
 from nadeuri.search.tokens import Script, Token, list_stems, remove_accents
 from nadeuri.search.vocabulary import Meanings, Vocabulary
 
@@ -26,6 +27,10 @@ class Segment(NamedTuple):
     @property
     def concepts(self) -> list[Concept]:
         return [meaning for meaning in self.meanings if isinstance(meaning, Concept)]
+
+    @property
+    def is_diet(self) -> bool:
+        return any(concept.kind == ChipKind.DIET for concept in self.concepts)
 
 
 class _Path(NamedTuple):
@@ -109,7 +114,7 @@ def _is_one_word(left: Segment, right: Segment) -> bool:
 def _is_fragment(segment: Segment) -> bool:
     if segment.is_unknown:
         return True
-    if any(token.is_run_start for token in segment.tokens[1:]):
+    if segment.is_diet or any(token.is_run_start for token in segment.tokens[1:]):
         return False
     script = segment.tokens[0].script
     # Chinese function words are single characters, and the only boundaries between its words.

@@ -59,7 +59,7 @@ class _Selector:
 
     def select_by_name(self) -> Selection:
         """A place that is asked for by name is shown, without the chips that it fails."""
-        is_named = self._build_mask(self._query.named_indexes)
+        is_named = self._match_names()
         constraints = self._list_satisfied_constraints(is_named)
         return self._build_selection(is_named | self._match_keywords(), constraints)
 
@@ -91,14 +91,18 @@ class _Selector:
         return Selection(place_indexes, selection.constraints if selection.place_indexes else [])
 
     def _list_satisfied_constraints(self, is_candidate: Mask) -> list[Constraint]:
-        """Return the constraints that the best candidate satisfies, with their alternatives."""
+        """Return what the best candidate satisfies, with its alternatives, and every diet."""
         best_index = np.where(is_candidate, self._scores, -np.inf).argmax()
         group_keys = {
             _get_group_key(constraint)
             for constraint, grades in self._grades.items()
             if grades[best_index]
         }
-        return [item for item in self._grades if _get_group_key(item) in group_keys]
+        return [
+            constraint
+            for constraint in self._grades
+            if _get_group_key(constraint) in group_keys or constraint.concept.kind == ChipKind.DIET
+        ]
 
     def _match_constraints(self, constraints: Sequence[Constraint]) -> Mask:
         groups: dict[str, Mask] = {}
@@ -109,6 +113,15 @@ class _Selector:
         for is_group_match in groups.values():
             is_match &= is_group_match
         return is_match
+
+    def _match_names(self) -> Mask:
+        """Prefer a partial name inside the query's area to a full name outside it."""
+        is_named = self._build_mask(self._query.named_indexes)
+        is_in_area = self._match_constraints(
+            [item for item in self._required if item.concept.kind in _AREA_KINDS]
+        )
+        is_local = is_in_area & (is_named | self._build_mask(self._query.partial_name_indexes))
+        return is_local if is_local.any() else is_named
 
     def _match_keywords(self) -> Mask:
         coverage = np.zeros(len(self._scores))

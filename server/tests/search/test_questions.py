@@ -38,7 +38,8 @@ def test_rainy_day_in_busan_returns_indoor_places(find_place_ids, shipped_sessio
         ("mn", "Сөүлийн үнэгүй музейнүүд", {"region:seoul", "free", "category:museum"}),
         ("vi", "bao tang o seoul", {"category:museum", "region:seoul"}),
         ("vi", "mua sắm", {"category:shopping"}),
-        ("de", "Walmuseum", {"category:museum"}),
+        ("de", "Schokoladenmuseum", {"category:museum"}),
+        ("de", "Meerestempel", {"tag:sea", "category:temple"}),
         ("en", "musuem", {"category:museum"}),
         ("en", "музеи в Пусане", {"category:museum", "region:busan"}),
         ("ru", "где увидеть Северную Корею", {"theme:dmz"}),
@@ -65,6 +66,27 @@ def test_negation_covers_a_list(find_chip_ids, lang, query):
     assert find_chip_ids(query, lang) == expected_ids
 
 
+@pytest.mark.parametrize(
+    ("lang", "query"),
+    [
+        ("en", "museums outside Busan"),
+        ("es", "museos que no queden en Busan"),
+        ("fr", "musées qui ne sont pas situés à Busan"),
+        ("ne", "बुसानबाहिरका सङ्ग्रहालय"),
+    ],
+)
+def test_region_is_negated(find_chip_ids, lang, query):
+    assert find_chip_ids(query, lang) == {"category:museum", "not region:busan"}
+
+
+def test_negated_keyword_is_excluded(find_place_ids, shipped_session):
+    place_ids = find_place_ids("restaurants without beef", limit=100)
+
+    places = get_place_catalog(shipped_session).find_places(place_ids)
+    assert places
+    assert [place.id for place in places if " beef " in place.get_summary("en")] == []
+
+
 def test_negated_category_is_excluded(search):
     items = search("Busan without beaches", limit=100)["items"]
 
@@ -85,6 +107,7 @@ def test_negated_name_is_excluded(find_place_ids):
         ("en", "food near the airport in Incheon", "incheon-airport-terminal-1"),
         ("en", "Haeundae restaurants", "haeundae-beach"),
         ("ko", "명동 근처 맛집", "myeongdong"),
+        ("ne", "सोल स्टेसननजिकको खाना", "seoul-station"),
         ("zh-Hans", "景福宫附近的餐厅", "gyeongbokgung"),
         ("ru", "рестораны рядом с дворцом Кёнбоккун", "gyeongbokgung"),
     ],
@@ -109,6 +132,12 @@ def test_region_without_a_match_widens_to_its_surroundings(search):
         "Beaches",
         "Near Seoul",
     ]
+
+
+def test_town_of_the_address_ranks_first(find_place_ids, shipped_session):
+    place_id = find_place_ids("Paju with kids")[0]
+
+    assert "파주시" in get_place_catalog(shipped_session).get_place(place_id).address_ko
 
 
 def test_weekday_excludes_places_closed_that_day(find_place_ids, set_korea_time):
