@@ -12,12 +12,14 @@ import { BannerLayout } from "@/components/shell/banner-layout";
 import { ToastHost } from "@/components/shell/toast-host";
 import { TripDownloader } from "@/components/trips/trip-downloader";
 import { useAppFonts } from "@/hooks/useAppFonts";
+import { useOpenSheetsStore } from "@/stores/open-sheets";
 import { usePreferencesStore } from "@/stores/preferences";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/crash-screen";
 
 export default function RootLayout() {
   const areFontsReady = useAppFonts();
+  const isBehindSheet = useOpenSheetsStore((state) => state.sheetCount > 0);
   const hasOnboarded = usePreferencesStore((state) => state.hasOnboarded);
 
   useEffect(() => {
@@ -31,7 +33,11 @@ export default function RootLayout() {
         <BottomSheetModalProvider>
           <AccountHost />
           {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            importantForAccessibility={isBehindSheet ? "no-hide-descendants" : "auto"}
+            style={{ flex: 1 }}
+          >
             <BannerLayout>
               <Stack screenOptions={{ headerShown: false }}>
                 <Stack.Protected guard={hasOnboarded}>

@@ -6,10 +6,8 @@ import House from "lucide-react-native/icons/house";
 import Route from "lucide-react-native/icons/route";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TabLabel } from "@/components/shell/tab-label";
 import { Icon } from "@/components/ui/icon";
-import { useLanguage } from "@/hooks/useLanguage";
-import { useThemeColors } from "@/hooks/useThemeColors";
-import { getTextStyle } from "@/lib/i18n/typography";
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -23,17 +21,13 @@ const TABS = [
 
 export default function TabsLayout() {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
-        tabBarInactiveTintColor: colors.mutedForeground,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: getTextStyle(language, "semibold", 11),
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -44,6 +38,9 @@ export default function TabsLayout() {
           options={{
             title: t(titleKey),
             tabBarAccessibilityLabel: t(titleKey),
+            tabBarLabel: ({ focused }) => (
+              <TabLabel label={t(titleKey)} isSelected={focused} tabCount={TABS.length} />
+            ),
             tabBarIcon: ({ focused }) => (
               <Icon icon={icon} size={23} color={focused ? "primary" : "mutedForeground"} />
             ),

@@ -70,7 +70,12 @@ export function CoverPage({ title, art, photoUrl, actions, onRefresh, children }
         style={[headerStyle, { backgroundColor: colors.card, pointerEvents: "none" }, fadeStyle]}
       >
         <View className="flex-1 justify-center border-b border-border px-16">
-          <Text variant="header" numberOfLines={1} className="text-center">
+          <Text
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            className="text-center"
+          >
             {title}
           </Text>
         </View>

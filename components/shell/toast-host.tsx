@@ -36,9 +36,11 @@ export function ToastHost() {
       style={{ position: "absolute", left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       <View role="status" className="min-h-12 flex-row items-center rounded-button bg-inverse">
-        <Text className="flex-1 px-4 py-3 text-inverse-foreground">{toast.message}</Text>
+        <Text size={14} className="flex-1 px-4 py-3 text-inverse-foreground">
+          {toast.message}
+        </Text>
         {toast.onUndo && (
-          <Touchable className="min-h-12 justify-center px-4" onPress={handleUndo}>
+          <Touchable className="min-h-12 justify-center pr-4" onPress={handleUndo}>
             <Text variant="label" className="text-inverse-foreground underline">
               {t("common.undo")}
             </Text>

@@ -47,6 +47,7 @@ export function DayMap({ trip }: DayMapProps) {
               {timeline.map((timedStop, index) => (
                 <TouchableCard
                   key={timedStop.stop.id}
+                  layoutClassName="grow"
                   className="max-w-60 flex-row items-center py-2 pl-0 pr-3"
                   onPress={() => openPlace(timedStop.place.id)}
                 >

@@ -1,9 +1,11 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
+import { useContext } from "react";
 import { ActivityIndicator } from "react-native";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { mergeClasses } from "@/lib/class-names";
 import type { ColorToken } from "@/lib/color-theme/tokens";
+import { IsInCompactBarContext } from "./bottom-bar";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -47,16 +49,17 @@ export function Button({
 }: ButtonProps) {
   const colorToken = CONTENT_COLORS[variant];
   const color = useThemeColors()[colorToken];
+  const isCompact = useContext(IsInCompactBarContext);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      className={mergeClasses(getButtonClasses({ variant, size }), className)}
+      className={mergeClasses(getButtonClasses({ variant, size }), isCompact && "px-3", className)}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isCompact && (
         <Icon icon={icon} color={colorToken} size={size === "small" ? 16 : 20} />
       )}
       <Text

@@ -6,12 +6,14 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, type ReactNode, useEffect, useRef } from "react";
+import { createContext, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useThemeColors } from "@/hooks/useThemeColors";
+import { registerOpenSheet } from "@/stores/open-sheets";
+import { dismissToast } from "@/stores/toast";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { ThemeScope } from "./theme-scope";
@@ -74,7 +76,15 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   useHardwareBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (!isOpen || !isExpanded) return;
+    // An earlier toast would cover the sheet's controls.
+    dismissToast();
+    return registerOpenSheet();
+  }, [isOpen, isExpanded]);
 
   useEffect(() => {
     // Dismissing a modal that is not presented prevents it from opening again.
@@ -86,6 +96,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   }, [isOpen]);
 
   function handleSnap(snapIndex: number): void {
+    setIsExpanded(snapIndex >= 0);
     // The library ignores a dismissal that precedes the opening animation.
     if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
   }

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   BackHandler,
   DeviceEventEmitter,
@@ -77,6 +77,15 @@ test("the platform's back action closes an open sheet", async () => {
   act(() => void goBack());
 
   expect(screen.queryByText("한국어")).not.toBeOnTheScreen();
+});
+
+test("an expanded sheet hides the screen behind it from screen readers", async () => {
+  await renderApp({ url: "/profile" });
+  await pressControl(/^Language/);
+
+  fireEvent(screen.getByText("한국어"), "change", 0);
+
+  expect(screen.queryByText("Appearance")).not.toBeOnTheScreen();
 });
 
 test("the keyboard shrinks the screen instead of covering it", async () => {
