@@ -1,15 +1,27 @@
 import Constants from "expo-constants";
+import Gift from "lucide-react-native/icons/gift";
+import Info from "lucide-react-native/icons/info";
+import Languages from "lucide-react-native/icons/languages";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { PlaceImage } from "@/components/places/place-image";
+import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { getRegionCover } from "@/lib/covers/cover-art";
 import { DATA_CREDITS } from "@/lib/data-credits";
 
-const NOTES = ["free", "privacy", "translations", "facts"] as const;
+const NOTES = [
+  { name: "free", icon: Gift },
+  { name: "privacy", icon: ShieldCheck },
+  { name: "translations", icon: Languages },
+  { name: "facts", icon: Info },
+] as const;
 
 export default function AboutScreen() {
   const { t } = useTranslation();
@@ -17,11 +29,13 @@ export default function AboutScreen() {
     <Screen>
       <ScreenHeader title={t("profile.about.title")} />
       <ScreenScroll>
+        <PlaceImage art={getRegionCover("seoul")} className="h-36 rounded-hero" />
         <ListGroup>
-          {NOTES.map((note) => (
-            <Text key={note} className="px-4 py-3">
-              {t(`profile.about.notes.${note}`)}
-            </Text>
+          {NOTES.map(({ name, icon }) => (
+            <View key={name} className="flex-row gap-3 p-4">
+              <Icon icon={icon} color="primary" />
+              <Text className="flex-1">{t(`profile.about.notes.${name}`)}</Text>
+            </View>
           ))}
         </ListGroup>
         <Section title={t("profile.about.credits")}>

@@ -41,7 +41,7 @@ export function AccountCard() {
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
-          <Text variant="header" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
             {account.email}
           </Text>
           <SyncStatus />

@@ -2,7 +2,7 @@ import { type Href, router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
-import Heart from "lucide-react-native/icons/heart";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Route from "lucide-react-native/icons/route";
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +15,7 @@ const ROWS = [
   { name: "trips", icon: Route, href: "/trips" },
   { name: "taxiCards", icon: CarTaxiFront, href: "/taxi" },
   { name: "bookmarks", icon: Bookmark, href: "/bookmarks" },
-  { name: "favoritePhrases", icon: Heart, href: "/phrases/favorites" },
+  { name: "favoritePhrases", icon: MessagesSquare, href: "/phrases/favorites" },
 ] as const;
 
 interface SavedRowProps {

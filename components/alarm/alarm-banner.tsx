@@ -15,6 +15,9 @@ import { mergeClasses } from "@/lib/class-names";
 import { type Alarm, selectRunningAlarm, useAlarmStore } from "@/stores/alarm";
 import { cancelAlarm } from "@/stores/alarm-controller";
 
+// The banner does not scroll, so larger text would cover the screen below it.
+const MAX_FONT_SCALE = 1.4;
+
 function BannerContent({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
   const stop = getDestination(useLocalizedRide(alarm.ride)).name;
@@ -38,10 +41,10 @@ function BannerContent({ alarm }: { alarm: Alarm }) {
       >
         <Icon icon={BellRing} color={warning ? "warning" : "primary"} />
         <View className="flex-1">
-          <Text variant="caption" weight="semibold" numberOfLines={1}>
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t("alarm.stopsTo", { count: status.remainingStopCount, stop })}
           </Text>
-          <Text size={12} numberOfLines={1}>
+          <Text size={12} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {warning ?? detail}
           </Text>
         </View>

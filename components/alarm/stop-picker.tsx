@@ -37,7 +37,7 @@ function StopFieldTab({ field, selection, onActivate }: StopFieldTabProps) {
       )}
       onPress={() => onActivate(field)}
     >
-      <Text size={12} weight="semibold" className="w-[28%] text-primary">
+      <Text size={12} weight="semibold" className="min-w-[28%] text-primary">
         {t(`alarm.stops.fields.${field}`)}
       </Text>
       {stop ? (

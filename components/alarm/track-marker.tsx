@@ -24,9 +24,9 @@ export function TrackMarker({
       <View className="absolute bottom-0 h-1/2 w-1.5" style={hasTrackBelow && trackStyle} />
       <View
         className={mergeClasses(
-          "rounded-full border-4",
+          "rounded-full",
           isLarge || isCurrent ? "h-6 w-6" : "h-4 w-4",
-          isCurrent ? "bg-foreground" : "bg-card",
+          isCurrent ? "border-[7px] bg-white" : "border-4 bg-card",
         )}
         style={{ borderColor: color }}
       />

@@ -7,6 +7,7 @@ import { PlaceImage } from "@/components/places/place-image";
 import { TouchableCard } from "@/components/ui/card";
 import { KoreanText, Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { CoveredPlace } from "@/lib/places/covers";
 import type { PlaceSummary } from "@/lib/places/types";
 
@@ -22,12 +23,15 @@ function StopCard({ place, art }: CoveredPlace<PlaceSummary>) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const router = useRouter();
+  const { isSingleColumn } = useLayoutSize();
   return (
     <TouchableCard
       className="flex-row items-center gap-3 p-3"
       onPress={() => router.push(`/places/${place.id}`)}
     >
-      <PlaceImage art={art} photoUrl={place.coverPhotoUrl} className="h-16 w-16" />
+      {!isSingleColumn && (
+        <PlaceImage art={art} photoUrl={place.coverPhotoUrl} className="h-16 w-16" />
+      )}
       <View className="flex-1">
         <Text variant="label">{place.name}</Text>
         {place.name !== place.nameKo && (

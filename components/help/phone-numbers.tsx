@@ -8,12 +8,14 @@ import { Touchable } from "@/components/ui/touchable";
 import help from "@/content/help/help.json";
 import { useAdapters } from "@/hooks/useAdapters";
 import { useContentText } from "@/hooks/useContentText";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { showToast } from "@/stores/toast";
 
 export function PhoneNumbers() {
   const { t } = useTranslation();
   const { links } = useAdapters();
   const getText = useContentText("help");
+  const { isSingleColumn } = useLayoutSize();
 
   async function callNumber(number: string): Promise<void> {
     const isOpened = await links.openUrl(`tel:${number}`);
@@ -33,31 +35,32 @@ export function PhoneNumbers() {
 
   return (
     <View className="gap-3">
-      <View className="flex-row gap-3">
+      <View className={isSingleColumn ? "flex-col gap-3" : "flex-row gap-3"}>
         {services
           .filter((service) => service.isEmergency)
           .map(({ number, title, summary, controlProps }) => (
-            <Touchable
-              key={number}
-              layoutClassName="flex-1"
-              className="rounded-card bg-danger-soft p-3.5"
-              {...controlProps}
-            >
-              <View className="flex-row items-center justify-between">
-                <Text
-                  variant="title"
-                  language="en"
-                  size={34}
-                  maxFontSizeMultiplier={1.3}
-                  className="text-danger"
-                >
-                  {number}
-                </Text>
-                <Icon icon={Phone} color="danger" size={22} isFilled />
-              </View>
-              <Text variant="label">{title}</Text>
-              <Text variant="caption">{summary}</Text>
-            </Touchable>
+            <View key={number} className={isSingleColumn ? "flex-row" : "flex-1 flex-row"}>
+              <Touchable
+                layoutClassName="flex-1"
+                className="rounded-card bg-danger-soft p-3.5"
+                {...controlProps}
+              >
+                <View className="flex-row items-center justify-between">
+                  <Text
+                    variant="title"
+                    language="en"
+                    size={34}
+                    maxFontSizeMultiplier={1.3}
+                    className="text-danger"
+                  >
+                    {number}
+                  </Text>
+                  <Icon icon={Phone} color="danger" size={22} isFilled />
+                </View>
+                <Text variant="label">{title}</Text>
+                <Text variant="caption">{summary}</Text>
+              </Touchable>
+            </View>
           ))}
       </View>
       <ListGroup>

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 const SHORTCUTS = [
   { href: "/map", labelKey: "home.map", icon: MapIcon },
@@ -17,20 +18,22 @@ const SHORTCUTS = [
 export function Shortcuts() {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isSingleColumn } = useLayoutSize();
   return (
-    <View className="flex-row gap-3">
+    <View className={isSingleColumn ? "flex-col gap-3" : "flex-row gap-3"}>
       {SHORTCUTS.map(({ href, labelKey, icon }) => (
-        <Touchable
-          key={href}
-          layoutClassName="flex-1"
-          className="items-center gap-1 rounded-button bg-soft px-1 py-3"
-          onPress={() => router.push(href)}
-        >
-          <Icon icon={icon} color="primary" size={22} />
-          <Text variant="caption" weight="semibold" className="text-center text-primary">
-            {t(labelKey)}
-          </Text>
-        </Touchable>
+        <View key={href} className={isSingleColumn ? "flex-row" : "flex-1 flex-row"}>
+          <Touchable
+            layoutClassName="flex-1"
+            className="items-center gap-1 rounded-button bg-soft px-1 py-3"
+            onPress={() => router.push(href)}
+          >
+            <Icon icon={icon} color="primary" size={22} />
+            <Text variant="caption" weight="semibold" className="text-center text-primary">
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        </View>
       ))}
     </View>
   );

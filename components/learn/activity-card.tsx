@@ -63,7 +63,7 @@ function Heatmap({ weeks, today }: HeatmapProps) {
 function HeatmapLegend() {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="flex-row items-center gap-1">
+    <View aria-hidden className="shrink flex-row flex-wrap items-center gap-1">
       <Text size={12} className="text-muted-foreground">
         {t("learn.activity.less")}
       </Text>
@@ -86,7 +86,7 @@ interface StatisticProps {
 
 function Statistic({ label, value }: StatisticProps) {
   return (
-    <View accessible className="flex-1">
+    <View accessible className="min-w-[45%] shrink">
       <Text variant="section">{value}</Text>
       <Text variant="caption" className="text-muted-foreground">
         {label}
@@ -114,7 +114,7 @@ export function ActivityCard() {
         </Text>
         <HeatmapLegend />
       </View>
-      <View className="flex-row gap-3 border-t border-border pt-3">
+      <View className="flex-row flex-wrap gap-3 border-t border-border pt-3">
         <Statistic
           label={t("learn.activity.totalDays")}
           value={Object.keys(practiceDates).length}

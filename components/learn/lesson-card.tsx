@@ -7,10 +7,11 @@ import { KoreanText, Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useContentText } from "@/hooks/useContentText";
 import { useHeroColors } from "@/hooks/useHeroColors";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useLearningContent } from "@/hooks/useLearningContent";
 import type { CourseLesson } from "@/lib/learning/course";
 
-const PICTURE_SIZE_POINTS = 88;
+const PICTURE_SIZE_POINTS = { regular: 88, compact: 68 };
 const PICTURE_WORDS = { reading: "한글", game: "읽기", situation: "안녕" };
 
 interface LessonProps {
@@ -18,12 +19,15 @@ interface LessonProps {
 }
 
 function LessonPicture({ lesson: { id, kind } }: LessonProps) {
-  if (kind === "letter") return <LetterIllustration letterId={id} size={PICTURE_SIZE_POINTS} />;
+  const { isCompact, isSingleColumn } = useLayoutSize();
+  const size = PICTURE_SIZE_POINTS[isCompact ? "compact" : "regular"];
+  if (isSingleColumn) return null;
+  if (kind === "letter") return <LetterIllustration letterId={id} size={size} />;
   return (
     <View
       aria-hidden
       className="items-center justify-center rounded-button bg-card"
-      style={{ width: PICTURE_SIZE_POINTS, height: PICTURE_SIZE_POINTS }}
+      style={{ width: size, height: size }}
     >
       <KoreanText variant="title" allowFontScaling={false} className="text-primary">
         {PICTURE_WORDS[kind]}

@@ -1,4 +1,5 @@
 import Flame from "lucide-react-native/icons/flame";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconBadge } from "@/components/ui/icon-badge";
@@ -10,9 +11,11 @@ import { usePracticeDatesStore } from "@/stores/practice-dates";
 interface StreakSummaryProps {
   /** Replaces the line that says whether today is done. */
   caption?: string;
+  /** Shown below the caption. */
+  children?: ReactNode;
 }
 
-export function StreakSummary({ caption }: StreakSummaryProps) {
+export function StreakSummary({ caption, children }: StreakSummaryProps) {
   const { t } = useTranslation();
   const { currentDayCount } = useStreak();
   const { date } = useLocalDay();
@@ -32,6 +35,7 @@ export function StreakSummary({ caption }: StreakSummaryProps) {
         <Text variant="caption" className="text-muted-foreground">
           {caption ?? t(`learn.streak.captions.${hasStreak ? todayStatus : "none"}`)}
         </Text>
+        {children}
       </View>
     </View>
   );

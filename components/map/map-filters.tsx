@@ -5,6 +5,7 @@ import { CategorySheet } from "@/components/explore/category-sheet";
 import { CATEGORY_ICONS } from "@/components/places/category-icons";
 import { RegionSheet } from "@/components/places/region-sheet";
 import { Chip } from "@/components/ui/chip";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSheet } from "@/hooks/useSheet";
 import type { Category } from "@/lib/places/categories";
 import type { Region } from "@/lib/places/regions";
@@ -26,16 +27,17 @@ export function MapFilters({
   const { t } = useTranslation();
   const regionSheet = useSheet();
   const categorySheet = useSheet();
+  const { isCompact } = useLayoutSize();
   return (
     <MapOverlay className="flex-row flex-wrap gap-x-2">
       <Chip
-        icon={MapPin}
+        icon={isCompact ? undefined : MapPin}
         label={region ? t(`places.regions.${region}`) : t("places.region")}
         trailingIcon={ChevronDown}
         onPress={regionSheet.open}
       />
       <Chip
-        icon={category ? CATEGORY_ICONS[category] : undefined}
+        icon={category && !isCompact ? CATEGORY_ICONS[category] : undefined}
         label={category ? t(`places.categories.${category}`) : t("places.explore.category")}
         isSelected={category !== null}
         trailingIcon={ChevronDown}

@@ -94,7 +94,7 @@ function OfflineState() {
   return (
     <View className="flex-1 items-center justify-center gap-2 bg-muted p-4">
       <IconBadge icon={WifiOff} />
-      <Text variant="caption" className="text-center">
+      <Text variant="caption" maxFontSizeMultiplier={1.5} className="text-center">
         {t("map.stopsOffline")}
       </Text>
       <Button

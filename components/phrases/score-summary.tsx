@@ -9,9 +9,11 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { ScoredRecorder } from "@/hooks/useScoredRecorder";
 import { isOfflineError } from "@/lib/api/errors";
 import type { PronunciationScore } from "@/lib/api/score";
+import { mergeClasses } from "@/lib/class-names";
 import { getMatchGrade } from "@/lib/recording/match-grade";
 import { useProgressStore } from "@/stores/progress";
 
@@ -22,11 +24,12 @@ interface ScoreResultProps extends PronunciationScore {
 function ScoreResult({ phraseId, score, referenceKind }: ScoreResultProps) {
   const { t } = useTranslation();
   const bestScore = useProgressStore(({ progress }) => progress[phraseId]?.bestScore ?? score);
+  const { isSingleColumn } = useLayoutSize();
   useAnnouncement(t("learn.result.score", { score }));
   return (
-    <View className="flex-row items-center gap-4">
+    <View className={mergeClasses("items-center gap-4", isSingleColumn ? "flex-col" : "flex-row")}>
       <ScoreRing score={score} size={84} />
-      <View className="flex-1 gap-0.5">
+      <View className={isSingleColumn ? "gap-0.5 self-stretch" : "flex-1 gap-0.5"}>
         <Text variant="section">{t(`phrases.score.grades.${getMatchGrade(score)}`)}</Text>
         <Text variant="caption" className="text-muted-foreground">
           {t(`phrases.score.references.${referenceKind}`)}

@@ -1,19 +1,17 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { TileGrid } from "@/components/hangul/tile-grid";
 import { TouchableCard } from "@/components/ui/card";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSituationSets } from "@/hooks/usePhraseSets";
 import { countCompleted } from "@/lib/learning/progress";
 import type { PhraseSet } from "@/lib/phrases/phrase-sets";
 import { useProgressStore } from "@/stores/progress";
 import { getSetIcon } from "./set-icons";
-
-// Above this scale, a long word does not fit in half the screen's width.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface SituationTileProps {
   set: PhraseSet;
@@ -48,10 +46,10 @@ function SituationTile({ set: { id, title, phrases } }: SituationTileProps) {
 }
 
 export function SituationGrid() {
-  const { fontScale } = useWindowDimensions();
+  const { isSingleColumn } = useLayoutSize();
   const sets = useSituationSets();
   return (
-    <TileGrid columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}>
+    <TileGrid columnCount={isSingleColumn ? 1 : 2}>
       {sets.map((set) => (
         <SituationTile key={set.id} set={set} />
       ))}

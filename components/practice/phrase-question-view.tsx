@@ -110,7 +110,7 @@ export function PhraseQuestionView({ question, onAnswer }: QuestionProps<PhraseQ
       <Text role="heading" variant="section" className="text-center">
         {t(`practice.instructions.${kind}`)}
       </Text>
-      <Card className="max-h-44 grow flex-row items-center justify-center gap-3 border-soft bg-soft py-2">
+      <Card className="max-h-60 grow flex-row items-center justify-center gap-3 border-soft bg-soft py-2">
         {kind === "listening" ? (
           <ListeningPrompt phrase={phrase} />
         ) : (

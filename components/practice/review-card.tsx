@@ -8,18 +8,22 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useDueItems } from "@/hooks/useDueItems";
 import { useHeroColors } from "@/hooks/useHeroColors";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 
 export function ReviewCard() {
   const { t } = useTranslation();
   const router = useRouter();
   const { backgroundColor, color, colorToken } = useHeroColors();
   const dueCount = useDueItems().length;
+  const { isSingleColumn } = useLayoutSize();
   return (
     <Touchable onPress={() => router.push("/practice/review")}>
       <View className="flex-row items-center gap-3.5 rounded-hero p-4" style={{ backgroundColor }}>
-        <View className="h-16 w-16 items-center justify-center rounded-button bg-card">
-          <Icon icon={CalendarCheck} color="primary" size={32} />
-        </View>
+        {!isSingleColumn && (
+          <View className="h-16 w-16 items-center justify-center rounded-button bg-card">
+            <Icon icon={CalendarCheck} color="primary" size={32} />
+          </View>
+        )}
         <View className="flex-1 gap-0.5">
           <Text variant="section" style={{ color }}>
             {t("learn.review.title")}

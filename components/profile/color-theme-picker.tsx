@@ -1,9 +1,11 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TileGrid } from "@/components/hangul/tile-grid";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useResolvedColorScheme } from "@/hooks/useThemeColors";
 import { COLOR_THEMES, PALETTES } from "@/lib/color-theme/tokens";
 import { updatePreferences, usePreferencesStore } from "@/stores/preferences";
@@ -11,9 +13,14 @@ import { updatePreferences, usePreferencesStore } from "@/stores/preferences";
 export function ColorThemePicker() {
   const { t } = useTranslation();
   const scheme = useResolvedColorScheme();
+  const { isSingleColumn } = useLayoutSize();
   const selectedTheme = usePreferencesStore((state) => state.colorTheme);
   return (
-    <View role="radiogroup" aria-label={t("profile.colorTheme")} className="-mx-2 flex-row">
+    <TileGrid
+      role="radiogroup"
+      aria-label={t("profile.colorTheme")}
+      columnCount={isSingleColumn ? 2 : COLOR_THEMES.length}
+    >
       {COLOR_THEMES.map((colorTheme) => {
         const isSelected = colorTheme === selectedTheme;
         const { primary, soft } = PALETTES[colorTheme][scheme];
@@ -23,7 +30,7 @@ export function ColorThemePicker() {
             role="radio"
             aria-checked={isSelected}
             haptic="selection"
-            layoutClassName="flex-1"
+            layoutClassName="-mx-1"
             className="items-center gap-1.5"
             onPress={() => updatePreferences({ colorTheme })}
           >
@@ -39,6 +46,6 @@ export function ColorThemePicker() {
           </Touchable>
         );
       })}
-    </View>
+    </TileGrid>
   );
 }

@@ -53,6 +53,7 @@ function ChoiceButton({ choice, status, layout, isSelected, onPress }: ChoiceBut
           variant="label"
           language={isKorean ? "ko" : undefined}
           size={isKorean ? KOREAN_FONT_SIZES[layout] : latinFontSize}
+          maxFontSizeMultiplier={isGrid && isKorean ? 1.2 : 2}
         >
           {label}
         </Text>

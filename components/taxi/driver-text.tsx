@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { FittedKoreanText } from "@/components/ui/fitted-korean-text";
 import { FULL_SCREEN_INSET } from "@/components/ui/full-screen-card";
@@ -7,6 +7,9 @@ import { KoreanText, Text } from "@/components/ui/text";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { DRIVER_TEXT, getDestinationName, type TaxiDestination } from "@/lib/taxi/taxi-card";
+
+// Sizes shrink in a shorter window, so that the driver sees the address without scrolling.
+const FULL_SIZE_HEIGHT_POINTS = 780;
 
 const LAYOUTS = {
   card: { horizontalInset: 76, requestSize: 26, nameSize: 72, detailSize: 34, lineCount: 2 },
@@ -47,6 +50,7 @@ export function DriverText({ destination, layout }: DriverTextProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { horizontalInset, requestSize, nameSize, detailSize, lineCount } = LAYOUTS[layout];
+  const scale = Math.min(1, useWindowDimensions().height / FULL_SIZE_HEIGHT_POINTS);
   const textProps = { horizontalInset, lineCount, className: "text-taxi-foreground" };
   const isTranslated = language !== "ko";
   const passengerName = getDestinationName(destination, language);
@@ -56,7 +60,7 @@ export function DriverText({ destination, layout }: DriverTextProps) {
   ].filter(({ text }) => text !== "");
 
   return (
-    <View className="gap-5">
+    <View className={scale < 1 ? "gap-3" : "gap-5"}>
       <View>
         <FittedKoreanText
           text={DRIVER_TEXT.request}
@@ -72,7 +76,7 @@ export function DriverText({ destination, layout }: DriverTextProps) {
       </View>
       {destination.nameKo !== "" && (
         <View>
-          <FittedKoreanText text={destination.nameKo} maxSize={nameSize} {...textProps} />
+          <FittedKoreanText text={destination.nameKo} maxSize={nameSize * scale} {...textProps} />
           {passengerName !== destination.nameKo && (
             <Text className="text-taxi-foreground">{passengerName}</Text>
           )}
@@ -89,7 +93,7 @@ export function DriverText({ destination, layout }: DriverTextProps) {
           </Text>
           <FittedKoreanText
             text={text}
-            maxSize={detailSize}
+            maxSize={detailSize * scale}
             {...textProps}
             lineCount={lineCount + 1}
           />

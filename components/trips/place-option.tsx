@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { mergeClasses } from "@/lib/class-names";
 import type { CoveredPlace } from "@/lib/places/covers";
 import type { PlaceSummary } from "@/lib/places/types";
@@ -22,13 +23,16 @@ interface PlaceOptionProps extends CoveredPlace<OptionPlace>, TouchableProps {
 }
 
 export function PlaceOption({ place, art, icon, children, ...props }: PlaceOptionProps) {
+  const { isCompact, isSingleColumn } = useLayoutSize();
   const isChecked = props["aria-checked"] === true;
   return (
     <Touchable haptic="selection" className="flex-row items-center gap-3" {...props}>
-      <PlaceImage art={art} photoUrl={place.coverPhotoUrl} className="h-16 w-16" />
+      {!isSingleColumn && (
+        <PlaceImage art={art} photoUrl={place.coverPhotoUrl} className="h-16 w-16" />
+      )}
       <View className="flex-1">
         <Text variant="label">{place.name}</Text>
-        <PlaceSubtitle place={place} hasCategory numberOfLines={2} />
+        <PlaceSubtitle place={place} hasCategory={!isCompact} numberOfLines={2} />
         {children}
       </View>
       <View

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText, Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useTextContext } from "@/hooks/useTextContext";
 import { mergeClasses } from "@/lib/class-names";
 import type { CoverArt } from "@/lib/covers/cover-art";
@@ -54,12 +55,11 @@ export function StopFacts({ timedStop }: StopFactsProps) {
 
 interface StopCardProps extends StopFactsProps {
   art: CoverArt;
-  /** Shrinks the picture in favor of the text. */
-  isCompact: boolean;
   onPress: () => void;
 }
 
-export function StopCard({ timedStop, art, isCompact, onPress }: StopCardProps) {
+export function StopCard({ timedStop, art, onPress }: StopCardProps) {
+  const { isCompact, isSingleColumn } = useLayoutSize();
   const context = useTextContext();
   const { place, conflict, arrivalMinutes } = timedStop;
   const labelParts = [
@@ -80,11 +80,13 @@ export function StopCard({ timedStop, art, isCompact, onPress }: StopCardProps) 
         className="-mr-2 flex-row items-center gap-2.5 py-2.5 pl-2.5"
         onPress={onPress}
       >
-        <PlaceImage
-          art={art}
-          photoUrl={place.coverPhotoUrl}
-          className={isCompact ? "h-10 w-10 rounded-lg" : "h-14 w-14 rounded-xl"}
-        />
+        {!isSingleColumn && (
+          <PlaceImage
+            art={art}
+            photoUrl={place.coverPhotoUrl}
+            className={isCompact ? "h-10 w-10 rounded-lg" : "h-14 w-14 rounded-xl"}
+          />
+        )}
         <View className="flex-1">
           <Text variant="label">{place.name}</Text>
           <StopFacts timedStop={timedStop} />

@@ -1,5 +1,5 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useTextContext } from "@/hooks/useTextContext";
@@ -10,8 +10,6 @@ import { StopCard } from "./stop-card";
 import { TravelRow } from "./travel-row";
 
 const MIN_SHOWN_WAIT_MINUTES = 20;
-// The window width, in points at the default text size, below which a card is compact.
-const COMPACT_WINDOW_WIDTH = 360;
 
 interface StopRowProps {
   timedStop: TimedStop;
@@ -24,7 +22,6 @@ interface StopRowProps {
 
 export function StopRow({ timedStop, nextStop, art, isDragging, onPress }: StopRowProps) {
   const { t, formatDuration } = useTextContext();
-  const { width, fontScale } = useWindowDimensions();
   const scheduleStyle = { opacity: isDragging ? 0 : 1 };
   return (
     <View>
@@ -39,12 +36,7 @@ export function StopRow({ timedStop, nextStop, art, isDragging, onPress }: StopR
         >
           {formatClockTime(timedStop.arrivalMinutes)}
         </Text>
-        <StopCard
-          timedStop={timedStop}
-          art={art}
-          isCompact={width / fontScale < COMPACT_WINDOW_WIDTH}
-          onPress={onPress}
-        />
+        <StopCard timedStop={timedStop} art={art} onPress={onPress} />
       </View>
       <View className="ml-[62px] min-h-11 flex-row gap-2.5" style={scheduleStyle}>
         {timedStop.routeToNext && nextStop && (
