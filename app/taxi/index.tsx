@@ -52,13 +52,13 @@ export default function TaxiCardsScreen() {
         <Button
           variant="soft"
           label={t("taxi.findPlace")}
-          layoutClassName="flex-[2]"
+          layoutClassName="shrink grow"
           onPress={() => router.dismissTo("/explore")}
         />
         <Button
           icon={ClipboardPaste}
           label={t("taxi.addAddress")}
-          layoutClassName="flex-[3]"
+          layoutClassName="shrink grow"
           onPress={formSheet.open}
         />
       </BottomBar>

@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { getDestination, type Ride } from "@/lib/alarm/ride";
 import type { RideStatus } from "@/lib/alarm/ride-status";
 import { getInstruction } from "@/lib/alarm/wording";
@@ -22,6 +23,7 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
   const { t } = useTranslation();
   const duration = useFormatters().formatDuration(status.remainingMinutes);
   const width = useWindowDimensions().width - HORIZONTAL_INSET;
+  const { isCompact } = useLayoutSize();
   const hasArrived = status.phase === "arrived";
   const headline = hasArrived
     ? t("alarm.ride.arrived")
@@ -43,14 +45,16 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
       <Text
         role="heading"
         weight="bold"
-        size={fitFontSize(headline, { width, maxSize: 56, minSize: 28, lineCount: 1 })}
+        size={fitFontSize(headline, { width, maxSize: 56, minSize: 36, lineCount: 1 })}
         maxFontSizeMultiplier={1}
         className="text-center"
       >
         {headline}
       </Text>
       {!hasArrived && (
-        <Text className="text-center text-muted-foreground">{details.join(" · ")}</Text>
+        <Text className="text-center text-muted-foreground">
+          {details.join(isCompact ? "\n" : " · ")}
+        </Text>
       )}
       {instruction ? (
         <View className="mt-3 flex-row items-center justify-center gap-3 self-stretch rounded-card border-2 border-warning bg-warning-soft p-4">

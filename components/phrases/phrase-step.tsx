@@ -6,6 +6,7 @@ import { SessionFrame } from "@/components/quiz/session-frame";
 import { Button } from "@/components/ui/button";
 import { Chip, ToggleChip } from "@/components/ui/chip";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { usePhrasePlayer } from "@/hooks/usePhrasePlayer";
 import { useScoredRecorder } from "@/hooks/useScoredRecorder";
 import { useSheet } from "@/hooks/useSheet";
@@ -50,6 +51,7 @@ export function PhraseStep({
 }: PhraseStepProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { isCompact } = useLayoutSize();
   const fullScreenCard = useSheet();
   const player = usePhrasePlayer([phrase], {
     rate: isSlow ? SLOW_RATE : 1,
@@ -91,13 +93,13 @@ export function PhraseStep({
           onPress={() => onChangeSettings({ isSlow: !isSlow, isLooping })}
         />
         <ToggleChip
-          icon={Repeat}
+          icon={isCompact ? undefined : Repeat}
           label={t("phrases.loop")}
           isSelected={isLooping}
           onPress={() => onChangeSettings({ isSlow, isLooping: !isLooping })}
         />
         <Chip
-          icon={Maximize}
+          icon={isCompact ? undefined : Maximize}
           label={t("phrases.show")}
           disabled={!canPlay}
           onPress={fullScreenCard.open}

@@ -73,7 +73,12 @@ export function ResultScreen({
       <ScreenScroll>
         <View className="items-center gap-1 py-3">
           <ScoreRing score={score} size={136} />
-          <Text role="heading" variant="title" className="mt-3 text-center">
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.5}
+            className="mt-3 text-center"
+          >
             {t(`learn.result.grades.${grade}`)}
           </Text>
           <Text className="text-center text-muted-foreground">{summary}</Text>

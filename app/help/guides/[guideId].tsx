@@ -22,16 +22,18 @@ export default function GuideScreen() {
       <ScreenScroll className="gap-3 pt-0">
         <PlaceImage art={getCollectionCover(guide)} className="h-[168px] rounded-hero" />
         {guide.stepIds.map((stepId, index) => (
-          <Card key={stepId} accessible className="flex-row items-start gap-3">
-            <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-soft">
-              <Text variant="label" className="text-primary">
-                {index + 1}
+          <Card key={stepId} accessible className="gap-2">
+            <View className="flex-row items-center gap-3">
+              <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-soft">
+                <Text variant="label" className="text-primary">
+                  {index + 1}
+                </Text>
+              </View>
+              <Text variant="header" className="flex-1">
+                {getText(stepId, "title")}
               </Text>
             </View>
-            <View className="flex-1 gap-1 pt-1">
-              <Text variant="header">{getText(stepId, "title")}</Text>
-              <Text className="text-muted-foreground">{getText(stepId, "body")}</Text>
-            </View>
+            <Text className="text-muted-foreground">{getText(stepId, "body")}</Text>
           </Card>
         ))}
       </ScreenScroll>
