@@ -10,6 +10,7 @@ interface StatePictureProps {
   name: StatePictureName;
   color: string;
   softColor: string;
+  scale?: number;
 }
 
 const WIDTH_POINTS = 168;
@@ -20,10 +21,11 @@ export const StatePicture = memo(function StatePicture({
   name,
   color,
   softColor,
+  scale = 1,
 }: StatePictureProps): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={WIDTH_POINTS} height={HEIGHT_POINTS} viewBox={VIEW_BOX}>
+      <Svg width={WIDTH_POINTS * scale} height={HEIGHT_POINTS * scale} viewBox={VIEW_BOX}>
         {renderLayers(drawStatePicture(name), { primary: color, soft: softColor })}
       </Svg>
     </View>

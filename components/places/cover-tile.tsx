@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -6,6 +6,8 @@ import type { CoverArt } from "@/lib/covers/cover-art";
 import type { Language } from "@/lib/i18n/languages";
 import { PlaceImage } from "./place-image";
 
+const TILE_WIDTH = 148;
+const MAX_TILE_SCALE = 1.8;
 const SKELETON_TILE_KEYS = [1, 2, 3];
 
 interface CoverTileProps {
@@ -26,16 +28,19 @@ export function CoverTile({
   captionLanguage,
   onPress,
 }: CoverTileProps) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable layoutClassName="w-[148px]" onPress={onPress}>
-      <PlaceImage art={art} photoUrl={photoUrl} className="mb-1.5 h-[104px]" />
-      <Text variant="label" size={14}>
-        {title}
-      </Text>
-      <Text variant="caption" language={captionLanguage} className="text-muted-foreground">
-        {caption}
-      </Text>
-    </Touchable>
+    <View style={{ width: TILE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_TILE_SCALE) }}>
+      <Touchable onPress={onPress}>
+        <PlaceImage art={art} photoUrl={photoUrl} className="mb-1.5 h-[104px]" />
+        <Text variant="label" size={14}>
+          {title}
+        </Text>
+        <Text variant="caption" language={captionLanguage} className="text-muted-foreground">
+          {caption}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 

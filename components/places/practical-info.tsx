@@ -11,6 +11,8 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useKoreaTime } from "@/hooks/useKoreaTime";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { mergeClasses } from "@/lib/class-names";
 import { describeClosedDays } from "@/lib/places/closures";
 import {
   describeBooking,
@@ -29,6 +31,7 @@ export function PracticalInfo({ place }: PracticalInfoProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { date } = useKoreaTime();
+  const { isSingleColumn } = useLayoutSize();
   const today = place.week.find((day) => day.date === date);
   const hoursLabel =
     place.certainty.hours === "typical"
@@ -53,7 +56,14 @@ export function PracticalInfo({ place }: PracticalInfoProps) {
   return (
     <Card className="flex-row flex-wrap px-1.5 py-2">
       {facts.map(({ icon, label, value }) => (
-        <View key={label} accessible className="w-1/2 flex-row gap-2.5 py-2 pl-2">
+        <View
+          key={label}
+          accessible
+          className={mergeClasses(
+            "flex-row gap-2.5 py-2 pl-2",
+            isSingleColumn ? "w-full" : "w-1/2",
+          )}
+        >
           <View className="pt-2">
             <Icon icon={icon} color="primary" />
           </View>

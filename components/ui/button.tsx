@@ -65,6 +65,7 @@ export function Button({
       <Text
         variant="label"
         size={size === "small" ? 13 : 15}
+        maxFontSizeMultiplier={isCompact ? 1.3 : 2}
         className="shrink text-center"
         style={{ color }}
       >

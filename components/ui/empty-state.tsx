@@ -1,9 +1,12 @@
 import type { ComponentProps, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StatePicture } from "@/components/covers/state-picture";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { Button, type ButtonProps } from "./button";
 import { Text } from "./text";
+
+// Below this height, a full-size picture pushes the action off the screen.
+const SHORT_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   picture: ComponentProps<typeof StatePicture>["name"];
@@ -15,9 +18,15 @@ interface EmptyStateProps {
 
 export function EmptyState({ picture, title, message, action, children }: EmptyStateProps) {
   const colors = useThemeColors();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-6">
-      <StatePicture name={picture} color={colors.primary} softColor={colors.soft} />
+      <StatePicture
+        name={picture}
+        color={colors.primary}
+        softColor={colors.soft}
+        scale={isShortWindow ? 0.6 : 1}
+      />
       <Text role="heading" variant="section" className="mt-2 text-center">
         {title}
       </Text>

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { Language } from "@/lib/i18n/languages";
 import { Card } from "./card";
 import { Icon } from "./icon";
@@ -26,9 +27,10 @@ export function ListRow({
   trailing,
   ...props
 }: ListRowProps) {
+  const { isSingleColumn } = useLayoutSize();
   return (
     <Touchable className="min-h-14 flex-row items-center gap-3 px-4 py-3" {...props}>
-      {icon && <IconBadge icon={icon} />}
+      {icon && !isSingleColumn && <IconBadge icon={icon} />}
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         {subtitle ? (

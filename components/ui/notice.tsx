@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-const getNoticeClasses = cva("gap-2 rounded-button px-3.5 py-3", {
+const getNoticeClasses = cva("gap-2.5 rounded-button px-3.5 py-3", {
   variants: {
     tone: {
       neutral: "bg-muted",

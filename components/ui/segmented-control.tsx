@@ -43,11 +43,16 @@ export function SegmentedControl<Value extends string | number>({
             {option.icon && (
               <Icon icon={option.icon} color={isSelected ? "primaryForeground" : "primary"} />
             )}
-            <Text variant="caption" weight="semibold" className={textClasses}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              maxFontSizeMultiplier={1.3}
+              className={textClasses}
+            >
               {option.label}
             </Text>
             {option.caption ? (
-              <Text size={12} className={textClasses}>
+              <Text size={12} maxFontSizeMultiplier={1.3} className={textClasses}>
                 {option.caption}
               </Text>
             ) : null}
