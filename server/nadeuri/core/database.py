@@ -1,6 +1,4 @@
-import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -9,6 +7,7 @@ from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
 
 from nadeuri.core.errors import ServiceUnavailableError
+from nadeuri.core.limiter import acquire_within
 
 CONNECT_TIMEOUT_SECONDS = 3
 QUEUE_TIMEOUT_SECONDS = 20
@@ -35,29 +34,17 @@ def create_database_engine(database_url: str | URL, pool_size: int = 2) -> Engin
 
 async def get_session(request: Request) -> AsyncIterator[Session]:
     """Yield the request's session. A service that writes commits it; the rest is rolled back."""
-    async with _acquire_connection_slot(request.app.state.session_semaphore):
+    error = ServiceUnavailableError(
+        f"No database connection was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
+    )
+    # Requests queue on the event loop. If they queued on the pool instead, they would occupy every
+    # worker thread while the requests that hold a connection wait for a thread to finish on.
+    async with acquire_within(request.app.state.session_semaphore, QUEUE_TIMEOUT_SECONDS, error):
         session = Session(request.app.state.engine, expire_on_commit=False)
         try:
             yield session
         finally:
             await run_in_threadpool(session.close)
-
-
-@asynccontextmanager
-async def _acquire_connection_slot(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
-    # Requests queue on the event loop. If they queued on the pool instead, they would occupy every
-    # worker thread while the requests that hold a connection wait for a thread to finish on.
-    try:
-        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
-            await semaphore.acquire()
-    except TimeoutError:
-        raise ServiceUnavailableError(
-            f"No database connection was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
-        ) from None
-    try:
-        yield
-    finally:
-        semaphore.release()
 
 
 SessionDep = Annotated[Session, Depends(get_session, scope="function")]

@@ -4,9 +4,25 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from nadeuri.core.errors import RateLimitedError
+from nadeuri.core.errors import ApiError, RateLimitedError
 
+MAX_WAIT_SECONDS = 10
 RETRY_AFTER_SECONDS = 2
+
+
+@asynccontextmanager
+async def acquire_within(
+    semaphore: asyncio.Semaphore, timeout_seconds: float, timeout_error: ApiError
+) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            await semaphore.acquire()
+    except TimeoutError:
+        raise timeout_error from None
+    try:
+        yield
+    finally:
+        semaphore.release()
 
 
 class SerialLimiter:
@@ -17,15 +33,17 @@ class SerialLimiter:
     ) -> None:
         self._error_class = error_class
         self._max_pending_count = max_pending_count
-        self._lock = asyncio.Lock()
+        self._running = asyncio.Semaphore(1)
         self._pending = asyncio.Semaphore(max_pending_count)
 
     @asynccontextmanager
     async def acquire_slot(self) -> AsyncIterator[None]:
+        error = self._error_class(
+            f"The queue exceeds max_pending_count={self._max_pending_count} "
+            f"or MAX_WAIT_SECONDS={MAX_WAIT_SECONDS}",
+            headers={"Retry-After": str(RETRY_AFTER_SECONDS)},
+        )
         if self._pending.locked():
-            raise self._error_class(
-                f"max_pending_count={self._max_pending_count} requests are already waiting",
-                headers={"Retry-After": str(RETRY_AFTER_SECONDS)},
-            )
-        async with self._pending, self._lock:
+            raise error
+        async with self._pending, acquire_within(self._running, MAX_WAIT_SECONDS, error):
             yield

@@ -10,8 +10,8 @@ from shapely.geometry.base import BaseGeometry
 from nadeuri.core.geometry import compute_distance_meters
 from nadeuri.geo.centers import CenterIndex
 from nadeuri.geo.labels import PointType
+from nadeuri.geo.land import LandEstimate
 from nadeuri.geo.spatial import convert_to_degrees
-from nadeuri.geo.territory import LandEstimate, is_abroad
 
 # Beaches and piers lie outside the official polygons.
 BOUNDARY_TOLERANCE_METERS = 250
@@ -33,8 +33,14 @@ class Area(NamedTuple):
 
 
 class AreaIndex:
-    def __init__(self, centers: CenterIndex, boundaries: Mapping[str, BaseGeometry]) -> None:
+    def __init__(
+        self,
+        centers: CenterIndex,
+        foreign_territory_wkb: bytes | None,
+        boundaries: Mapping[str, BaseGeometry],
+    ) -> None:
         self._centers = centers
+        self._foreign_territory = shapely.from_wkb(foreign_territory_wkb)
         self._land = LandEstimate(centers)
         self._boundary_addresses = list(boundaries)
         self._boundaries = shapely.STRtree(list(boundaries.values()))
@@ -43,7 +49,7 @@ class AreaIndex:
     def find_area(self, lat: float, lng: float) -> Area | Offshore:
         if area := self._find_by_boundary(shapely.Point(lng, lat)):
             return area
-        if is_abroad(lat, lng):
+        if shapely.intersects_xy(self._foreign_territory, lng, lat):
             return PointType.ABROAD
         is_on_land = not self._is_nationwide and self._land.contains_point(lat, lng)
         if is_on_land and (match := self._centers.find_nearest(lat, lng)):

@@ -5,8 +5,9 @@ from nadeuri.content.rows import TableChanges, sync_rows
 from nadeuri.content.source import ContentSource, cache_by_source
 from nadeuri.content.text_files import check_english_texts, load_domain_texts
 from nadeuri.core.enums import Language
+from nadeuri.geo.foreign_territory import build_foreign_territory_wkb
 from nadeuri.geo.labels import LABEL_IDS, NAME_PLACEHOLDER, TEXT_FIELD, NamePattern
-from nadeuri.geo.models import ProvinceRow
+from nadeuri.geo.models import ForeignTerritoryRow, ProvinceRow
 from nadeuri.geo.records import ProvinceRecord
 
 DOMAINS = (Domain.GEO,)
@@ -42,7 +43,11 @@ def import_content(session: Session, source: ContentSource) -> list[TableChanges
         ProvinceRow(id=province.id, record=province.model_dump(mode="json"))
         for province in provinces_by_file.values()
     ]
-    return [sync_rows(session, ProvinceRow, province_rows)]
+    territory_row = ForeignTerritoryRow(geometry_wkb=build_foreign_territory_wkb())
+    return [
+        sync_rows(session, ProvinceRow, province_rows),
+        sync_rows(session, ForeignTerritoryRow, [territory_row] if province_rows else []),
+    ]
 
 
 def _check_center_districts(source: ContentSource, file: str, province: ProvinceRecord) -> None:

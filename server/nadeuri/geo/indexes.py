@@ -12,7 +12,7 @@ from nadeuri.geo.areas import AreaIndex
 from nadeuri.geo.centers import CenterIndex
 from nadeuri.geo.labels import Labels
 from nadeuri.geo.landmarks import LandmarkIndex
-from nadeuri.geo.models import BoundaryRow, ProvinceRow, SpotRow
+from nadeuri.geo.models import BoundaryRow, ForeignTerritoryRow, ProvinceRow, SpotRow
 from nadeuri.geo.records import ProvinceRecord
 from nadeuri.geo.spots import Spot, SpotIndex
 from nadeuri.places.catalog import get_place_catalog
@@ -35,7 +35,8 @@ def get_area_index(session: Session) -> AreaIndex:
         row.address_ko: shapely.from_wkb(row.geometry_wkb)
         for row in session.exec(select(BoundaryRow).order_by(col(BoundaryRow.address_ko)))
     }
-    return AreaIndex(CenterIndex(_get_provinces(session)), boundaries)
+    territory_wkb = session.exec(select(ForeignTerritoryRow.geometry_wkb)).first()
+    return AreaIndex(CenterIndex(_get_provinces(session)), territory_wkb, boundaries)
 
 
 @cache_by_content_version

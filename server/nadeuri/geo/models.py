@@ -13,6 +13,15 @@ class ProvinceRow(SQLModel, table=True):
     record: dict[str, Any] = Field(sa_type=JSONB)
 
 
+class ForeignTerritoryRow(SQLModel, table=True):
+    """The single row holds the area in which a point is abroad."""
+
+    __tablename__ = "geo_foreign_territory"
+
+    id: int = Field(default=1, primary_key=True)
+    geometry_wkb: bytes
+
+
 class BoundaryRow(SQLModel, table=True):
     """A neighborhood's polygon. Only `nadeuri geo import` writes this table."""
 

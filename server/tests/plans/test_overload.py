@@ -1,3 +1,8 @@
+import asyncio
+
+import pytest
+
+from nadeuri.core.errors import RateLimitedError
 from nadeuri.core.limiter import SerialLimiter
 from tests.plans.plan_requests import build_request
 
@@ -8,6 +13,18 @@ def test_plan_beyond_the_queue_limit_is_a_429(client, app):
     response = client.post("/plans", json=build_request())
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+
+def test_request_that_waits_too_long_is_refused(monkeypatch):
+    monkeypatch.setattr("nadeuri.core.limiter.MAX_WAIT_SECONDS", 0)
+    limiter = SerialLimiter(max_pending_count=2)
+
+    async def acquire_two_slots():
+        async with limiter.acquire_slot(), limiter.acquire_slot():
+            pass
+
+    with pytest.raises(RateLimitedError):
+        asyncio.run(acquire_two_slots())
 
 
 def test_concurrent_plans_all_succeed(shipped_client, map_concurrently):

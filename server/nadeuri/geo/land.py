@@ -1,11 +1,9 @@
-"""Tells South Korea's land from the sea and from other countries."""
+"""Tells South Korea's land from the sea, without a coastline."""
 
 from math import cos, radians
 
 import shapely
-from tzfpy import get_tzs
 
-from nadeuri.core.clock import KOREA_TIME_ZONE
 from nadeuri.core.geometry import METERS_PER_DEGREE
 from nadeuri.geo.centers import CenterIndex
 
@@ -13,13 +11,6 @@ from nadeuri.geo.centers import CenterIndex
 LAND_RADIUS_RATIO = 1.4
 # Shortens longitudes so that a circle in degrees is round at the country's mean latitude.
 LONGITUDE_SCALE = cos(radians(36))
-HIGH_SEAS_ZONE_PREFIX = "Etc/"
-
-
-def is_abroad(lat: float, lng: float) -> bool:
-    """Return whether the point is on the land or in the territorial waters of another country."""
-    zones = [zone for zone in get_tzs(lng, lat) if not zone.startswith(HIGH_SEAS_ZONE_PREFIX)]
-    return bool(zones) and KOREA_TIME_ZONE.key not in zones
 
 
 class LandEstimate:
