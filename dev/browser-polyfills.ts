@@ -1,7 +1,10 @@
 import { TextInput } from "react-native";
+import { installDateFormatPolyfill } from "./date-format-polyfill";
 import { IS_BROWSER } from "./environment";
 
 // A sheet's text input calls this on blur, and react-native-web has it only under its former name.
 if (IS_BROWSER) {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }
+
+if (IS_BROWSER) installDateFormatPolyfill();
