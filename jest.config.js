@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ESM_PACKAGES = [
   "react-native",
   "@react-native",
@@ -37,6 +39,7 @@ function createProject({ displayName, platform, directories, setupFiles }) {
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: "1500MB",
   projects: [
     createProject({

@@ -1,4 +1,5 @@
 import { execSync } from "node:child_process";
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { API_PORT, API_URL, APP_PORT, APP_URL } from "./e2e/support/addresses";
 
@@ -28,6 +29,7 @@ export default defineConfig({
   outputDir: `${__dirname}/test-results`,
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
   reporter: "list",
   webServer: [
