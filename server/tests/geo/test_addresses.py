@@ -38,7 +38,7 @@ def compose_address(shipped_session):
         ("es", "161 Sajik-ro, distrito de Jongno, Seúl"),
         ("ru", "Сеул, район Чонногу, Sajik-ro 161"),
         ("ne", "161 Sajik-ro, जोङ्नो जिल्ला, सोल"),
-        ("mn", "Сөүл, Жонно дүүрэг, Sajik-ro 161"),
+        ("mn", "Сөүл, Чонно дүүрэг, Sajik-ro 161"),
     ],
 )
 def test_road_address_is_composed_in_each_language(compose_address, language, expected):
