@@ -16,7 +16,7 @@ export function Chip({ label, isSelected = false, icon, trailingIcon, ...props }
   return (
     <Touchable
       haptic="selection"
-      layoutClassName="py-1"
+      layoutClassName="max-w-[288px] py-1"
       className={mergeClasses(
         "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
         isSelected ? "border-primary bg-primary" : "border-border bg-card",

@@ -79,6 +79,7 @@ test("trip options", async ({ app, page, context }) => {
   await selectTripOption(app, app.t("trips.dates.title"));
   await app.waitForControl(page.getByRole("checkbox"));
   await selectCalendarDays(page, 17, 22);
+  await page.getByRole("heading", { name: app.t("trips.dates.title") }).scrollIntoViewIfNeeded();
   await app.capture("itinerary-dates");
   await closeSheet(app, page);
   await app.tap(app.t("trips.startTime.action", { time: plan.days[0].startTime }));
