@@ -1,6 +1,7 @@
 import { TextInput } from "react-native";
 import { installDateFormatPolyfill } from "./date-format-polyfill";
 import { IS_BROWSER } from "./environment";
+import { installFontScalePolyfill } from "./font-scale-polyfill";
 
 // A sheet's text input calls this on blur, and react-native-web has it only under its former name.
 if (IS_BROWSER) {
@@ -8,3 +9,5 @@ if (IS_BROWSER) {
 }
 
 if (IS_BROWSER) installDateFormatPolyfill();
+
+if (globalThis.nadeuriFontScale) installFontScalePolyfill(globalThis.nadeuriFontScale);

@@ -107,9 +107,13 @@ export async function createAppDriver(page: Page, language = "en") {
 
 export type AppDriver = Awaited<ReturnType<typeof createAppDriver>>;
 
-export const test = base.extend<{ language: string; app: AppDriver }>({
+export const test = base.extend<{ language: string; fontScale?: number; app: AppDriver }>({
   language: ["en", { option: true }],
-  app: async ({ page, language }, use) => {
+  fontScale: [undefined, { option: true }],
+  app: async ({ page, language, fontScale }, use) => {
+    await page.addInitScript((scale) => {
+      globalThis.nadeuriFontScale = scale;
+    }, fontScale);
     const uncaughtErrors: string[] = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error.message));
     await use(await createAppDriver(page, language));
