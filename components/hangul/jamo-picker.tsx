@@ -2,10 +2,10 @@ import Ban from "lucide-react-native/icons/ban";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText } from "@/components/ui/text";
+import { TileGrid } from "@/components/ui/tile-grid";
 import { Touchable } from "@/components/ui/touchable";
 import { mergeClasses } from "@/lib/class-names";
 import type { SyllablePosition } from "@/lib/hangul/syllables";
-import { TileGrid } from "./tile-grid";
 
 interface JamoPickerProps {
   position: SyllablePosition;

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText, Text } from "@/components/ui/text";
+import { TileGrid } from "@/components/ui/tile-grid";
 import { Touchable } from "@/components/ui/touchable";
 import { mergeClasses } from "@/lib/class-names";
 import type { Letter } from "@/lib/learning/content";
 import { useProgressStore } from "@/stores/progress";
-import { TileGrid } from "./tile-grid";
 
 const FIVE_COLUMN_MIN_WIDTH_POINTS = 360;
 

@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TileGrid } from "@/components/hangul/tile-grid";
 import { TouchableCard } from "@/components/ui/card";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { TileGrid } from "@/components/ui/tile-grid";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSituationSets } from "@/hooks/usePhraseSets";
 import { countCompleted } from "@/lib/learning/progress";

@@ -1,9 +1,9 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TileGrid } from "@/components/hangul/tile-grid";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { TileGrid } from "@/components/ui/tile-grid";
 import { Touchable } from "@/components/ui/touchable";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useResolvedColorScheme } from "@/hooks/useThemeColors";
