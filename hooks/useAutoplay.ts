@@ -4,8 +4,8 @@ import { useSpokenAudio } from "./useSpokenAudio";
 
 /** Plays `item` when the component mounts. */
 export function useAutoplay(item: SpokenItem): void {
-  const { play } = useSpokenAudio();
+  const { playItem } = useSpokenAudio();
   useEffect(() => {
-    play(item);
-  }, [item, play]);
+    playItem(item);
+  }, [item, playItem]);
 }

@@ -10,8 +10,8 @@ interface KoreanSpeech {
   /** False on a device without a Korean voice. */
   isAvailable: boolean;
   isSpeaking: boolean;
-  speak(text: string): Promise<PlaybackResult | "unavailable">;
-  stop(): void;
+  speakText(text: string): Promise<PlaybackResult | "unavailable">;
+  stopPlayback(): void;
 }
 
 /** Speaks Korean text that has no clip, such as an address, in the device's voice. */
@@ -23,7 +23,7 @@ export function useKoreanSpeech(): KoreanSpeech {
   const soundId = useId();
   const isSpeaking = usePlaybackStore(({ sound }) => sound?.id === soundId);
 
-  const speak = useCallback<KoreanSpeech["speak"]>(
+  const speakText = useCallback<KoreanSpeech["speakText"]>(
     async (text) => {
       // A tap can precede the end of the voice lookup.
       const voiceId = await queryClient.ensureQueryData(getDeviceVoiceOptions(speech));
@@ -35,5 +35,5 @@ export function useKoreanSpeech(): KoreanSpeech {
     [queryClient, soundId, speech, startSound],
   );
 
-  return { isAvailable, isSpeaking, speak, stop: stopPlayback };
+  return { isAvailable, isSpeaking, speakText, stopPlayback };
 }

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import type { SpokenItem } from "@/lib/learning/content";
+import { useScreenExit } from "./useScreenExit";
 import { useSpokenAudio } from "./useSpokenAudio";
 
 interface PlayerOptions {
@@ -24,28 +25,35 @@ export interface PhrasePlayer extends PlayerState {
   seekTo: (index: number) => void;
 }
 
-/** Plays `phrases` in order, with a gap after each. Pauses when the screen is left. */
+function pauseGap(state: PlayerState): PlayerState {
+  return state.phase === "gap" ? { ...state, phase: "paused" } : state;
+}
+
+/** Plays `phrases` in order, with a gap after each. Pauses when the screen or the app is left. */
 export function usePhrasePlayer(
   phrases: SpokenItem[],
   { rate, isLooping, gapMs, onGapEnd }: PlayerOptions,
 ): PhrasePlayer {
-  const { play, stop, playingId } = useSpokenAudio();
+  const { playItem, stopPlayback, playingId } = useSpokenAudio();
   const [state, setState] = useState<PlayerState>({ index: 0, phase: "paused" });
   const isRunning = state.phase === "playing" || state.phase === "gap";
+
+  // The gap's timer is suspended in the background, and would start a phrase on return.
+  useScreenExit(useCallback(() => setState(pauseGap), []));
 
   async function playPhrase(index: number): Promise<void> {
     const phrase = phrases[index];
     if (!phrase) return setState({ index: phrases.length - 1, phase: "finished" });
     const playingState: PlayerState = { index, phase: "playing" };
     setState(playingState);
-    const phase = (await play(phrase, { rate })) === "ended" ? "gap" : "paused";
+    const phase = (await playItem(phrase, { rate })) === "ended" ? "gap" : "paused";
     // A seek or a pause may have replaced playingState while the phrase played.
     setState((current) => (current === playingState ? { index, phase } : current));
   }
 
   function pauseAt(index: number): void {
     setState({ index, phase: "paused" });
-    stop();
+    stopPlayback();
   }
 
   function togglePlayback(): void {
@@ -61,7 +69,7 @@ export function usePhrasePlayer(
   useEffect(() => {
     if (state.phase !== "gap") return;
     // The next phrase would interrupt a sound that the user started during the gap.
-    if (playingId !== null) return setState({ ...state, phase: "paused" });
+    if (playingId !== null) return setState(pauseGap);
     const timeout = setTimeout(() => endGap(), gapMs);
     return () => clearTimeout(timeout);
   }, [gapMs, playingId, state]);

@@ -1,12 +1,11 @@
-import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { AppState } from "react-native";
 import { captureRecording, type Recording } from "@/lib/recording/capture";
 import { getDurationRejection, type Rejection } from "@/lib/recording/rejections";
-import { stopPlayback } from "@/stores/playback";
+import { stopPlayback, waitForPlaybackEnd } from "@/stores/playback";
 import { setMeterReading } from "@/stores/recording-meter";
 import { useAdapters } from "./useAdapters";
 import { useMicrophonePermission } from "./useMicrophonePermission";
+import { useScreenExit } from "./useScreenExit";
 
 interface RecorderState {
   phase: "idle" | "starting" | "recording";
@@ -32,27 +31,16 @@ export function useRecorder(onRecorded: (recording: Recording) => void): Recorde
   const { isDenied, requestPermission } = useMicrophonePermission();
   const [state, setState] = useState<RecorderState>({ phase: "idle" });
   const captureRef = useRef<Capture>(null);
-  const isBlurredRef = useRef(false);
+  // `state` is stale for a second press that precedes the next render.
+  const isBusyRef = useRef(false);
 
   useEffect(() => () => state.recording?.deleteFile(), [state.recording]);
 
-  useFocusEffect(
+  const isBlurredRef = useScreenExit(
     useCallback(() => {
-      function discardCapture(): void {
-        if (!captureRef.current) return;
-        captureRef.current.isDiscarded = true;
-        captureRef.current.controller.abort();
-      }
-
-      isBlurredRef.current = false;
-      const subscription = AppState.addEventListener("change", (appState) => {
-        if (appState === "background") discardCapture();
-      });
-      return () => {
-        isBlurredRef.current = true;
-        subscription.remove();
-        discardCapture();
-      };
+      if (!captureRef.current) return;
+      captureRef.current.isDiscarded = true;
+      captureRef.current.controller.abort();
     }, []),
   );
 
@@ -61,6 +49,8 @@ export function useRecorder(onRecorded: (recording: Recording) => void): Recorde
     if (!(await requestPermission()) || isBlurredRef.current) return {};
     const capture: Capture = { controller: new AbortController(), isDiscarded: false };
     captureRef.current = capture;
+    // A sound that is still starting would switch the audio session away from recording.
+    await waitForPlaybackEnd();
     const recording = await captureRecording(recorder, {
       signal: capture.controller.signal,
       onReading(reading) {
@@ -75,7 +65,8 @@ export function useRecorder(onRecorded: (recording: Recording) => void): Recorde
   }
 
   async function startRecording(): Promise<void> {
-    if (state.phase !== "idle") return;
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
     stopPlayback();
     setState({ phase: "starting" });
     try {
@@ -84,6 +75,8 @@ export function useRecorder(onRecorded: (recording: Recording) => void): Recorde
       if (result.recording) onRecorded(result.recording);
     } catch {
       setState({ phase: "idle", rejection: "recorderFailed" });
+    } finally {
+      isBusyRef.current = false;
     }
   }
 

@@ -14,7 +14,7 @@ export interface ScoredRecorder extends Recorder {
   retryScoring: () => void;
 }
 
-/** Scores each recording against every one of `phraseIds`. */
+/** Scores each recording against every one of `phraseIds`. `onScored` also runs after unmount. */
 export function useScoredRecorder(
   phraseIds: string[],
   onScored?: (scores: PronunciationScore[]) => void,

@@ -10,11 +10,11 @@ import { useAdapters } from "./useAdapters";
 import { getDeviceVoiceOptions } from "./useDeviceVoice";
 import { usePlayback } from "./usePlayback";
 
-export interface SpokenAudio {
-  play(item: SpokenItem, options?: { rate?: number }): Promise<PlaybackResult>;
+interface SpokenAudio {
+  playItem(item: SpokenItem, options?: { rate?: number }): Promise<PlaybackResult>;
   playFile(file: { id: string; uri: string }): Promise<PlaybackResult>;
   /** Stops the current sound, whichever component started it. */
-  stop(): void;
+  stopPlayback(): void;
   playingId: string | null;
 }
 
@@ -25,7 +25,7 @@ export function useSpokenAudio(): SpokenAudio {
   const playingId = usePlaybackStore(({ sound }) => sound?.id ?? null);
   usePrefetchQuery(getDeviceVoiceOptions(adapters.speech));
 
-  const play = useCallback<SpokenAudio["play"]>(
+  const playItem = useCallback<SpokenAudio["playItem"]>(
     (item, { rate = 1 } = {}) =>
       startSound(item.id, async (options) => {
         const voiceId = await queryClient.ensureQueryData(getDeviceVoiceOptions(adapters.speech));
@@ -41,5 +41,5 @@ export function useSpokenAudio(): SpokenAudio {
     [adapters, startSound],
   );
 
-  return { play, playFile, stop: stopPlayback, playingId };
+  return { playItem, playFile, stopPlayback, playingId };
 }

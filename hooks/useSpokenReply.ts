@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorCause } from "@/lib/api/error-cause";
-import { playHaptic } from "@/lib/haptics";
 import { findSpokenReply, type Reply } from "@/lib/practice/role-play";
 import { type ScoredRecorder, useScoredRecorder } from "./useScoredRecorder";
 
@@ -20,9 +19,7 @@ export function useSpokenReply(replies: Reply[], onReply: (reply: Reply) => void
   const submitReply = useEffectEvent(onReply);
 
   useEffect(() => {
-    if (!spokenReply) return;
-    playHaptic(spokenReply.isCorrect ? "success" : "error");
-    submitReply(spokenReply);
+    if (spokenReply) submitReply(spokenReply);
   }, [spokenReply]);
 
   function getRetryMessage(): string | undefined {

@@ -1,16 +1,14 @@
 import { useMemo } from "react";
 import { type Clip, decodePeaks, listItemClips } from "@/lib/audio/clips";
-import { rankVoices, type Voice } from "@/lib/audio/voices";
+import { rankVoices } from "@/lib/audio/voices";
 import type { SpokenItem } from "@/lib/learning/content";
 import { selectActivePack, useContentPackStore } from "@/stores/content-pack";
 import { useDeviceVoice } from "./useDeviceVoice";
 
-/** Every field but `kind` is null for the device's voice. */
+/** Both fields are null for the device's voice. */
 interface VoiceDetails {
-  kind: Voice["kind"];
   /** The waveform's amplitudes, from 0 to 1. */
   peaks: number[] | null;
-  durationMs: number | null;
   credit: Clip["credit"];
 }
 
@@ -20,10 +18,7 @@ export function useVoice(item: SpokenItem): VoiceDetails {
   const pack = useContentPackStore(selectActivePack);
   return useMemo(() => {
     const [voice] = rankVoices(listItemClips(item, pack?.clips), deviceVoiceId);
-    if (!voice || voice.kind === "device") {
-      return { kind: "device", peaks: null, durationMs: null, credit: null };
-    }
-    const { peaks, durationMs, credit } = voice.clip;
-    return { kind: voice.kind, peaks: decodePeaks(peaks), durationMs, credit };
+    if (!voice || voice.kind === "device") return { peaks: null, credit: null };
+    return { peaks: decodePeaks(voice.clip.peaks), credit: voice.clip.credit };
   }, [deviceVoiceId, item, pack]);
 }

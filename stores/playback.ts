@@ -34,6 +34,11 @@ export function stopOwnedPlayback(ownerId: string): void {
   if (usePlaybackStore.getState().sound?.ownerId === ownerId) stopPlayback();
 }
 
+/** Resolves when the latest sound has released the audio output. */
+export async function waitForPlaybackEnd(): Promise<void> {
+  await usePlaybackStore.getState().completion;
+}
+
 function setProgress(progress: number): void {
   usePlaybackStore.setState({ progress });
 }
@@ -48,9 +53,8 @@ export async function startPlayback(
   const sound = { id, ownerId, controller: new AbortController() };
   const { signal } = sound.controller;
   // Stopping speech silences every utterance, so the previous sound must finish stopping first.
-  const completion = usePlaybackStore
-    .getState()
-    .completion.then(() => playSound({ signal, onProgress: setProgress }))
+  const completion = waitForPlaybackEnd()
+    .then(() => playSound({ signal, onProgress: setProgress }))
     .catch(() => "failed" as const);
   usePlaybackStore.setState({ sound, progress: 0, completion });
 

@@ -12,7 +12,6 @@ const SIZES = {
 
 interface PlayButtonProps extends Pick<IconButtonProps, "variant" | "layoutClassName"> {
   item: SpokenItem;
-  rate?: number;
   size?: keyof typeof SIZES;
   /** Replaces the accessible name, which by default reveals the Korean text. */
   label?: string;
@@ -20,14 +19,13 @@ interface PlayButtonProps extends Pick<IconButtonProps, "variant" | "layoutClass
 
 export function PlayButton({
   item,
-  rate,
   size = "regular",
   variant = "soft",
   label,
   layoutClassName,
 }: PlayButtonProps) {
   const { t } = useTranslation();
-  const { play, stop, playingId } = useSpokenAudio();
+  const { playItem, stopPlayback, playingId } = useSpokenAudio();
   const isPlaying = playingId === item.id;
   const { className, playIconSize, stopIconSize } = SIZES[size];
   return (
@@ -39,7 +37,7 @@ export function PlayButton({
       variant={variant}
       className={className}
       layoutClassName={layoutClassName}
-      onPress={isPlaying ? stop : () => play(item, { rate })}
+      onPress={isPlaying ? stopPlayback : () => playItem(item)}
     />
   );
 }

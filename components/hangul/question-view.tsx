@@ -48,10 +48,10 @@ function ChoiceAnswer({ question, onAnswer }: QuestionViewProps<ChoiceQuestion |
 /** The body of a SessionFrame. It holds the learner's answer, so each question needs a new mount. */
 export function QuestionView({ question, onAnswer }: QuestionViewProps<HangulQuestion>) {
   const { t } = useTranslation();
-  const { play } = useSpokenAudio();
+  const { playItem } = useSpokenAudio();
 
   function handleAnswer(isCorrect: boolean): void {
-    if (question.prompt !== null) play(question.item);
+    if (question.prompt !== null) playItem(question.item);
     onAnswer(isCorrect);
   }
 

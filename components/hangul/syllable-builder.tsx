@@ -26,7 +26,7 @@ const MIN_COLUMN_WIDTH_POINTS = 56;
 export function SyllableBuilder() {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const { isAvailable, speak } = useKoreanSpeech();
+  const { isAvailable, speakText } = useKoreanSpeech();
   const [parts, setParts] = useState<SyllableParts>({ initial: "ㅎ", vowel: "ㅏ", final: "ㄴ" });
   const [position, setPosition] = useState<SyllablePosition>("initial");
   const syllable = composeSyllable(parts);
@@ -48,7 +48,7 @@ export function SyllableBuilder() {
                 variant="soft"
                 icon={Volume2}
                 label={t("audio.play", { text: syllable })}
-                onPress={() => speak(syllable)}
+                onPress={() => speakText(syllable)}
               />
             </>
           )}

@@ -22,9 +22,10 @@ interface ComparisonCardProps {
 
 export function ComparisonCard({ phrase, player, recorder }: ComparisonCardProps) {
   const { t } = useTranslation();
-  const { play, playFile, stop, playingId } = useSpokenAudio();
+  const { playItem, playFile, stopPlayback, playingId } = useSpokenAudio();
   const { peaks } = useVoice(phrase);
   const { recording, phase } = recorder;
+  const isOriginalPlaying = player.isRunning || playingId === phrase.id;
   const isAttemptPlaying = playingId === ATTEMPT_SOUND_ID;
 
   function playAttempt(): void {
@@ -32,7 +33,7 @@ export function ComparisonCard({ phrase, player, recorder }: ComparisonCardProps
   }
 
   async function playBoth(): Promise<void> {
-    if ((await play(phrase)) === "ended") playAttempt();
+    if ((await playItem(phrase)) === "ended") playAttempt();
   }
 
   return (
@@ -45,9 +46,9 @@ export function ComparisonCard({ phrase, player, recorder }: ComparisonCardProps
         playLabel={t("phrases.clips.playOriginal")}
         peaks={peaks}
         color="mutedForeground"
-        isPlaying={player.isRunning}
+        isPlaying={isOriginalPlaying}
         disabled={phase !== "idle"}
-        onToggle={player.togglePlayback}
+        onToggle={isOriginalPlaying ? player.pausePlayback : player.togglePlayback}
       />
       {recording ? (
         <>
@@ -58,7 +59,7 @@ export function ComparisonCard({ phrase, player, recorder }: ComparisonCardProps
             peaks={recording.peaks}
             color="primary"
             isPlaying={isAttemptPlaying}
-            onToggle={isAttemptPlaying ? stop : playAttempt}
+            onToggle={isAttemptPlaying ? stopPlayback : playAttempt}
           />
           <Button
             variant="soft"

@@ -44,6 +44,7 @@ export function PhraseList({ phrases, setId, header }: PhraseListProps) {
           </View>
         </View>
       }
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}

@@ -10,9 +10,7 @@ import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { usePhrasePlayer } from "@/hooks/usePhrasePlayer";
 import { useScoredRecorder } from "@/hooks/useScoredRecorder";
 import { useSheet } from "@/hooks/useSheet";
-import { playHaptic } from "@/lib/haptics";
 import type { Phrase } from "@/lib/learning/content";
-import { PASS_SCORE } from "@/lib/learning/progress";
 import { SLOW_RATE } from "@/lib/practice/activities";
 import { recordResult } from "@/stores/progress";
 import { ComparisonCard } from "./comparison-card";
@@ -59,11 +57,9 @@ export function PhraseStep({
     gapMs: isLooping ? LOOP_GAP_MS : 0,
   });
   const recorder = useScoredRecorder([phrase.id], ([result]) => {
-    if (!result) return;
-    recordResult({ itemId: phrase.id, kind: "phrase", score: result.score });
-    playHaptic(result.score >= PASS_SCORE ? "success" : "impact");
+    if (result) recordResult({ itemId: phrase.id, kind: "phrase", score: result.score });
   });
-  const canPlay = recorder.phase === "idle";
+  const isRecorderIdle = recorder.phase === "idle";
 
   function startRecording(): void {
     player.pausePlayback();
@@ -79,6 +75,7 @@ export function PhraseStep({
           <Button
             variant={recorder.scores ? "primary" : "soft"}
             label={nextLabel}
+            disabled={!isRecorderIdle}
             layoutClassName="flex-1"
             onPress={onNext}
           />
@@ -101,12 +98,12 @@ export function PhraseStep({
         <Chip
           icon={isCompact ? undefined : Maximize}
           label={t("phrases.show")}
-          disabled={!canPlay}
+          disabled={!isRecorderIdle}
           onPress={fullScreenCard.open}
         />
       </View>
       <ComparisonCard phrase={phrase} player={player} recorder={recorder} />
-      <PhraseNotes phrase={phrase} canPlay={canPlay} />
+      <PhraseNotes phrase={phrase} canPlay={isRecorderIdle} />
       <ShowPhraseCard phrase={phrase} {...fullScreenCard.props} />
     </SessionFrame>
   );

@@ -71,7 +71,7 @@ function RecordButton({ recorder, retryMessage }: RecorderProps) {
       icon={Mic}
       label={hasAttempt ? t("learn.result.retry") : t("phrases.recording.start")}
       disabled={recorder.isDenied}
-      isLoading={recorder.phase === "starting"}
+      isLoading={recorder.phase === "starting" || recorder.isScoring}
       layoutClassName="flex-1"
       onPress={recorder.startRecording}
     />
@@ -79,7 +79,7 @@ function RecordButton({ recorder, retryMessage }: RecorderProps) {
 }
 
 interface RecordingBarProps extends RecorderProps {
-  /** Other buttons, hidden while recording. */
+  /** Buttons beside Record. */
   children?: ReactNode;
 }
 
@@ -89,7 +89,7 @@ export function RecordingBar({ children, ...props }: RecordingBarProps) {
       <RecorderStatus {...props} />
       <View className="flex-row gap-2">
         <RecordButton {...props} />
-        {props.recorder.phase !== "recording" && children}
+        {children}
       </View>
     </BottomBar>
   );

@@ -1,4 +1,5 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ScoreRing } from "@/components/quiz/score-ring";
@@ -14,6 +15,8 @@ import type { ScoredRecorder } from "@/hooks/useScoredRecorder";
 import { isOfflineError } from "@/lib/api/errors";
 import type { PronunciationScore } from "@/lib/api/score";
 import { mergeClasses } from "@/lib/class-names";
+import { playHaptic } from "@/lib/haptics";
+import { PASS_SCORE } from "@/lib/learning/progress";
 import { getMatchGrade } from "@/lib/recording/match-grade";
 import { useProgressStore } from "@/stores/progress";
 
@@ -26,6 +29,11 @@ function ScoreResult({ phraseId, score, referenceKind }: ScoreResultProps) {
   const bestScore = useProgressStore(({ progress }) => progress[phraseId]?.bestScore ?? score);
   const { isSingleColumn } = useLayoutSize();
   useAnnouncement(t("learn.result.score", { score }));
+
+  useEffect(() => {
+    playHaptic(score >= PASS_SCORE ? "success" : "impact");
+  }, [score]);
+
   return (
     <View className={mergeClasses("items-center gap-4", isSingleColumn ? "flex-col" : "flex-row")}>
       <ScoreRing score={score} size={84} />

@@ -35,7 +35,7 @@ interface ListeningPromptProps {
 
 function ListeningPrompt({ phrase }: ListeningPromptProps) {
   const { t } = useTranslation();
-  const { play } = useSpokenAudio();
+  const { playItem } = useSpokenAudio();
   useAutoplay(phrase);
   return (
     <>
@@ -45,7 +45,7 @@ function ListeningPrompt({ phrase }: ListeningPromptProps) {
         color="primary"
         icon={Snail}
         label={t("practice.listenSlowly")}
-        onPress={() => play(phrase, { rate: SLOW_RATE })}
+        onPress={() => playItem(phrase, { rate: SLOW_RATE })}
       />
     </>
   );
@@ -96,12 +96,12 @@ function SentenceAnswer({
 /** The body of a SessionFrame. It holds the learner's answer, so each question needs a new mount. */
 export function PhraseQuestionView({ question, onAnswer }: QuestionProps<PhraseQuestion>) {
   const { t } = useTranslation();
-  const { play } = useSpokenAudio();
+  const { playItem } = useSpokenAudio();
   const { kind, phrase } = question;
   const translation = useContentText("phrases")(phrase.id, "translation");
 
   function handleAnswer(isCorrect: boolean): void {
-    if (kind !== "listening") play(phrase);
+    if (kind !== "listening") playItem(phrase);
     onAnswer(isCorrect);
   }
 

@@ -13,12 +13,14 @@ import { useContentText } from "@/hooks/useContentText";
 import { useLearningContent } from "@/hooks/useLearningContent";
 import { useSpokenAudio } from "@/hooks/useSpokenAudio";
 import { useSpokenReply } from "@/hooks/useSpokenReply";
+import { playHaptic } from "@/lib/haptics";
 import type { Dialogue, DialogueTurn } from "@/lib/learning/content";
 import {
   type CompletedTurn,
   countRemainingTurns,
   listReplies,
   REPLY_MODES,
+  type Reply,
   type ReplyMode,
   type TurnAnswer,
 } from "@/lib/practice/role-play";
@@ -45,21 +47,27 @@ export function RolePlayTurn({
   onComplete,
 }: RolePlayTurnProps) {
   const { t } = useTranslation();
-  const { play } = useSpokenAudio();
+  const { playItem } = useSpokenAudio();
   const getText = useContentText("dialogues");
   const { phrasesById } = useLearningContent();
   const [replies] = useState(() => listReplies(turn, phrasesById));
   const [answer, setAnswer] = useState<TurnAnswer>();
   const [hasMistake, setHasMistake] = useState(false);
-  // A slow score can arrive after the learner has changed to another mode.
-  const spokenReply = useSpokenReply(replies, (reply) => mode === "say" && submitAnswer({ reply }));
+  const spokenReply = useSpokenReply(replies, submitSpokenReply);
   const isRecorderIdle = spokenReply.recorder.phase === "idle";
   useAutoplay(turn.line);
 
   function submitAnswer(nextAnswer: TurnAnswer): void {
     setAnswer(nextAnswer);
-    if (nextAnswer.reply?.isCorrect) play(nextAnswer.reply.phrase);
+    if (nextAnswer.reply?.isCorrect) playItem(nextAnswer.reply.phrase);
     else setHasMistake(true);
+  }
+
+  function submitSpokenReply(reply: Reply): void {
+    // A slow score can arrive after the learner has changed to another mode.
+    if (mode !== "say") return;
+    playHaptic(reply.isCorrect ? "success" : "error");
+    submitAnswer({ reply });
   }
 
   function dismissFeedback(): void {

@@ -16,15 +16,15 @@ interface SpeakRequestButtonProps {
 
 export function SpeakRequestButton({ destination }: SpeakRequestButtonProps) {
   const { t } = useTranslation();
-  const { isSpeaking, speak, stop } = useKoreanSpeech();
-  const { play } = useSpokenAudio();
+  const { isSpeaking, speakText, stopPlayback } = useKoreanSpeech();
+  const { playItem } = useSpokenAudio();
   const fallbackPhrase = useLearningContent().phrasesById.get(FALLBACK_PHRASE_ID);
 
   async function speakRequest(): Promise<void> {
-    const result = await speak(buildSpokenRequest(destination));
+    const result = await speakText(buildSpokenRequest(destination));
     if (result !== "unavailable") return;
     showToast({ message: t("taxi.noVoice") });
-    if (fallbackPhrase) play(fallbackPhrase);
+    if (fallbackPhrase) playItem(fallbackPhrase);
   }
 
   return (
@@ -32,7 +32,7 @@ export function SpeakRequestButton({ destination }: SpeakRequestButtonProps) {
       icon={isSpeaking ? Square : Volume2}
       label={isSpeaking ? t("audio.stop") : t("taxi.speak")}
       layoutClassName="flex-1"
-      onPress={isSpeaking ? stop : speakRequest}
+      onPress={isSpeaking ? stopPlayback : speakRequest}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { API_URL } from "../support/addresses";
 import { type AppDriver, expect, test } from "../support/fixtures";
 import {
@@ -63,9 +63,13 @@ test("recording and score", async ({ app, page, context }) => {
   await recordPhrase(app, page, PHRASE_ID);
   await expect(app.getText(app.t("phrases.score.references.synthetic"))).toBeVisible();
   await app.capture("phrases-score");
-  await page.route(`${API_URL}/score`, () => {}, { times: 1 });
+  const pendingRoutes: Route[] = [];
+  await page.route(`${API_URL}/score`, (route) => pendingRoutes.push(route), { times: 1 });
   await recordPhrase(app, page, PHRASE_ID);
   await app.capture("phrases-scoring");
+  await pendingRoutes[0].abort();
+  await expect(app.getText(app.t("phrases.score.retry"))).toBeVisible();
+  await app.capture("phrases-score-failed");
   await context.setOffline(true);
   await recordPhrase(app, page, PHRASE_ID);
   await expect(app.getText(app.t("phrases.score.offline"))).toBeVisible();

@@ -1,10 +1,17 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
 import { FAKE_SOUND_DURATION_MS } from "@/dev/fakes/sound-output";
 import { recordResult, useProgressStore } from "@/stores/progress";
 import { advanceTime, pressControl, renderApp } from "@/tests/support/render-app";
-import { emitAppState, listPlayedIds, recordForDuration } from "@/tests/support/speaking";
+import {
+  createSlowScoreRoute,
+  emitAppState,
+  getProgressRecord,
+  listPlayedIds,
+  recordForDuration,
+  SLOW_SCORE_DELAY_MS,
+} from "@/tests/support/speaking";
 
 const PHRASE_ID = "shopping-how-much";
 const url = `/phrases/shopping/${PHRASE_ID}`;
@@ -42,10 +49,44 @@ describe("recording", () => {
     expect(adapters.recorder.permissionRequestCount).toBe(0);
   });
 
-  test("a recording shows a level meter and stops itself before 10 s", async () => {
+  test("a recording shows a level meter", async () => {
+    await renderApp({ url });
+
+    await pressControl("Record");
+
+    expect(await screen.findByLabelText("Microphone level")).toBeOnTheScreen();
+  });
+
+  test("two presses of Record before a render start one recorder", async () => {
+    const { adapters } = await renderApp({ url });
+    const startRecording = jest.spyOn(adapters.recorder, "startRecording");
+    const button = await screen.findByRole("button", { name: "Record" });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(startRecording).toHaveBeenCalledTimes(1);
+  });
+
+  test("the recorder waits for a sound that is still starting", async () => {
+    const { adapters } = await renderApp({ url });
+    jest
+      .spyOn(adapters.audioPlayer, "play")
+      .mockReturnValue(new Promise((resolve) => setTimeout(resolve, 1_000, "stopped")));
+    await pressControl("Play the original");
+
+    await pressControl("Record");
+    expect(adapters.recorder.isRecording).toBe(false);
+    await advanceTime(1_000);
+
+    expect(adapters.recorder.isRecording).toBe(true);
+  });
+
+  test("a recording stops itself before 10 s", async () => {
     const { adapters } = await renderApp({ url });
     await pressControl("Record");
-    expect(await screen.findByLabelText("Microphone level")).toBeOnTheScreen();
 
     await advanceTime(9_500);
 
@@ -78,11 +119,19 @@ describe("recording", () => {
     expect(adapters.http.getRequests("post", "/score")).toEqual([]);
   });
 
+  test("a second attempt deletes the first file", async () => {
+    const { adapters } = await renderApp({ url });
+    await recordForDuration(1_000);
+    const [firstUri] = adapters.recorder.fileUris;
+
+    await recordForDuration(1_000);
+
+    expect(adapters.recorder.fileUris).not.toContain(firstUri);
+  });
+
   test("no file remains after Next", async () => {
     const { adapters } = await renderApp({ url });
     await recordForDuration(1_000);
-    await recordForDuration(1_000);
-    expect(adapters.recorder.fileUris.size).toBe(1);
 
     await pressControl("Next");
 
@@ -129,7 +178,7 @@ describe("result", () => {
 
     await recordForDuration(1_000);
 
-    expect(useProgressStore.getState().progress[PHRASE_ID]).toMatchObject({
+    expect(getProgressRecord(PHRASE_ID)).toMatchObject({
       kind: "phrase",
       bestScore: 86,
       completed: true,
@@ -145,6 +194,36 @@ describe("result", () => {
     expect(await screen.findByLabelText("Score: 86 out of 100")).toBeOnTheScreen();
     expect(screen.getByText("Best score: 93")).toBeOnTheScreen();
     expect(screen.getByText(/the original, a synthetic voice/)).toBeOnTheScreen();
+  });
+
+  test("an attempt cannot be replaced while it is scored", async () => {
+    await renderApp({ url, routes: [createSlowScoreRoute()] });
+
+    await recordForDuration(1_000);
+
+    expect(screen.getByRole("button", { name: "Try again" })).toBeDisabled();
+  });
+
+  test("a score that arrives after Next belongs to its own phrase", async () => {
+    await renderApp({ url, routes: [createSlowScoreRoute()] });
+    await recordForDuration(1_000);
+
+    await pressControl("Next");
+    await advanceTime(SLOW_SCORE_DELAY_MS);
+
+    expect(Object.keys(useProgressStore.getState().progress)).toEqual([PHRASE_ID]);
+    expect(screen.queryByLabelText(/^Score:/)).not.toBeOnTheScreen();
+  });
+
+  test("Stop ends the comparison during the original", async () => {
+    const { adapters } = await renderApp({ url });
+    await recordForDuration(1_000);
+    await pressControl("Play both in turn");
+
+    await pressControl("Stop");
+    await advanceTime(FAKE_SOUND_DURATION_MS);
+
+    expect(listPlayedIds(adapters)).toEqual([PHRASE_ID]);
   });
 
   test("a rejected attempt removes the previous score", async () => {
