@@ -16,7 +16,7 @@ export function WelcomeHeader() {
       >
         <Cover art={getRegionCover("seoul")} />
       </View>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="title">
         {t("onboarding.title")}
       </Text>
       <Text className="text-muted-foreground">{t("onboarding.tagline")}</Text>

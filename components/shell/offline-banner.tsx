@@ -14,7 +14,12 @@ export function OfflineBanner() {
       className="flex-row items-center justify-center gap-2 bg-inverse px-4 py-2"
     >
       <Icon icon={WifiOff} color="inverseForeground" size={16} />
-      <Text variant="caption" weight="semibold" className="shrink text-inverse-foreground">
+      <Text
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={1.3}
+        className="shrink text-inverse-foreground"
+      >
         {t("common.offlineBanner")}
       </Text>
     </View>

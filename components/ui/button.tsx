@@ -2,6 +2,7 @@ import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import { useContext } from "react";
 import { ActivityIndicator } from "react-native";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { mergeClasses } from "@/lib/class-names";
 import type { ColorToken } from "@/lib/color-theme/tokens";
@@ -50,6 +51,8 @@ export function Button({
   const colorToken = CONTENT_COLORS[variant];
   const color = useThemeColors()[colorToken];
   const isCompact = useContext(IsInCompactBarContext);
+  const { isSingleColumn } = useLayoutSize();
+  const hasRoomForIcon = !isCompact && !isSingleColumn;
   return (
     <Touchable
       aria-label={label}
@@ -59,7 +62,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isLoading && !isCompact && (
+      {icon && !isLoading && hasRoomForIcon && (
         <Icon icon={icon} color={colorToken} size={size === "small" ? 16 : 20} />
       )}
       <Text

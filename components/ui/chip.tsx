@@ -18,7 +18,7 @@ export function Chip({ label, isSelected = false, icon, trailingIcon, ...props }
       haptic="selection"
       layoutClassName="max-w-[288px] py-1"
       className={mergeClasses(
-        "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+        "min-h-9 flex-row items-center justify-center gap-1.5 rounded-[24px] border px-3.5 py-1",
         isSelected ? "border-primary bg-primary" : "border-border bg-card",
       )}
       {...props}

@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -26,10 +27,13 @@ interface NoticeProps {
 }
 
 export function Notice({ message, icon = Info, tone = "neutral", children }: NoticeProps) {
+  const { isSingleColumn } = useLayoutSize();
   return (
     <View aria-live="polite" className={getNoticeClasses({ tone })}>
       <View className="flex-row items-center gap-3">
-        <Icon icon={icon} color={tone === "neutral" ? "foreground" : tone} size={18} />
+        {!isSingleColumn && (
+          <Icon icon={icon} color={tone === "neutral" ? "foreground" : tone} size={18} />
+        )}
         <Text variant="caption" className="flex-1">
           {message}
         </Text>

@@ -37,6 +37,7 @@ export function ScreenHeader({ title, actions, color = "foreground" }: ScreenHea
         role={title ? "heading" : undefined}
         variant="header"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         className="flex-1 text-center"
         style={{ color: colors[color] }}
       >
@@ -51,7 +52,7 @@ export function ScreenHeader({ title, actions, color = "foreground" }: ScreenHea
 export function TabHeader({ title, actions }: Omit<ScreenHeaderProps, "color">) {
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 pb-1 pt-3">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="flex-1">
+      <Text role="heading" variant="title" className="flex-1">
         {title}
       </Text>
       {actions}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { Button } from "./button";
 import { Text } from "./text";
 
@@ -12,10 +13,11 @@ interface SectionProps {
 
 export function Section({ title, onSeeAll, children }: SectionProps) {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   return (
     <View className="mt-1 gap-3">
-      <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="section" className="flex-1">
+      <View className={isSingleColumn ? "items-start gap-2" : "flex-row items-center gap-5"}>
+        <Text role="heading" variant="section" className={isSingleColumn ? "w-full" : "flex-1"}>
           {title}
         </Text>
         {onSeeAll && (
@@ -24,7 +26,7 @@ export function Section({ title, onSeeAll, children }: SectionProps) {
             size="small"
             label={t("common.seeAll")}
             aria-label={`${t("common.seeAll")}: ${title}`}
-            layoutClassName="-my-2 -mr-3"
+            layoutClassName="-mx-3 -my-2"
             onPress={onSeeAll}
           />
         )}

@@ -3,20 +3,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import X from "lucide-react-native/icons/x";
 import { createContext, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { registerOpenSheet } from "@/stores/open-sheets";
 import { dismissToast } from "@/stores/toast";
-import { IconButton } from "./icon-button";
-import { Text } from "./text";
-import { ThemeScope } from "./theme-scope";
+import { SheetLayout, type SheetLayoutProps } from "./sheet-layout";
 
 // Clears the tallest status bar, and leaves a strip of backdrop to tap.
 const TOP_INSET = 72;
@@ -63,27 +58,19 @@ function VoiceOverContainer({ children }: { children?: ReactNode }) {
   );
 }
 
-interface SheetProps {
+interface SheetProps extends SheetLayoutProps {
   isOpen: boolean;
-  onClose: () => void;
-  title: string;
-  children: ReactNode;
 }
 
-/** A bottom sheet that fits its content and scrolls when that is taller than the screen. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+/** A bottom sheet that fits its content, which scrolls when it is taller than the screen. */
+export function Sheet({ isOpen, onClose, ...layoutProps }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const [isExpanded, setIsExpanded] = useState(false);
   useHardwareBack(isOpen, onClose);
 
   useEffect(() => {
-    if (!isOpen || !isExpanded) return;
-    // An earlier toast would cover the sheet's controls.
-    dismissToast();
-    return registerOpenSheet();
+    if (isOpen && isExpanded) return registerOpenSheet();
   }, [isOpen, isExpanded]);
 
   useEffect(() => {
@@ -91,8 +78,13 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (isOpen) {
+      // An earlier toast would cover the sheet's controls.
+      dismissToast();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
   }, [isOpen]);
 
   function handleSnap(snapIndex: number): void {
@@ -123,32 +115,9 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       onChange={handleSnap}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-      >
-        <ThemeScope
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="gap-3 px-4 pb-5 pt-2"
-        >
-          <View className="h-1 w-10 self-center rounded-full bg-border" />
-          <View className="-mr-2 -mt-2 flex-row items-center gap-2">
-            <Text role="heading" variant="section" className="flex-1">
-              {title}
-            </Text>
-            <IconButton
-              icon={X}
-              label={t("common.close")}
-              color="mutedForeground"
-              onPress={onClose}
-            />
-          </View>
-          <IsInSheetContext value={true}>{children}</IsInSheetContext>
-        </ThemeScope>
-      </BottomSheetScrollView>
+      <IsInSheetContext value={true}>
+        <SheetLayout onClose={onClose} {...layoutProps} />
+      </IsInSheetContext>
     </BottomSheetModal>
   );
 }

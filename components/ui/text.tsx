@@ -1,8 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { useKoreanLineBreaks } from "@/hooks/useKoreanLineBreaks";
 import { useLanguage } from "@/hooks/useLanguage";
 import { mergeClasses } from "@/lib/class-names";
 import type { Language } from "@/lib/i18n/languages";
-import { type FontWeight, getTextStyle } from "@/lib/i18n/typography";
+import { type FontWeight, getMaxFontScale, getTextStyle } from "@/lib/i18n/typography";
 
 const VARIANTS = {
   title: { size: 28, weight: "bold" },
@@ -34,14 +35,16 @@ export function Text({
   const interfaceLanguage = useLanguage();
   const textLanguage = language ?? interfaceLanguage;
   const defaults = VARIANTS[variant];
+  const fontSize = size ?? defaults.size;
+  const lineBreakProps = useKoreanLineBreaks(props);
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
-      maxFontSizeMultiplier={2}
-      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       className={mergeClasses("text-foreground", className)}
-      style={[getTextStyle(textLanguage, weight ?? defaults.weight, size ?? defaults.size), style]}
+      style={[getTextStyle(textLanguage, weight ?? defaults.weight, fontSize), style]}
       {...props}
+      {...lineBreakProps}
     />
   );
 }
