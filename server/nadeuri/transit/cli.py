@@ -9,6 +9,7 @@ from nadeuri.content.cache import renew_content_version
 from nadeuri.content.source import ContentSource
 from nadeuri.core.commands import exit_with_error, open_transaction
 from nadeuri.places.content import load_content as load_places
+from nadeuri.transit.chinese_names import normalize_chinese_names
 from nadeuri.transit.convert.networks import NetworkName, convert_networks
 from nadeuri.transit.feed import Feed
 from nadeuri.transit.gtfs.reader import read_gtfs
@@ -60,7 +61,7 @@ def import_gtfs(
     """Load a GTFS feed beside the others, replacing an earlier feed of the same name."""
     feed_name = name or re.sub(r"\W+", "-", path.resolve().stem)
     _reject_bundled_name(feed_name)
-    _save_feeds({feed_name: read_gtfs(path)})
+    _save_feeds({feed_name: normalize_chinese_names(read_gtfs(path))})
 
 
 @app.command("load")

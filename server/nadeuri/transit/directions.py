@@ -25,7 +25,10 @@ def find_headsign_stop(feed: Feed, route: Route, pattern: Pattern, boarding_inde
     return feed.stops[pattern.stop_ids[-1]]
 
 
-def find_route_ends(feed: Feed, route: Route) -> tuple[Stop, Stop]:
+def find_route_ends(feed: Feed, route: Route) -> tuple[Stop, ...]:
+    """Return the two ends of the longest pattern, or no stops if that pattern is a loop."""
     pattern = max(route.patterns, key=lambda pattern: len(pattern.stop_ids))
+    if route.is_loop(pattern):
+        return ()
     end_index = find_turnaround_index(feed, pattern) or -1
     return feed.stops[pattern.stop_ids[0]], feed.stops[pattern.stop_ids[end_index]]

@@ -10,7 +10,12 @@ from pydantic import AfterValidator
 
 from nadeuri.core.enums import Language, Region
 from nadeuri.core.geometry import compute_distance_meters
-from nadeuri.transit.names import localize_name, remove_parentheses, shorten_label
+from nadeuri.transit.names import (
+    localize_name,
+    localize_route_number,
+    remove_parentheses,
+    shorten_label,
+)
 
 DEFAULT_ROUTE_COLOR = "#3D5BAB"
 
@@ -66,11 +71,11 @@ class Route:
 
     def get_name(self, language: Language) -> str:
         if self.short_name and (self.mode is TransitMode.BUS or not self.long_name):
-            return localize_name(self.short_name, {}, language)
+            return localize_route_number(self.short_name, language)
         return localize_name(self.long_name, self.names, language)
 
     def get_label(self, language: Language) -> str:
-        label = localize_name(remove_parentheses(self.short_name), {}, language)
+        label = localize_route_number(remove_parentheses(self.short_name), language)
         return shorten_label(label) or self.get_name(language)
 
     def is_loop(self, pattern: Pattern) -> bool:

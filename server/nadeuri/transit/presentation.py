@@ -10,6 +10,22 @@ from nadeuri.transit.schemas import (
     TransitStop,
 )
 
+LOOP_DESCRIPTIONS = {
+    Language.EN: "Circle line",
+    Language.KO: "순환선",
+    Language.JA: "環状線",
+    Language.ZH_HANS: "环线",
+    Language.ZH_HANT: "環狀線",
+    Language.VI: "Tuyến vòng",
+    Language.TH: "สายวงกลม",
+    Language.FR: "Ligne circulaire",
+    Language.DE: "Ringlinie",
+    Language.ES: "Línea circular",
+    Language.RU: "Кольцевая линия",
+    Language.NE: "चक्रीय लाइन",
+    Language.MN: "Тойрог шугам",
+}
+
 
 def build_badge(route: Route, language: Language) -> TransitRouteBadge:
     return TransitRouteBadge(
@@ -33,7 +49,9 @@ def build_stop(stop: Stop, offset_seconds: int, language: Language) -> TransitSt
     )
 
 
-def describe_ends(ends: tuple[Stop, Stop], language: Language) -> str:
+def describe_ends(ends: tuple[Stop, ...], language: Language) -> str:
+    if not ends:
+        return LOOP_DESCRIPTIONS[language]
     return " \N{EN DASH} ".join(stop.get_name(language) for stop in ends)
 
 

@@ -18,6 +18,8 @@ from nadeuri.transit.schemas import TransitRouteQuery, TransitRouteSummary
 
 _SEARCH_LANGUAGES = (Language.KO, Language.EN, Language.JA, Language.ZH_HANS, Language.ZH_HANT)
 _GENERIC_WORDS = re.compile(r"\b(bus|station)\b|(?<=\d)번( ?버스)?$|(?<=..)역$")
+# Thai and Nepali keyboards type their own digits.
+_NON_ASCII_DIGIT = re.compile(r"[^\D0-9]")
 # A hyphen before a digit is significant: bus 7-1 is not bus 71.
 _IGNORED_CHARACTERS = re.compile(r"[^\w-]|-(?!\d)")
 
@@ -26,7 +28,7 @@ class _Entry(NamedTuple):
     """Each `*_keys` value holds search keys between newlines."""
 
     route: Route
-    ends: tuple[Stop, Stop]
+    ends: tuple[Stop, ...]
     stop_indexes: IntArray
     name_keys: str
     stop_keys: str
@@ -92,7 +94,7 @@ def _build_entry(network: TransitNetwork, route: Route) -> _Entry:
     stop_indexes = [network.stop_indexes[stop_id] for stop_id in route.list_stop_ids()]
     is_bus = route.mode is TransitMode.BUS
     searched_stops = ends if is_bus else [network.stops[index] for index in stop_indexes]
-    names = [*map(route.get_name, _SEARCH_LANGUAGES), *map(route.get_label, _SEARCH_LANGUAGES)]
+    names = [*map(route.get_name, Language), *map(route.get_label, _SEARCH_LANGUAGES)]
     stop_names = (name for stop in searched_stops for name in map(stop.get_name, _SEARCH_LANGUAGES))
     return _Entry(route, ends, np.array(stop_indexes), _join_keys(names), _join_keys(stop_names))
 
@@ -103,6 +105,7 @@ def _join_keys(names: Iterable[str]) -> str:
 
 def _build_search_key(text: str) -> str:
     folded_text = unicodedata.normalize("NFKC", text).casefold().strip()
+    folded_text = _NON_ASCII_DIGIT.sub(lambda match: str(int(match[0])), folded_text)
     return _IGNORED_CHARACTERS.sub("", _GENERIC_WORDS.sub("", folded_text))
 
 

@@ -44,7 +44,7 @@ class TransitRouteBadge(CamelModel):
 
 
 class TransitRouteSummary(TransitRouteBadge):
-    description: str = Field(description="The two ends of the route.")
+    description: str = Field(description="The two ends of the route, or that it is a loop.")
     distance_meters: int | None = Field(description="From lat and lng to the nearest stop.")
     nearest_stop_name: str | None
 

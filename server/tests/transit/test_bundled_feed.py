@@ -2,8 +2,10 @@ from itertools import pairwise
 
 import pytest
 
-from nadeuri.core.enums import Region
+from nadeuri.core.enums import Language, Region
 from nadeuri.core.settings import DEFAULT_CONTENT_DIRECTORY
+from nadeuri.transit.chinese_names import normalize_chinese_names
+from nadeuri.transit.convert.rail_lines import load_line_names
 from nadeuri.transit.feed import TransitMode
 from nadeuri.transit.gtfs.reader import read_gtfs
 from nadeuri.transit.network import TransitNetwork
@@ -37,6 +39,20 @@ def test_every_region_has_a_bus(feed):
     bus_ids = {route.id for route in feed.routes.values() if route.mode is TransitMode.BUS}
 
     assert all(bus_ids & find_region_route_ids(network, region) for region in Region)
+
+
+def test_chinese_names_use_their_own_script(feed):
+    assert normalize_chinese_names(feed) == feed
+
+
+def test_lines_carry_the_names_of_the_catalog(feed):
+    lines = (route for route in feed.routes.values() if route.mode is TransitMode.SUBWAY)
+
+    assert {line.id: line.names for line in lines} == load_line_names()
+
+
+def test_numbered_line_is_named_in_every_language(feed):
+    assert len(set(map(feed.routes["seoul-line-2"].get_name, Language))) == len(Language)
 
 
 def test_line_2_loops_in_both_directions(feed):

@@ -58,6 +58,19 @@ def test_feeds_that_reuse_ids_stay_apart(client, run_command, tmp_path):
     assert [detail["patterns"][0]["stops"][0]["lat"] for detail in details] == [37.57, 35.57]
 
 
+def test_import_derives_traditional_chinese_names(client, run_command, tmp_path):
+    translations = """
+        table_name,field_name,language,translation,record_id
+        stops,stop_name,zh,东大门,b
+    """
+    directory = write_sample_gtfs(tmp_path / "city", translations=translations)
+
+    run_command("transit", "import", directory)
+
+    [pattern] = client.get("/transit/routes/r1?lang=zh-Hant").json()["patterns"]
+    assert pattern["stops"][1]["name"] == "東大門"
+
+
 def test_unchanged_bundled_feed_reports_no_change(content):
     write_sample_gtfs(content.directory / "transit")
     content.import_all()

@@ -85,6 +85,19 @@ def test_unpublished_headway_follows_the_service_span(tmp_path, last_time, expec
     assert (pattern.headway_seconds, pattern.is_headway_estimated) == (expected_minutes * 60, True)
 
 
+def test_english_name_drops_number_readings_and_spaces_its_parts(tmp_path):
+    text = """
+        route,seq,name,name_en,lon,lat,stop_id
+        10,1,중2동.중동역,Jung 2(i)-dong.Jung-dong Station,129.05,35.18,1
+        10,2,종점,,129.06,35.18,2
+    """
+    files = SourceFiles([write_files(tmp_path, {"busan_route_stops.csv": text})])
+
+    stop = convert_buses(files, Region.BUSAN).stops["busan-1"]
+
+    assert stop.names == {"en": "Jung 2-dong · Jung-dong Station"}
+
+
 def test_swapped_coordinates_are_reported_with_their_row(tmp_path):
     text = SEOUL_STOPS.replace("127.00,37.5", "37.5,127.00")
 

@@ -2,12 +2,19 @@ import pytest
 
 from nadeuri.core.errors import InputFileError
 from nadeuri.transit.convert.rail import convert_rail
+from nadeuri.transit.convert.rail_lines import get_line
 from nadeuri.transit.convert.sources import SourceFiles
+from nadeuri.transit.convert.station_names import StationNames
+from nadeuri.transit.feed import Stop
 from tests.transit_factories import write_files
 
 SEOUL_HEADER = "호선,열차코드,주중주말,급행여부,역사명,열차도착시간,열차출발시간\n"
 KRIC_HEADER = "trainNumber,weekdayType,serviceType,stationName,arrivalTime,departureTime\n"
 BUSAN_HEADER = "노선번호,열차번호,요일구분,운행유형,운행구간정거장,정거장도착시각,정거장출발시각\n"
+DETAILS_HEADER = (
+    "역명(한글),역명(영어),역명(일본어),역명(중국어간체),역명(중국어번체),"
+    "역 위치(위도),역 위치(경도)\n"
+)
 
 
 def convert_timetable(directory, track, file_name, text, encoding="utf-8"):
@@ -98,16 +105,29 @@ def test_each_layout_yields_the_same_calls(tmp_path, track_code, file_name, text
     assert list_calls(feed) == [("가", 0), ("나", 120), ("다", 300)]
 
 
-def test_names_skip_placeholders_and_distant_namesakes(tmp_path):
-    name_columns = "역명(한글),역명(영어),역명(일본어),역명(중국어간체),역명(중국어번체)"
-    details = f"""
-        {name_columns},역 위치(위도),역 위치(경도)
-        구로,Namesake,同名,同名,同名,35.1,129.0
-        구로역,Guro (Depot),없음,九老,-,127.0,37.5
-    """
-    write_files(tmp_path, {"kric_station_details.csv": details})
-    rows = "1,K1,DAY,0,구로,,09:00\n1,K1,DAY,0,구일,09:02,\n1,K1,DAY,0,개봉,09:04,"
+def find_station_names(directory, name, rows):
+    write_files(directory, {"kric_station_details.csv": DETAILS_HEADER + rows})
+    station_names = StationNames(SourceFiles([directory]))
+    return station_names.find_names(get_line("1호선"), Stop("1", name, 37.5, 127))
 
-    feed = convert_line_1(tmp_path, rows)
 
-    assert feed.stops["seoul-line-1-guro"].names == {"en": "Guro", "zh-Hans": "九老"}
+def test_names_skip_placeholders(tmp_path):
+    names = find_station_names(tmp_path, "구로", "구로역,Guro (Depot),없음,九老,-,127.0,37.5")
+
+    assert names == {"en": "Guro", "zh-Hans": "九老"}
+
+
+def test_names_skip_distant_namesakes(tmp_path):
+    assert find_station_names(tmp_path, "구로", "구로,Namesake,同名,同名,同名,35.1,129.0") == {}
+
+
+def test_names_skip_rejected_translations(tmp_path):
+    names = find_station_names(tmp_path, "신논현", "신논현,,カンナム,江南,新論峴,37.5,127.0")
+
+    assert names == {"zh-Hant": "新論峴"}
+
+
+def test_names_omit_the_word_for_station(tmp_path):
+    names = find_station_names(tmp_path, "구로", "구로,Guro Station,,,九老站,37.5,127.0")
+
+    assert names == {"en": "Guro", "zh-Hant": "九老"}

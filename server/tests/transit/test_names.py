@@ -7,9 +7,9 @@ from tests.transit_factories import build_bus
 
 @pytest.mark.parametrize(
     ("language", "expected"),
-    [("ko", "시청"), ("zh-Hans", "市厅"), ("zh-Hant", "市厅"), ("fr", "City Hall")],
+    [("ko", "시청"), ("zh-Hans", "市厅"), ("zh-Hant", "City Hall"), ("fr", "City Hall")],
 )
-def test_official_name_falls_back_to_the_closest_language(language, expected):
+def test_official_name_falls_back_to_english(language, expected):
     names = {"en": "City Hall", "zh-Hans": "市厅"}
 
     assert localize_name("시청", names, Language(language)) == expected
@@ -20,11 +20,40 @@ def test_official_name_falls_back_to_the_closest_language(language, expected):
     [
         ("종로2가", "Jongno 2-ga"),
         ("왕십리.신라", "Wangsimni · Silla"),
-        ("KT앞(종점)", "KT Ap (Jongjeom)"),
     ],
 )
 def test_name_without_translation_is_romanized(name, expected):
     assert localize_name(name, {}, Language.JA) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("KT앞(종점)", "KT (Terminus)"),
+        ("종로3가역9번출구", "Jongno 3-ga Station Exit 9"),
+        ("강월초교입구사거리", "Gangwol Elementary School Entrance Intersection"),
+        ("가회동주민센터", "Gahoe-dong Community Center"),
+        ("목2동주민센터", "Mok 2-dong Community Center"),
+        ("중구청앞", "Jung-gu Office"),
+        ("벽산아파트5단지", "Byeoksan Apt. Complex 5"),
+        ("부전시장", "Bujeon Market"),
+        ("수원남부소방서", "Suwon Nambu Fire Station"),
+    ],
+)
+def test_generic_parts_are_translated(name, expected):
+    assert localize_name(name, {}, Language.DE) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [("역삼동", "Yeoksamdong"), ("무역", "Muyeok"), ("구청", "Gucheong"), ("앞", "Ap")],
+)
+def test_term_that_is_not_a_suffix_stays_romanized(name, expected):
+    assert localize_name(name, {}, Language.EN) == expected
+
+
+def test_route_number_prefix_is_not_translated():
+    assert build_bus("마을1").get_name(Language.EN) == "Maeul 1"
 
 
 @pytest.mark.parametrize(

@@ -7,6 +7,8 @@ from nadeuri.transit.feed import build_feed
 from nadeuri.transit.gtfs.writer import write_gtfs
 from tests.transit_factories import build_bus, build_line, build_pattern, build_point, build_stops
 
+LINE_NAMES = {"long_name": "2호선", "names": {"en": "Line 2", "ru": "Линия 2"}}
+
 
 @pytest.fixture(autouse=True)
 def import_network(content):
@@ -17,7 +19,7 @@ def import_network(content):
         build_bus("7-1", build_pattern("DE")),
         build_bus("17", build_pattern("DE")),
         build_bus("7", build_pattern("DE")),
-        build_line("2", build_pattern("ABCA"), build_pattern("CAB"), build_pattern("ACBA")),
+        build_line("2", *map(build_pattern, ("ABCA", "CAB", "ACBA")), **LINE_NAMES),
     ]
     write_gtfs(build_feed(stops, routes), content.directory / "transit")
     content.import_all()
@@ -51,8 +53,11 @@ def test_filtered_list_is_ordered_by_mode_region_and_number(client, params, expe
         ("7", ["7", "71", "7-1", "17"]),
         ("Bus 7-1", ["7-1"]),
         ("71번", ["71"]),
+        ("७१", ["71"]),
+        ("๗๑", ["71"]),
         ("wangsimni station", ["2"]),
         ("왕십리역", ["2"]),
+        ("линия 2", ["2"]),
         ("999", []),
     ],
 )
@@ -74,6 +79,11 @@ def test_position_lists_the_nearest_route_first(client):
 
 def test_latitude_without_longitude_is_rejected(client):
     assert client.get("/transit/routes", params={"lat": 37.5}).status_code == 422
+
+
+@pytest.mark.parametrize(("route_id", "expected"), [("2", "Ringlinie"), ("71", "E – F")])
+def test_description_names_a_loop_or_the_two_ends(client, route_id, expected):
+    assert client.get(f"/transit/routes/{route_id}?lang=de").json()["description"] == expected
 
 
 def test_detail_lists_loops_without_their_short_turns(client):

@@ -27,6 +27,9 @@ from nadeuri.transit.records import Record
 
 # Seoul's bus file includes the river ferries.
 FERRY_NAME_PREFIX = "한강버스"
+# Busan spells out numbers, as in `2(i)-dong`, and joins two names with a period.
+_NUMBER_READING = re.compile(r"(?<=\d)\([a-z]+\)")
+_NAME_SEPARATOR = re.compile(r"(?<=[a-z])\.(?=[A-Z])|·")
 
 
 def convert_buses(files: SourceFiles, region: Region) -> Feed:
@@ -87,10 +90,14 @@ def _build_points(
         position_record = position_records.get(publisher_id) if source else record
         position = position_record.get_position() if position_record else None
         if position and publisher_id not in points:
-            name_en = record.get_optional_text("name_en")
+            name_en = _clean_english_name(record.get_optional_text("name_en"))
             names = {Language.EN.value: name_en} if name_en else {}
             points[publisher_id] = Stop(_build_id(region, publisher_id), name, *position, names)
     return points
+
+
+def _clean_english_name(name: str) -> str:
+    return _NAME_SEPARATOR.sub(" · ", _NUMBER_READING.sub("", name))
 
 
 def _build_pattern(

@@ -7,6 +7,7 @@ from pathlib import Path
 
 from nadeuri.core.enums import Region
 from nadeuri.core.errors import InputFileError
+from nadeuri.transit.chinese_names import normalize_chinese_names
 from nadeuri.transit.convert.bus_networks import BUS_NETWORKS
 from nadeuri.transit.convert.buses import convert_buses
 from nadeuri.transit.convert.rail import convert_rail
@@ -55,4 +56,4 @@ def _convert_network(files: SourceFiles, name: NetworkName) -> Feed:
     feed = convert_rail(files) if name is NetworkName.RAIL else convert_buses(files, Region(name))
     if not feed.routes:
         raise InputFileError(f"network={name} has no routes; docs/transit.md lists its files")
-    return feed
+    return normalize_chinese_names(feed)

@@ -6,7 +6,12 @@ from dataclasses import replace
 
 from nadeuri.core.errors import InputFileError
 from nadeuri.transit.convert.ktdb import KTDB_FILE_PATTERN, KTDB_TRACK_CODE, KtdbDocument
-from nadeuri.transit.convert.rail_lines import RailLine, find_line, load_rail_catalog
+from nadeuri.transit.convert.rail_lines import (
+    RailLine,
+    find_line,
+    load_line_names,
+    load_rail_catalog,
+)
 from nadeuri.transit.convert.running_times import LIGHT_RAIL, estimate_offsets_seconds
 from nadeuri.transit.convert.sources import SourceFiles, SourceFormat
 from nadeuri.transit.convert.stations import StationDirectory, build_stop_id
@@ -133,7 +138,7 @@ def _build_route(line: RailLine, patterns: list[Pattern]) -> Route:
         patterns=tuple(patterns),
         regions=line.regions,
         long_name=line.name_ko,
-        names=line.names,
+        names=load_line_names()[line.id],
     )
 
 

@@ -1,4 +1,4 @@
-"""The catalog in rail_lines.toml."""
+"""The catalog in rail_lines.toml and line_names.toml."""
 
 import re
 import tomllib
@@ -15,7 +15,6 @@ class RailLine(BaseModel):
     id: str
     label: str
     name_ko: str
-    names: dict[str, str]
     color: str
     regions: tuple[Region, ...]
     track_codes: list[str]
@@ -27,6 +26,7 @@ class RailLine(BaseModel):
 class RailCatalog(BaseModel):
     lines: list[RailLine]
     station_aliases: dict[str, str]
+    rejected_names: dict[str, list[str]]
     station_positions: dict[str, tuple[float, float]]
 
 
@@ -34,6 +34,12 @@ class RailCatalog(BaseModel):
 def load_rail_catalog() -> RailCatalog:
     text = Path(__file__).with_suffix(".toml").read_text(encoding="utf-8")
     return RailCatalog.model_validate(tomllib.loads(text))
+
+
+@cache
+def load_line_names() -> dict[str, dict[str, str]]:
+    """Return the names by line id and language."""
+    return tomllib.loads(Path(__file__).with_name("line_names.toml").read_text(encoding="utf-8"))
 
 
 @cache

@@ -6,7 +6,12 @@ from collections import defaultdict
 
 from nadeuri.core.enums import Language
 from nadeuri.core.geometry import compute_distance_meters
-from nadeuri.transit.convert.rail_lines import RailLine, build_station_key, find_line
+from nadeuri.transit.convert.rail_lines import (
+    RailLine,
+    build_station_key,
+    find_line,
+    load_rail_catalog,
+)
 from nadeuri.transit.convert.sources import SourceFiles, SourceFormat
 from nadeuri.transit.feed import Stop
 from nadeuri.transit.names import remove_parentheses
@@ -33,6 +38,9 @@ NAME_LANGUAGES = (Language.EN, Language.JA, Language.ZH_HANS, Language.ZH_HANT)
 SAME_NAME_RADIUS_METERS = 20_000
 # Placeholders (없음, -), leftover Hangul, lost characters, and hiragana mistyped within katakana.
 _DEFECTIVE_NAME = re.compile(r"[가-힣?]|^\W*$|[ァ-ン][ぁ-ん][ァ-ン]")
+_HAN_SPACE = re.compile(r"(?<=[一-鿿]) (?=[一-鿿])")
+# 客运站 is a bus terminal, and so is part of the name.
+_STATION_WORD = re.compile(r" Station$|(?<=.[^运運])[站驛驿駅]$")
 
 
 class StationNames:
@@ -56,17 +64,31 @@ class StationNames:
         names |= station.names
         if capital_record := self._capital_records.get((line.id, key)):
             names |= read_names(capital_record)
-        return dict(sorted(names.items()))
+        return {
+            language: _remove_station_word(name, station.name_ko)
+            for language, name in sorted(names.items())
+        }
 
 
 def read_names(record: Record) -> dict[str, str]:
     names = {language.value: _clean_name(record[language]) for language in NAME_LANGUAGES}
-    return {language: name for language, name in names.items() if not _DEFECTIVE_NAME.search(name)}
+    rejected_names = load_rail_catalog().rejected_names.get(build_station_key(record["name"]), ())
+    return {
+        language: name
+        for language, name in names.items()
+        if not _DEFECTIVE_NAME.search(name) and name not in rejected_names
+    }
 
 
 def _clean_name(text: str) -> str:
     name = " ".join(remove_parentheses(unicodedata.normalize("NFKC", text)).split())
+    name = _HAN_SPACE.sub("", name).replace("`", "'").replace("’", "'")
     return name[:1].upper() + name[1:]
+
+
+def _remove_station_word(name: str, name_ko: str) -> str:
+    """Screens add the word for station, except to the names that end in it in Korean."""
+    return name if name_ko.endswith("역") else _STATION_WORD.sub("", name)
 
 
 def _is_near(record: Record, station: Stop) -> bool:

@@ -15,7 +15,7 @@ Row = Sequence[object]
 
 SERVICE_ID = "weekday"
 ROUTE_TYPES = {TransitMode.SUBWAY: 1, TransitMode.BUS: 3}
-TIMED_TRANSFER_TYPE = 2
+MINIMUM_TIME_TYPE = 2
 AGENCY_ROWS = (
     ("agency_name", "agency_url", "agency_timezone", "agency_lang"),
     ("Korean public transport operators", "https://www.data.go.kr", "Asia/Seoul", "ko"),
@@ -107,7 +107,7 @@ def _iterate_frequencies(feed: Feed) -> Iterator[Row]:
 def _iterate_transfers(feed: Feed) -> Iterator[Row]:
     yield *reader.TRANSFER_COLUMNS, "transfer_type"
     for transfer in feed.transfers:
-        yield transfer.from_stop_id, transfer.to_stop_id, transfer.seconds, TIMED_TRANSFER_TYPE
+        yield transfer.from_stop_id, transfer.to_stop_id, transfer.seconds, MINIMUM_TIME_TYPE
 
 
 def _iterate_translations(feed: Feed) -> Iterator[Row]:
