@@ -11,9 +11,9 @@ from dev.accounts import (
 )
 from dev.database import get_database_url
 from nadeuri.app import create_app
-from nadeuri.content.cache import preload_indexes
 from nadeuri.core.logs import configure_logging
 from nadeuri.settings import ServerSettings
+from nadeuri.warm_up import warm_caches
 
 # Loopback and private addresses only, so that no web site can read the test logins.
 LOCAL_ORIGIN_PATTERN = (
@@ -41,5 +41,5 @@ def create_dev_app() -> FastAPI:
 def start_dev_app() -> FastAPI:
     app = create_dev_app()
     # In a thread, because the reloader restarts the server after every edit.
-    Thread(target=preload_indexes, args=[app.state.engine], daemon=True).start()
+    Thread(target=warm_caches, args=[app.state.engine], daemon=True).start()
     return app

@@ -1,19 +1,14 @@
 """Per-process indexes that every process rebuilds after an import, without a restart."""
 
-import logging
 from collections.abc import Callable
 from functools import wraps
 from threading import Lock
 from typing import TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import Engine
-from sqlalchemy.exc import OperationalError
 from sqlmodel import Session, select, update
 
 from nadeuri.content.models import ContentVersion
-
-logger = logging.getLogger(__name__)
 
 IndexT = TypeVar("IndexT")
 
@@ -55,11 +50,6 @@ def cache_by_content_version(
     return get_index
 
 
-def preload_indexes(engine: Engine) -> None:
-    """Build every index now, so that the first requests to a new process do not wait for them."""
-    try:
-        with Session(engine) as session:
-            for get_index in _index_getters:
-                get_index(session)
-    except OperationalError:
-        logger.warning("Database unavailable; the indexes will be built on first use")
+def preload_indexes(session: Session) -> None:
+    for get_index in _index_getters:
+        get_index(session)

@@ -31,8 +31,8 @@ class Reference:
 
 
 def build_reference(original: EncodedClip, candidates: Iterable[EncodedClip]) -> Reference:
-    features = _load_features(original.data)
-    cohort_features = [_load_features(data) for _, data in select_cohort(original.clip, candidates)]
+    features = load_features(original.data)
+    cohort_features = [load_features(data) for _, data in select_cohort(original.clip, candidates)]
     # A speaker with few recordings has too few other utterances, so the clip supplies the rest.
     cohort_features += islice(_iterate_shuffled(features), COHORT_SIZE - len(cohort_features))
     return Reference(original.clip.origin, features, cohort_features)
@@ -73,7 +73,7 @@ def _get_speaker(clip: Clip) -> str | None:
 
 
 @lru_cache(maxsize=FEATURE_CACHE_SIZE)
-def _load_features(data: bytes) -> FloatArray:
+def load_features(data: bytes) -> FloatArray:
     samples = decode_audio(BytesIO(data), INPUT_FORMATS, SAMPLE_RATE_HZ, MAX_INPUT_SECONDS)
     return compute_features(extract_speech(samples))
 

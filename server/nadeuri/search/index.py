@@ -62,7 +62,7 @@ class SearchIndex:
         self.name_spellings = FuzzyTable(words, remove_accents)
         self.name_sounds = FuzzyTable(words, build_sound_key)
         self.name_words = TextIndex(map(self._list_name_keys, names_by_place))
-        # A process builds the summary index of a language when it is first searched in.
+        # Built per language on first use, so that a search after an import waits for only one.
         self.get_summary_words = cache(self._build_summary_index)
 
     def _list_name_keys(self, names: Mapping[str, Language]) -> set[str]:

@@ -9,6 +9,8 @@ from nadeuri.core.limiter import SerialLimiter
 from nadeuri.learning.files import load_curriculum
 from nadeuri.scoring import service
 from nadeuri.scoring.errors import ScoringBusyError
+from nadeuri.scoring.references import load_features
+from nadeuri.warm_up import warm_caches
 from tests.learning.factories import (
     PRICE_ID,
     SHIPPED_SOURCE,
@@ -88,6 +90,18 @@ def test_other_container_is_refused(shipped_client, extension):
 
 def test_upload_over_2_mb_is_refused(shipped_client):
     assert get_rejection(shipped_client, bytes(2_000_001)) == (413, "payload_too_large")
+
+
+def test_scoring_after_warm_up_decodes_no_reference_clip(client, app, content):
+    add_phrases_with_clips(content)
+    content.import_all()
+    load_features.cache_clear()
+    warm_caches(app.state.engine)
+    miss_count = load_features.cache_info().misses
+
+    post_recording(client, record_phrase()).raise_for_status()
+
+    assert load_features.cache_info().misses == miss_count
 
 
 def test_single_letter_is_not_scored(shipped_client):
