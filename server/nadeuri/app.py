@@ -17,6 +17,7 @@ from nadeuri.features import UNCACHED_FEATURES, import_entry_modules
 from nadeuri.settings import ServerSettings
 
 GZIP_LEVEL = 4
+PLANNER_CONNECTION_COUNT = 1
 
 
 def create_app(settings: ServerSettings, mailer: Mailer, job_queue: JobQueue) -> FastAPI:
@@ -24,7 +25,8 @@ def create_app(settings: ServerSettings, mailer: Mailer, job_queue: JobQueue) ->
     app.state.settings = settings
     app.state.mailer = mailer
     app.state.job_queue = job_queue
-    app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    pool_size = settings.database_pool_size + PLANNER_CONNECTION_COUNT
+    app.state.engine = create_database_engine(settings.database_url, pool_size)
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
     return app
 

@@ -1,4 +1,3 @@
-from contextlib import asynccontextmanager
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
@@ -8,7 +7,7 @@ from nadeuri.auth import service
 from nadeuri.auth.codes import CODE_LIFETIME_MINUTES, issue_code
 from nadeuri.auth.dependencies import ClientHash, CurrentUser
 from nadeuri.auth.schemas import CodeReceipt, CodeRequest, CodeVerification, SessionGrant
-from nadeuri.core.database import SessionDep, get_session
+from nadeuri.core.database import SessionDep, acquire_session
 from nadeuri.core.jobs import JobQueueDep
 from nadeuri.core.mail import MailerDep
 from nadeuri.settings import SettingsDep
@@ -26,7 +25,7 @@ async def request_code(
     mailer: MailerDep,
 ) -> CodeReceipt:
     # The session is released before delivery, so a slow Redis or SMTP server blocks no other route.
-    async with asynccontextmanager(get_session)(request) as session:
+    async with acquire_session(request.app) as session:
         code = await run_in_threadpool(issue_code, session, settings.auth, body.email, client_hash)
     await service.deliver_code(job_queue, mailer, body, code)
     return CodeReceipt(expires_in_seconds=CODE_LIFETIME_MINUTES * 60)

@@ -1,7 +1,8 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, FastAPI, Request
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
@@ -32,19 +33,34 @@ def create_database_engine(database_url: str | URL, pool_size: int = 2) -> Engin
     )
 
 
-async def get_session(request: Request) -> AsyncIterator[Session]:
-    """Yield the request's session. A service that writes commits it; the rest is rolled back."""
+@asynccontextmanager
+async def open_session(engine: Engine) -> AsyncIterator[Session]:
+    """A service that writes commits the session; the rest is rolled back."""
+    session = Session(engine, expire_on_commit=False)
+    try:
+        yield session
+    finally:
+        await run_in_threadpool(session.close)
+
+
+@asynccontextmanager
+async def acquire_session(app: FastAPI) -> AsyncIterator[Session]:
+    """Wait for one of the DATABASE_POOL_SIZE connections that all routes share."""
     error = ServiceUnavailableError(
         f"No database connection was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
     )
     # Requests queue on the event loop. If they queued on the pool instead, they would occupy every
     # worker thread while the requests that hold a connection wait for a thread to finish on.
-    async with acquire_within(request.app.state.session_semaphore, QUEUE_TIMEOUT_SECONDS, error):
-        session = Session(request.app.state.engine, expire_on_commit=False)
-        try:
-            yield session
-        finally:
-            await run_in_threadpool(session.close)
+    async with (
+        acquire_within(app.state.session_semaphore, QUEUE_TIMEOUT_SECONDS, error),
+        open_session(app.state.engine) as session,
+    ):
+        yield session
+
+
+async def get_session(request: Request) -> AsyncIterator[Session]:
+    async with acquire_session(request.app) as session:
+        yield session
 
 
 SessionDep = Annotated[Session, Depends(get_session, scope="function")]

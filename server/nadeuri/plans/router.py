@@ -1,9 +1,11 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Annotated
 
 from fastapi import APIRouter, Depends, FastAPI, Request
+from sqlmodel import Session
 
-from nadeuri.core.database import SessionDep
+from nadeuri.core.database import open_session
 from nadeuri.core.limiter import SerialLimiter
 from nadeuri.core.schemas import Page
 from nadeuri.plans import alternatives, best_order, resolving, service
@@ -29,40 +31,41 @@ async def _create_limiter(app: FastAPI) -> AsyncIterator[None]:
     yield
 
 
-async def _acquire_slot(request: Request) -> AsyncIterator[None]:
-    """Resolved before SessionDep, so a waiting request holds no database connection."""
-    async with request.app.state.plan_limiter.acquire_slot():
-        yield
+async def _get_planner_session(request: Request) -> AsyncIterator[Session]:
+    """Admit one request at a time, on the connection that create_app reserves for it.
+
+    If it queued for a shared connection, every pending plan would repeat that wait in turn.
+    """
+    state = request.app.state
+    async with state.plan_limiter.acquire_slot(), open_session(state.engine) as session:
+        yield session
 
 
-router = APIRouter(
-    prefix="/plans",
-    tags=["plans"],
-    lifespan=_create_limiter,
-    dependencies=[Depends(_acquire_slot, scope="function")],
-)
+PlannerSession = Annotated[Session, Depends(_get_planner_session, scope="function")]
+
+router = APIRouter(prefix="/plans", tags=["plans"], lifespan=_create_limiter)
 
 
 @router.post("")
-def create_plan(body: PlanRequest, session: SessionDep) -> Plan:
+def create_plan(body: PlanRequest, session: PlannerSession) -> Plan:
     return service.create_plan(session, body)
 
 
 @router.post("/indoor-day")
-def create_indoor_day(body: IndoorDayRequest, session: SessionDep) -> Plan:
+def create_indoor_day(body: IndoorDayRequest, session: PlannerSession) -> Plan:
     return service.create_indoor_day(session, body)
 
 
 @router.post("/resolve")
-def resolve_trip(body: ResolveRequest, session: SessionDep) -> ResolvedTrip:
+def resolve_trip(body: ResolveRequest, session: PlannerSession) -> ResolvedTrip:
     return resolving.resolve_trip(session, body)
 
 
 @router.post("/best-order")
-def order_stops(body: BestOrderRequest, session: SessionDep) -> BestOrder:
+def order_stops(body: BestOrderRequest, session: PlannerSession) -> BestOrder:
     return best_order.order_stops(session, body)
 
 
 @router.post("/alternatives")
-def list_alternatives(body: AlternativesRequest, session: SessionDep) -> Page[AlternativePlace]:
+def list_alternatives(body: AlternativesRequest, session: PlannerSession) -> Page[AlternativePlace]:
     return Page[AlternativePlace].from_items(alternatives.list_alternatives(session, body))

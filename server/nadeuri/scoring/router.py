@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, FastAPI, Form, Request, UploadFile
 from fastapi.concurrency import run_in_threadpool
 
-from nadeuri.core.database import get_session
+from nadeuri.core.database import acquire_session
 from nadeuri.core.limiter import SerialLimiter
 from nadeuri.core.schemas import ShortText
 from nadeuri.scoring import service
@@ -33,9 +33,9 @@ async def score_pronunciation(
     if (audio.size or 0) > MAX_UPLOAD_BYTES:
         message = f"size={audio.size} exceeds MAX_UPLOAD_BYTES={MAX_UPLOAD_BYTES}"
         raise UploadTooLargeError(message, field="audio")
+    # With SessionDep, each waiting recording would hold one of the database connections.
+    async with acquire_session(request.app) as session:
+        index = await run_in_threadpool(service.get_clip_index, session)
     limiter: SerialLimiter = request.app.state.scoring_limiter
     async with limiter.acquire_slot():
-        # With SessionDep, each waiting recording would hold one of the database connections.
-        async with asynccontextmanager(get_session)(request) as session:
-            index = await run_in_threadpool(service.get_clip_index, session)
         return await run_in_threadpool(service.score_recording, index, phrase_id, audio.file)

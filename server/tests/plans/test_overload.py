@@ -15,6 +15,12 @@ def test_plan_beyond_the_queue_limit_is_a_429(client, app):
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
 
 
+def test_plan_does_not_wait_for_a_shared_connection(client, app, place):
+    app.state.session_semaphore = asyncio.Semaphore(0)
+
+    assert client.post("/plans/resolve", json={"days": []}).status_code == 200
+
+
 def test_request_that_waits_too_long_is_refused(monkeypatch):
     monkeypatch.setattr("nadeuri.core.limiter.MAX_WAIT_SECONDS", 0)
     limiter = SerialLimiter(max_pending_count=2)
