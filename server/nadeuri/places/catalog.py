@@ -50,10 +50,6 @@ class PlaceCatalog:
         )
         self.places_by_id = {place.id: place for place in ranked_places}
         self.places = tuple(place for place in ranked_places if not place.archived)
-        self.places_by_region = {
-            region: tuple(place for place in self.places if place.region == region)
-            for region in Region
-        }
         self._coordinates = CoordinateArray(self.places)
 
     def get_place(self, place_id: str) -> Place:

@@ -11,6 +11,7 @@ from nadeuri.core.enums import Language
 from nadeuri.core.schemas import Page
 from nadeuri.places.catalog import PlaceCatalog, get_place_catalog
 from nadeuri.places.schemas import PlaceMarker
+from nadeuri.places.summaries import get_location_fields
 
 
 def get_gzipped_markers(session: Session, language: Language) -> bytes:
@@ -25,16 +26,7 @@ def _create_marker_encoder(session: Session) -> Callable[[Language], bytes]:
 
 def _encode_markers(catalog: PlaceCatalog, language: Language) -> bytes:
     markers = [
-        PlaceMarker(
-            id=place.id,
-            name=place.get_name(language),
-            name_ko=place.name_ko,
-            region=place.region,
-            category=place.category,
-            lat=place.lat,
-            lng=place.lng,
-            popularity=place.popularity,
-        )
+        PlaceMarker(**get_location_fields(place, language), popularity=place.popularity)
         for place in catalog.places
     ]
     page = Page[PlaceMarker].from_items(markers)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date
+from typing import Any
 
 from sqlmodel import Session
 
@@ -16,6 +17,19 @@ from nadeuri.ratings.place_fields import get_place_ratings
 from nadeuri.transit.place_fields import get_transit_ratings
 
 
+def get_location_fields(place: Place, language: Language) -> dict[str, Any]:
+    """Return the fields of PlaceLocation."""
+    return {
+        "id": place.id,
+        "name": place.get_name(language),
+        "name_ko": place.name_ko,
+        "region": place.region,
+        "category": place.category,
+        "lat": place.lat,
+        "lng": place.lng,
+    }
+
+
 def build_place_summaries(
     session: Session, places: Sequence[Place], language: Language
 ) -> list[PlaceSummary]:
@@ -25,13 +39,7 @@ def build_place_summaries(
     now = get_korea_now()
     return [
         PlaceSummary(
-            id=place.id,
-            name=place.get_name(language),
-            name_ko=place.name_ko,
-            region=place.region,
-            category=place.category,
-            lat=place.lat,
-            lng=place.lng,
+            **get_location_fields(place, language),
             rating_avg=ratings[place.id].rating_avg if place.id in ratings else None,
             rating_count=ratings[place.id].rating_count if place.id in ratings else 0,
             transit_rating=transit_ratings.get(place.id),

@@ -9,7 +9,7 @@ from nadeuri.core.clock import format_clock_time
 from nadeuri.core.enums import Language
 from nadeuri.core.geometry import Point
 from nadeuri.places.catalog import Place
-from nadeuri.places.summaries import format_schedule_day
+from nadeuri.places.summaries import format_schedule_day, get_location_fields
 from nadeuri.plans.enums import Budget
 from nadeuri.plans.opening import resolve_visit_schedule
 from nadeuri.plans.planner import PlannedDay
@@ -26,16 +26,10 @@ _format_schedule_day = lru_cache(maxsize=2048)(format_schedule_day)
 
 def build_plan_place(place: Place, dates: Sequence[date], language: Language) -> PlanPlace:
     return PlanPlace(
-        id=place.id,
-        name=place.get_name(language),
+        **get_location_fields(place, language),
         names=place.text.get_all_languages("name"),
-        name_ko=place.name_ko,
         address_ko=place.address_ko,
         drop_off=place.get_drop_off(),
-        region=place.region,
-        category=place.category,
-        lat=place.lat,
-        lng=place.lng,
         cover_photo_url=place.cover_photo_url,
         visit_minutes=place.visit_minutes,
         is_archived=place.archived,
