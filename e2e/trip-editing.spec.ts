@@ -5,11 +5,11 @@ import {
   dragStop,
   getDayTab,
   getStops,
-  liftStop,
   movePointerTo,
   readStopNames,
   selectCalendarDays,
   setKoreaTime,
+  startStopDrag,
 } from "./support/trips";
 
 const PALACE = { id: "gyeongbokgung", name: "Gyeongbokgung Palace" };
@@ -31,7 +31,7 @@ async function addStops(app: AppDriver, page: Page, places) {
   await expect(app.getText(/≈/)).toHaveCount(0);
 }
 
-async function createCourse(app: AppDriver, page: Page, dayCount: number) {
+async function createManualTrip(app: AppDriver, page: Page, dayCount: number) {
   await setKoreaTime(page, "09:30");
   await app.open("/plan/new");
   await selectCalendarDays(page, 17, 16 + dayCount);
@@ -53,7 +53,7 @@ test("acceptance check 6: dragging stop 3 to Day 2 moves it and recomputes trave
   app,
   page,
 }) => {
-  await createCourse(app, page, 2);
+  await createManualTrip(app, page, 2);
   await getDayTab(app, page, 2).click();
   await addStops(app, page, [MARKET]);
   await getDayTab(app, page, 1).click();
@@ -69,7 +69,7 @@ test("acceptance check 6: dragging stop 3 to Day 2 moves it and recomputes trave
 });
 
 test("dragging reorders a day, and Undo restores it", async ({ app, page }) => {
-  await createCourse(app, page, 1);
+  await createManualTrip(app, page, 1);
 
   await dragStop(page, 2, page.getByTestId("drag-handle").first());
   await expectStops(page, [STREET, PALACE, TOWER]);
@@ -79,10 +79,10 @@ test("dragging reorders a day, and Undo restores it", async ({ app, page }) => {
 });
 
 test("holding a stop at the edge of the tabs scrolls to the last day", async ({ app, page }) => {
-  await createCourse(app, page, 7);
+  await createManualTrip(app, page, 7);
   const { y, height } = await getDayTab(app, page, 1).boundingBox();
 
-  await liftStop(page, 0);
+  await startStopDrag(page, 0);
   await movePointerTo(page, getDayTab(app, page, 4));
   await page.mouse.move(page.viewportSize().width - 24, y + height / 2, { steps: 10 });
   await expect(getDayTab(app, page, 7)).toBeInViewport({ ratio: 1 });
@@ -93,7 +93,7 @@ test("holding a stop at the edge of the tabs scrolls to the last day", async ({ 
 });
 
 test("Best order puts the neighboring stops together", async ({ app, page }) => {
-  await createCourse(app, page, 1);
+  await createManualTrip(app, page, 1);
 
   await app.tap("Best order");
 

@@ -25,26 +25,33 @@ export function LocationOffer({ region }: LocationOfferProps) {
     onLocated: () => replanDraft(0),
     onDenied: () => setIsDenied(true),
   });
+
+  function openSettings(): void {
+    // The offer must be back when the user returns with the permission.
+    setIsDenied(false);
+    links.openSettings();
+  }
+
+  if (isDenied) {
+    return (
+      <Notice
+        tone="warning"
+        icon={MapPinOff}
+        message={t("plans.location.denied", { region: t(`places.regions.${region}`) })}
+      >
+        <Button size="small" label={t("common.openSettings")} onPress={openSettings} />
+      </Notice>
+    );
+  }
   return (
-    <>
-      <ListGroup>
-        <ListRow
-          icon={LocateFixed}
-          title={t("plans.location.title")}
-          subtitle={t("plans.location.reason")}
-          disabled={isLocating || isPending}
-          onPress={locateUser}
-        />
-      </ListGroup>
-      {isDenied && (
-        <Notice
-          tone="warning"
-          icon={MapPinOff}
-          message={t("plans.location.denied", { region: t(`places.regions.${region}`) })}
-        >
-          <Button size="small" label={t("common.openSettings")} onPress={links.openSettings} />
-        </Notice>
-      )}
-    </>
+    <ListGroup>
+      <ListRow
+        icon={LocateFixed}
+        title={t("plans.location.title")}
+        subtitle={t("plans.location.reason")}
+        disabled={isLocating || isPending}
+        onPress={locateUser}
+      />
+    </ListGroup>
   );
 }

@@ -90,6 +90,8 @@ interface RangeCalendarProps {
   /** The length of the range between the selection of its start and of its end. */
   initialDayCount?: number;
   error?: string;
+  /** Replaces the instruction while there is no `error`. */
+  warning?: string;
   onChange: (range: DateRange) => void;
 }
 
@@ -98,6 +100,7 @@ export function RangeCalendar({
   minDate,
   initialDayCount = 1,
   error,
+  warning,
   onChange,
 }: RangeCalendarProps) {
   const context = useTextContext();
@@ -105,6 +108,7 @@ export function RangeCalendar({
   const [monthStart, setMonthStart] = useState(getMonthStart(value.startDate));
   const [isSelectingEnd, setIsSelectingEnd] = useState(false);
   const dayCount = t("plans.calendar.dayCount", { count: countRangeDays(value) });
+  const instruction = t(isSelectingEnd ? "plans.calendar.selectEnd" : "plans.calendar.selectStart");
 
   function selectDate(date: string): void {
     const isCorrectingEnd = error !== undefined && date < value.endDate;
@@ -122,8 +126,12 @@ export function RangeCalendar({
         {error ? (
           <FieldError message={error} />
         ) : (
-          <Text variant="caption" className="text-muted-foreground">
-            {isSelectingEnd ? t("plans.calendar.selectEnd") : t("plans.calendar.selectStart")}
+          <Text
+            aria-live="polite"
+            variant="caption"
+            className={warning ? "text-warning" : "text-muted-foreground"}
+          >
+            {warning ?? instruction}
           </Text>
         )}
       </View>

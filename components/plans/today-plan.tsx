@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { ReplaceDraftPrompt } from "@/components/trips/replace-draft";
+import { TimelineRow } from "@/components/trips/timeline-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
@@ -25,10 +25,9 @@ function PlanSkeleton() {
       <SkeletonGroup className="gap-10">
         <Skeleton className="-mb-4 h-14 rounded-button" />
         {SKELETON_ROW_KEYS.map((key) => (
-          <View key={key} className="flex-row items-center gap-3">
-            <Skeleton className="h-3.5 w-[38px]" />
-            <Skeleton className="h-20 flex-1 rounded-card" />
-          </View>
+          <TimelineRow key={key} times={<Skeleton className="h-3.5 w-[38px]" />}>
+            <Skeleton className="h-20 rounded-card" />
+          </TimelineRow>
         ))}
       </SkeletonGroup>
     </>

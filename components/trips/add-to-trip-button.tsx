@@ -47,7 +47,19 @@ export function AddToTripButton({ place, layoutClassName }: AddToTripButtonProps
         className="px-3"
         onPress={trips.length > 0 ? sheet.open : addToNewTrip}
       />
-      <Sheet title={t("trips.add.toTrip")} {...sheet.props}>
+      <Sheet
+        title={t("trips.add.toTrip")}
+        footer={
+          <Button
+            variant="soft"
+            icon={Plus}
+            label={t("trips.add.newTrip")}
+            layoutClassName="flex-1"
+            onPress={addToNewTrip}
+          />
+        }
+        {...sheet.props}
+      >
         {trips.map((trip) => (
           <Card key={trip.id} className="gap-2 p-3">
             <TripSummary trip={trip} />
@@ -59,7 +71,6 @@ export function AddToTripButton({ place, layoutClassName }: AddToTripButtonProps
             />
           </Card>
         ))}
-        <Button variant="soft" icon={Plus} label={t("trips.add.newTrip")} onPress={addToNewTrip} />
       </Sheet>
       <ReplaceDraftSheet {...sheetProps} />
     </>

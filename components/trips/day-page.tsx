@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
+import Animated, { FadeIn, useAnimatedRef } from "react-native-reanimated";
 import { AnotherPlanButton } from "@/components/plans/another-plan-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -13,13 +13,13 @@ import type { DayTabBar } from "@/hooks/useDayTabBar";
 import { useSheet } from "@/hooks/useSheet";
 import { sumTravelTime, type TimedStop } from "@/lib/trips/timeline";
 import { getDay } from "@/lib/trips/trip";
-import { dismissToast } from "@/stores/toast";
 import { DayNotes } from "./day-notes";
 import type { DayProps } from "./day-props";
 import { DayStart } from "./day-start";
 import { DayTools } from "./day-tools";
 import { StopList } from "./stop-list";
 import { StopSheet } from "./stop-sheet";
+import { TimelineRow } from "./timeline-row";
 
 interface DayPageProps extends DayProps {
   tabBar: DayTabBar;
@@ -42,15 +42,17 @@ export function DayPage({ tabBar, hasRoutingFailed, onSelectDay, ...dayProps }: 
   };
 
   function openStopSheet(timedStop: TimedStop): void {
-    // The toast of the previous edit would cover the sheet's controls.
-    dismissToast();
     setSelectedStop(timedStop);
     stopSheet.open();
   }
 
   return (
     <>
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={{ flexGrow: 1 }}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        entering={FadeIn}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         {timeline.length === 0 ? (
           <EmptyState
             picture="trips"
@@ -71,7 +73,11 @@ export function DayPage({ tabBar, hasRoutingFailed, onSelectDay, ...dayProps }: 
               onSelectStop={openStopSheet}
             />
             {/* The negative margin covers the last row's empty route area. */}
-            <Button variant="ghost" layoutClassName="-mt-12 ml-[34px] self-start" {...addAction} />
+            <View className="-mt-12">
+              <TimelineRow>
+                <Button variant="ghost" layoutClassName="-ml-3 self-start" {...addAction} />
+              </TimelineRow>
+            </View>
             {hasRoutingFailed && sumTravelTime(timeline).isEstimated && (
               <Notice icon={CloudOff} message={t("trips.travel.pending")} />
             )}

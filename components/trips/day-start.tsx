@@ -9,6 +9,7 @@ import { useDraft } from "@/hooks/useTrips";
 import { getDay, hasNote } from "@/lib/trips/trip";
 import { useTripDetailsStore } from "@/stores/trip-details";
 import type { DayProps } from "./day-props";
+import { TimelineConnector, TimelineRow } from "./timeline-row";
 import { TravelRow } from "./travel-row";
 
 /** Shows today's route from the user's position, or offers to plan from that position. */
@@ -27,19 +28,18 @@ export function DayStart({ trip, dayIndex, timeline: [firstStop] }: DayProps) {
     ) : null;
   }
   return (
-    <View className="-mb-3 ml-[55px]">
-      <View className="flex-row items-center gap-1.5">
-        <Icon icon={LocateFixed} color="primary" size={16} />
-        <Text variant="caption" weight="semibold" className="shrink">
-          {t("trips.travel.start")}
-        </Text>
-      </View>
-      <View className="ml-[7px] flex-row gap-2.5">
-        <View className="my-1 w-0.5 rounded-full bg-border" />
-        <View className="flex-1">
-          <TravelRow journey={journey} destination={firstStop.place} />
+    <View className="-mb-3">
+      <TimelineRow>
+        <View className="ml-[7px] flex-row items-center gap-1.5">
+          <Icon icon={LocateFixed} color="primary" size={16} />
+          <Text variant="caption" weight="semibold" className="shrink">
+            {t("trips.travel.start")}
+          </Text>
         </View>
-      </View>
+        <TimelineConnector>
+          <TravelRow journey={journey} destination={firstStop.place} />
+        </TimelineConnector>
+      </TimelineRow>
     </View>
   );
 }

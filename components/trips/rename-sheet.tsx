@@ -21,14 +21,17 @@ export function RenameSheet({ trip, ...sheetProps }: SheetState["props"] & { tri
   }
 
   return (
-    <Sheet title={t("trips.menu.rename")} {...sheetProps}>
+    <Sheet
+      title={t("trips.menu.rename")}
+      footer={<Button label={t("common.save")} layoutClassName="flex-1" onPress={saveTitle} />}
+      {...sheetProps}
+    >
       <TitleField
         trip={trip}
         initialTitle={typedTitle ?? trip.title ?? ""}
         onChange={setTypedTitle}
         onSubmit={saveTitle}
       />
-      <Button label={t("common.save")} onPress={saveTitle} />
     </Sheet>
   );
 }

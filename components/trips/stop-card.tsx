@@ -1,93 +1,113 @@
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
 import { PlaceImage } from "@/components/places/place-image";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { KoreanText, Text } from "@/components/ui/text";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useTextContext } from "@/hooks/useTextContext";
 import { mergeClasses } from "@/lib/class-names";
 import type { CoverArt } from "@/lib/covers/cover-art";
+import type { StopPhase } from "@/lib/trips/active-stop";
 import { formatClockTime } from "@/lib/trips/clock-time";
 import type { TimedStop } from "@/lib/trips/timeline";
-import { describeConflict, describeReason, describeVisit } from "@/lib/trips/wording";
+import {
+  describeConflict,
+  describeReason,
+  describeVisit,
+  formatVisitTimes,
+} from "@/lib/trips/wording";
+import { StopFacts } from "./stop-facts";
 
-interface StopFactsProps {
+export interface StopCardProps {
   timedStop: TimedStop;
-}
-
-export function StopFacts({ timedStop }: StopFactsProps) {
-  const context = useTextContext();
-  const { place } = timedStop;
-  const reason = describeReason(timedStop, context.t);
-  const conflict = describeConflict(timedStop, context.t);
-  return (
-    <>
-      <View className="flex-row flex-wrap items-center gap-x-1.5">
-        {place.name !== place.nameKo && (
-          <KoreanText variant="caption" className="shrink text-muted-foreground">
-            {place.nameKo}
-          </KoreanText>
-        )}
-        {reason ? (
-          <Text variant="caption" weight="semibold" className="shrink text-primary">
-            {reason}
-          </Text>
-        ) : null}
-      </View>
-      <Text variant="caption" className="text-muted-foreground">
-        {describeVisit(timedStop, context)}
-      </Text>
-      {conflict ? (
-        <View className="flex-row items-center gap-1">
-          <Icon icon={TriangleAlert} color="danger" size={14} />
-          <Text variant="caption" weight="semibold" className="shrink text-danger">
-            {conflict}
-          </Text>
-        </View>
-      ) : null}
-    </>
-  );
-}
-
-interface StopCardProps extends StopFactsProps {
+  /** Equals the number on the stop's map pin. */
+  stopNumber: number;
+  /** Set for the active stop of a day in progress. */
+  phase?: StopPhase;
   art: CoverArt;
   onPress: () => void;
 }
 
-export function StopCard({ timedStop, art, onPress }: StopCardProps) {
+function StopImage({
+  timedStop,
+  stopNumber,
+  art,
+}: Pick<StopCardProps, "timedStop" | "stopNumber" | "art">) {
+  return (
+    <View aria-hidden>
+      <PlaceImage
+        art={art}
+        photoUrl={timedStop.place.coverPhotoUrl}
+        className="h-14 w-14 rounded-xl"
+      />
+      <View className="absolute -left-1.5 -top-1.5 h-6 w-6 items-center justify-center rounded-full border-2 border-card bg-primary">
+        <Text
+          language="en"
+          size={11}
+          weight="bold"
+          allowFontScaling={false}
+          className="text-primary-foreground"
+        >
+          {stopNumber}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function PhaseBadge({ phase }: { phase: StopPhase }) {
+  const { t } = useTranslation();
+  return (
+    <View className="my-0.5 rounded-full bg-primary px-2">
+      <Text size={12} weight="semibold" className="text-primary-foreground">
+        {t(`trips.stop.phases.${phase}`)}
+      </Text>
+    </View>
+  );
+}
+
+export function StopCard({ timedStop, stopNumber, phase, art, onPress }: StopCardProps) {
   const { isCompact, isSingleColumn } = useLayoutSize();
   const context = useTextContext();
+  const { t } = context;
   const { place, conflict, arrivalMinutes } = timedStop;
   const labelParts = [
     formatClockTime(arrivalMinutes),
     place.name,
-    describeReason(timedStop, context.t),
+    phase && t(`trips.stop.phases.${phase}`),
+    describeReason(timedStop, t),
     describeVisit(timedStop, context),
-    describeConflict(timedStop, context.t),
+    describeConflict(timedStop, t),
   ];
   return (
     <Card
-      className={mergeClasses("flex-1 flex-row p-0", conflict ? "border-danger" : "border-border")}
+      className={mergeClasses(
+        "flex-row p-0",
+        phase && "border-primary",
+        conflict && "border-danger",
+      )}
     >
       <Touchable
         aria-label={labelParts.filter(Boolean).join(", ")}
-        accessibilityHint={context.t("trips.stop.menuHint")}
+        accessibilityHint={t("trips.stop.menuHint")}
         layoutClassName="flex-1"
         className="-mr-2 flex-row items-center gap-2.5 py-2.5 pl-2.5"
         onPress={onPress}
       >
-        {!isSingleColumn && (
-          <PlaceImage
-            art={art}
-            photoUrl={place.coverPhotoUrl}
-            className={isCompact ? "h-10 w-10 rounded-lg" : "h-14 w-14 rounded-xl"}
-          />
-        )}
+        {!isSingleColumn && <StopImage timedStop={timedStop} stopNumber={stopNumber} art={art} />}
         <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {isCompact && (
+              <Text variant="caption" weight="semibold">
+                {formatVisitTimes(timedStop)}
+              </Text>
+            )}
+            {phase && <PhaseBadge phase={phase} />}
+          </View>
           <Text variant="label">{place.name}</Text>
           <StopFacts timedStop={timedStop} />
         </View>

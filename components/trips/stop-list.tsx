@@ -6,11 +6,14 @@ import Sortable, {
   type SortableGridDragEndParams,
 } from "react-native-sortables";
 import type { DayTabBar } from "@/hooks/useDayTabBar";
+import { useKoreaTime } from "@/hooks/useKoreaTime";
 import { useStopActions } from "@/hooks/useStopActions";
 import { getPlaceCover } from "@/lib/covers/cover-art";
 import { playHaptic } from "@/lib/haptics";
 import { attachPlaceCovers } from "@/lib/places/covers";
+import { findActiveStop } from "@/lib/trips/active-stop";
 import type { TimedStop } from "@/lib/trips/timeline";
+import { getDay } from "@/lib/trips/trip";
 import type { DayProps } from "./day-props";
 import { DragPreview } from "./drag-preview";
 import { StopRow } from "./stop-row";
@@ -36,6 +39,7 @@ export function StopList({
   const [draggedStopId, setDraggedStopId] = useState<string | null>(null);
   const { moveToIndex, moveToDay } = useStopActions(trip.id, dayIndex);
   const covers = attachPlaceCovers(timeline.map(({ place }) => place));
+  const activeStop = findActiveStop(timeline, getDay(trip, dayIndex).date, useKoreaTime());
 
   function handleDragStart({ key }: DragStartParams): void {
     playHaptic("impact");
@@ -48,9 +52,11 @@ export function StopList({
     const targetDayIndex = tabBar.endDrag() ?? dayIndex;
     const timedStop = data[toIndex];
     if (!timedStop) return;
-    if (targetDayIndex !== dayIndex && moveToDay(timedStop, targetDayIndex))
+    if (targetDayIndex !== dayIndex && moveToDay(timedStop, targetDayIndex)) {
       onSelectDay(targetDayIndex);
-    else if (fromIndex !== toIndex) moveToIndex(timedStop, toIndex);
+    } else if (fromIndex !== toIndex) {
+      moveToIndex(timedStop, toIndex);
+    }
   }
 
   return (
@@ -65,6 +71,8 @@ export function StopList({
         >
           <StopRow
             timedStop={item}
+            stopNumber={index + 1}
+            phase={item.stop.id === activeStop?.stopId ? activeStop.phase : undefined}
             nextStop={timeline[index + 1]}
             art={covers[index]?.art ?? getPlaceCover(item.place)}
             isDragging={draggedStopId !== null}

@@ -2,12 +2,14 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo } from "react";
+import { Keyboard } from "react-native";
 import { useStopActions } from "@/hooks/useStopActions";
 import { attachPlaceCovers } from "@/lib/places/covers";
 import type { PlaceSummary } from "@/lib/places/types";
 import type { DayProps } from "./day-props";
 import { PlaceOption } from "./place-option";
 import { PlannedDayLabel } from "./planned-day-label";
+import { StopConflictLabel } from "./stop-facts";
 
 // Lets the last row scroll clear of a toast.
 const BOTTOM_PADDING = 80;
@@ -31,7 +33,7 @@ export function StopPickerList({
   return (
     <FlashList
       data={rows}
-      extraData={trip}
+      extraData={timeline}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => {
         const timedStop = timeline.find(({ place }) => place.id === item.place.id);
@@ -45,10 +47,12 @@ export function StopPickerList({
             onPress={() => (timedStop ? removeFromDay(timedStop) : addPlace(item.place))}
           >
             <PlannedDayLabel trip={trip} placeId={item.place.id} />
+            {timedStop && <StopConflictLabel timedStop={timedStop} />}
           </PlaceOption>
         );
       }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: BOTTOM_PADDING }}
       {...listProps}

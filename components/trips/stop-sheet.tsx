@@ -15,12 +15,13 @@ import { useTextContext } from "@/hooks/useTextContext";
 import { setVisitMinutes } from "@/lib/trips/edit-stops";
 import type { TimedStop } from "@/lib/trips/timeline";
 import { getDay, MAX_VISIT_MINUTES } from "@/lib/trips/trip";
+import { formatVisitTimes } from "@/lib/trips/wording";
 import { editTrip } from "@/stores/trip-edits";
 import { DayChips } from "./day-chips";
 import type { DayProps } from "./day-props";
 import { DestinationButtons } from "./destination-buttons";
 import { Stepper } from "./stepper";
-import { StopFacts } from "./stop-card";
+import { StopFacts } from "./stop-facts";
 import { SwapSheet } from "./swap-sheet";
 
 const VISIT_STEP_MINUTES = 15;
@@ -103,11 +104,16 @@ export function StopSheet(props: StopSheetProps) {
 
   return (
     <>
-      <Sheet title={place.name} isOpen={isOpen} onClose={onClose}>
-        <View className="-mt-3">
+      <Sheet
+        title={place.name}
+        isOpen={isOpen}
+        onClose={onClose}
+        footer={<DestinationButtons place={place} onNavigate={onClose} />}
+      >
+        <View className="-mt-1">
+          <Text variant="label">{formatVisitTimes(timedStop)}</Text>
           <StopFacts timedStop={timedStop} />
         </View>
-        <DestinationButtons place={place} onNavigate={onClose} />
         <ListGroup>
           <ListRow icon={Info} title={t("trips.stop.details")} onPress={openPlace} />
           <ListRow icon={Repeat} title={t("trips.swap.title")} onPress={openSwapSheet} />

@@ -73,7 +73,7 @@ export function SwapSheet(props: SwapSheetProps) {
   const { t } = useTextContext();
   return (
     <Sheet title={t("trips.swap.title")} isOpen={props.isOpen} onClose={props.onClose}>
-      <Text className="-mt-3 text-muted-foreground">
+      <Text className="-mt-1 text-muted-foreground">
         {t("trips.swap.caption", { name: props.timedStop.place.name })}
       </Text>
       <Alternatives {...props} />

@@ -34,7 +34,7 @@ export function TripMenu({ trip, dayIndex, onSelectDay }: TripMenuProps) {
   const menuSheet = useSheet();
   const renameSheet = useSheet();
   const datesSheet = useSheet();
-  const number = dayIndex + 1;
+  const dayNumber = dayIndex + 1;
 
   function appendDay(): void {
     editTrip(trip.id, addDay);
@@ -45,11 +45,11 @@ export function TripMenu({ trip, dayIndex, onSelectDay }: TripMenuProps) {
     editTrip(
       trip.id,
       (current) => removeDay(current, dayIndex),
-      t("trips.menu.dayRemoved", { number }),
+      t("trips.menu.dayRemoved", { number: dayNumber }),
     );
   }
 
-  function deleteAndLeave(): void {
+  function handleDelete(): void {
     menuSheet.props.onClose();
     goBack();
     deleteTrip(trip, t("trips.menu.deleted", { title: getTripTitle(trip, t) }));
@@ -73,7 +73,11 @@ export function TripMenu({ trip, dayIndex, onSelectDay }: TripMenuProps) {
           {trip.days.length < MAX_TRIP_DAYS &&
             renderRow(CalendarPlus, t("trips.menu.addDay"), appendDay)}
           {trip.days.length > 1 &&
-            renderRow(CalendarMinus, t("trips.menu.removeDay", { number }), removeSelectedDay)}
+            renderRow(
+              CalendarMinus,
+              t("trips.menu.removeDay", { number: dayNumber }),
+              removeSelectedDay,
+            )}
           {renderRow(Share, t("trips.share"), shareTrip)}
         </ListGroup>
         <Button
@@ -81,7 +85,7 @@ export function TripMenu({ trip, dayIndex, onSelectDay }: TripMenuProps) {
           haptic="warning"
           icon={Trash}
           label={t("trips.menu.delete")}
-          onPress={deleteAndLeave}
+          onPress={handleDelete}
         />
       </Sheet>
       <RenameSheet trip={trip} {...renameSheet.props} />

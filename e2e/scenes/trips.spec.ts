@@ -4,13 +4,13 @@ import {
   closeSheet,
   getDayTab,
   getStops,
-  liftStop,
   movePointerTo,
   readStopNames,
   requestPlan,
   selectCalendarDays,
   selectTripOption,
   setKoreaTime,
+  startStopDrag,
 } from "../support/trips";
 
 const HONGDAE = { latitude: 37.5563, longitude: 126.9236 };
@@ -57,7 +57,7 @@ test("itinerary", async ({ app, page }) => {
   await expect(page.getByRole("progressbar")).toBeHidden();
   await app.capture("itinerary-swap-sheet");
   await closeSheet(app, page);
-  await liftStop(page, 0);
+  await startStopDrag(page, 0);
   await movePointerTo(page, getDayTab(app, page, 2));
   await app.capture("itinerary-drag");
   await page.mouse.up();
@@ -79,7 +79,6 @@ test("trip options", async ({ app, page, context }) => {
   await selectTripOption(app, app.t("trips.dates.title"));
   await app.waitForControl(page.getByRole("checkbox"));
   await selectCalendarDays(page, 17, 22);
-  await page.getByRole("heading", { name: app.t("trips.dates.title") }).scrollIntoViewIfNeeded();
   await app.capture("itinerary-dates");
   await closeSheet(app, page);
   await app.tap(app.t("trips.startTime.action", { time: plan.days[0].startTime }));
@@ -90,6 +89,10 @@ test("trip options", async ({ app, page, context }) => {
   await app.tap(app.t("trips.stop.moveLater"));
   await expect(page.getByRole("dialog")).toBeHidden();
   await app.capture("itinerary-offline");
+  await getStops(page).first().click();
+  await app.tap(app.t("trips.swap.title"));
+  await expect(app.getText(app.t("common.retry"))).toBeVisible();
+  await app.capture("itinerary-swap-offline");
 });
 
 test("saved trips", async ({ app, page }) => {
@@ -139,6 +142,14 @@ test("plan from now", async ({ app, page, context }) => {
   await app.capture("plan-today-location-denied");
 });
 
+test("plan from now with nothing open", async ({ app, page }) => {
+  const json = { code: "no_open_places", message: "No place is open", field: "region" };
+  await page.route("**/plans", (route) => route.fulfill({ status: 422, json }));
+  await app.open("/plan/today");
+  await expect(app.getText(app.t("plans.today.nothingOpen"))).toBeVisible();
+  await app.capture("plan-today-nothing-open");
+});
+
 test("late plan from the user's position", async ({ app, page, context }) => {
   await context.grantPermissions(["geolocation"]);
   await context.setGeolocation(HONGDAE);
@@ -151,6 +162,7 @@ test("late plan from the user's position", async ({ app, page, context }) => {
     .getByRole("checkbox", { name: /경복궁/ })
     .first()
     .click();
+  await app.capture("itinerary-add-conflict");
   await app.tap(app.t("common.done"));
   await expect(getStops(page).first()).toBeVisible();
   const name = (await readStopNames(page)).at(-1);

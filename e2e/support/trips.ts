@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import type { AppDriver } from "./fixtures";
 
 const DRAG_STEP_COUNT = 12;
-const LIFT_TIMEOUT_MS = 3_000;
+const DRAG_START_TIMEOUT_MS = 3_000;
 
 /** A stop's accessible name starts with its arrival time. */
 export const getStops = (page: Page) => page.getByRole("button", { name: /^\d\d:\d\d, / });
@@ -59,8 +59,8 @@ export async function movePointerTo(page: Page, target: Locator) {
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 4 });
 }
 
-/** Presses the stop's handle and waits until the row lifts, which adds its copy to the portal. */
-export async function liftStop(page: Page, stopIndex: number) {
+/** Presses the stop's handle and waits until the drag starts, which adds a copy of the row to the portal. */
+export async function startStopDrag(page: Page, stopIndex: number) {
   const handles = page.getByTestId("drag-handle");
   const handleCount = await handles.count();
   // The list ignores a press until it has measured its rows.
@@ -69,12 +69,12 @@ export async function liftStop(page: Page, stopIndex: number) {
     await expect(handles).toHaveCount(handleCount);
     await handles.nth(stopIndex).hover();
     await page.mouse.down();
-    await expect(handles).toHaveCount(handleCount + 1, { timeout: LIFT_TIMEOUT_MS });
+    await expect(handles).toHaveCount(handleCount + 1, { timeout: DRAG_START_TIMEOUT_MS });
   }).toPass();
 }
 
 export async function dragStop(page: Page, stopIndex: number, target: Locator) {
-  await liftStop(page, stopIndex);
+  await startStopDrag(page, stopIndex);
   await movePointerTo(page, target);
   await page.mouse.up();
 }

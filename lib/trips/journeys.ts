@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next";
+import { formatRouteName } from "@/lib/alarm/wording";
 import type { Schemas } from "@/lib/api/types";
 import type { Formatters } from "@/lib/i18n/formatters";
 import type { Journey } from "./details";
@@ -27,9 +29,13 @@ export function describeDuration(journey: Journey, context: TextContext): string
   return isWalk ? context.t("trips.travel.walk", { duration }) : duration;
 }
 
+export function formatRideName({ mode, routeName }: Schemas["RideLeg"], t: TFunction): string {
+  return formatRouteName(t, { mode, name: routeName });
+}
+
 /** Names the lines in words, for text that cannot show their badges. */
 export function describeJourney(journey: Journey, context: TextContext): string {
-  const lines = listRides(journey).map((ride) => ride.routeName);
+  const lines = listRides(journey).map((ride) => formatRideName(ride, context.t));
   return [describeDuration(journey, context), lines.join(" → ")].filter(Boolean).join(" · ");
 }
 

@@ -102,6 +102,53 @@ test("moving the trip to a Tuesday flags its closed stops", async () => {
   expect(screen.getByRole("tab", { name: /Day 1.*A stop is closed/ })).toBeOnTheScreen();
 });
 
+test("a shorter range warns about the stops that will move", async () => {
+  await renderDraft();
+
+  await selectTripOption("Change dates");
+  await selectMarchDays(15, 15);
+
+  expect(screen.getByText("1 stop will move to the last day.")).toBeOnTheScreen();
+});
+
+test("closing the dates sheet discards the selected range", async () => {
+  await renderDraft();
+  await selectTripOption("Change dates");
+  await selectMarchDays(16);
+
+  await pressControl("Close");
+  await selectTripOption("Change dates");
+
+  expect(screen.getByText("Wed, Mar 10 – Thu, Mar 11 · 2 days")).toBeOnTheScreen();
+});
+
+test("a day in progress marks the current stop", async () => {
+  await renderDraft({ now: new Date("2027-03-10T12:30:00+09:00") });
+
+  expect(screen.getByLabelText(/^12:00, Sample Market, Now,/)).toBeOnTheScreen();
+});
+
+test("a past day offers no indoor plan", async () => {
+  await renderDraft({ now: new Date("2027-03-11T09:00:00+09:00") });
+
+  await pressControl(/^Day 1/, "tab");
+
+  expect(screen.queryByText("It’s raining")).toBeNull();
+});
+
+test("the picker flags an added place that is closed on that day", async () => {
+  await renderDraft({ arrange: () => addBookmark(BEACH.id) });
+  await selectTripOption("Change dates");
+  await selectMarchDays(16);
+  await pressControl("Save");
+  await pressControl("Add a stop");
+  await pressControl("Bookmarks", "checkbox");
+
+  await pressControl(/Sample Beach/, "checkbox");
+
+  expect(await screen.findByRole("checkbox", { name: /Closed on this day/ })).toBeOnTheScreen();
+});
+
 test("a bookmark can be added as a stop", async () => {
   await renderDraft({ arrange: () => addBookmark(BEACH.id) });
 

@@ -58,6 +58,15 @@ test("a denied location permission offers Settings", async () => {
   expect(adapters.links.settingsOpenCount).toBe(1);
 });
 
+test("the location offer returns after Settings opens", async () => {
+  await renderApp({ url: "/plan/today" });
+  await pressControl(/Start from where I am/);
+
+  await pressControl("Open Settings");
+
+  expect(screen.getByText("Start from where I am")).toBeOnTheScreen();
+});
+
 test("Retry plans the day after the connection returns", async () => {
   const { adapters } = await renderApp({ url: "/plan/today", isOnline: false });
   await screen.findByText("No connection");
