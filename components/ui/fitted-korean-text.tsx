@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { fitFontSize, wrapWords } from "@/lib/i18n/fit-text";
+import { fitFontSize } from "@/lib/i18n/fit-text";
 import { KoreanText } from "./text";
 
 const MIN_FONT_SIZE = 22;
@@ -25,7 +25,7 @@ export function FittedKoreanText({
   const size = fitFontSize(text, { width, maxSize, lineCount, minSize: MIN_FONT_SIZE });
   return (
     <KoreanText weight="bold" size={size} maxFontSizeMultiplier={1} className={className}>
-      {wrapWords(text, width / size)}
+      {text}
     </KoreanText>
   );
 }

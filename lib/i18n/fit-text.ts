@@ -29,15 +29,3 @@ export function fitFontSize(
   const sizeForLines = (width * (1 + (lineCount - 1) * LINE_FILL_RATIO)) / measureEms(text);
   return Math.max(minSize, Math.floor(Math.min(maxSize, width / longestWordEms, sizeForLines)));
 }
-
-/** Breaks `text` at spaces. Android would otherwise break Korean between any two syllables. */
-export function wrapWords(text: string, lineWidthEms: number): string {
-  const lines: string[] = [];
-  for (const word of text.split(/\s+/)) {
-    const extendedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && measureEms(extendedLine) <= lineWidthEms)
-      lines.splice(-1, 1, extendedLine);
-    else lines.push(word);
-  }
-  return lines.join("\n");
-}
