@@ -45,8 +45,8 @@ def compute_catchment(
     rides = compute_rides(index, _select_nearest(boardings, index.visits.stops, walk_seconds))
     arrival_seconds = walk_seconds[rides.from_stops] + rides.seconds
     fastest_rides = select_fastest(rides.to_stops, arrival_seconds, len(network.stops))
-    positions, paths = footpaths.list_paths(rides.to_stops[fastest_rides])
-    path_rides = fastest_rides[positions]
+    ride_indexes, paths = footpaths.list_paths(rides.to_stops[fastest_rides])
+    path_rides = fastest_rides[ride_indexes]
 
     no_stops = np.full(len(walked_stops), NO_STOP)
     stops = np.append(walked_stops, footpaths.to_stops[paths])
@@ -62,10 +62,10 @@ def compute_catchment(
 
 def trace_catchment(catchment: Catchment, footpaths: Footpaths, stop: int) -> list[Step]:
     """Return the steps from the catchment's point to `stop`."""
-    position = np.flatnonzero(catchment.stops == stop)[0]
-    total_seconds = int(catchment.seconds[position])
-    boarding_stop = int(catchment.boarding_stops[position])
-    alighting_stop = int(catchment.alighting_stops[position])
+    index = np.flatnonzero(catchment.stops == stop)[0]
+    total_seconds = int(catchment.seconds[index])
+    boarding_stop = int(catchment.boarding_stops[index])
+    alighting_stop = int(catchment.alighting_stops[index])
     if boarding_stop == NO_STOP:
         return [Step(NO_STOP, stop, total_seconds)]
     walk_seconds = footpaths.compute_access_seconds(catchment.point, np.array([boarding_stop]))

@@ -78,6 +78,7 @@ def _build_ride_leg(finder: PathFinder, step: Step, minutes: int, language: Lang
     labels = list(dict.fromkeys(option.route.get_label(language) for option in options))
     headsign_stop = _find_direction(finder, best)
     stops = _list_ridden_stops(finder, best, language)
+    from_stop, to_stop = finder.network.stops[step.from_stop], finder.network.stops[step.to_stop]
     return RideLeg(
         mode=route.mode,
         duration_minutes=minutes,
@@ -96,6 +97,10 @@ def _build_ride_leg(finder: PathFinder, step: Step, minutes: int, language: Lang
         alternative_labels=labels[1 : MAX_ALTERNATIVE_COUNT + 1],
         stop_count=len(stops) - 1,
         stops=stops,
+        translations={
+            subject.get_name(Language.KO): subject.get_translations()
+            for subject in (route, headsign_stop, from_stop, to_stop)
+        },
     )
 
 

@@ -33,6 +33,10 @@ class RideLeg(CamelModel):
     alternative_labels: list[str] = Field(description="Other routes counted in headwayMinutes.")
     stop_count: int
     stops: list[TransitStop] = Field(description="From the boarding to the alighting stop.")
+    translations: dict[str, dict[str, str]] = Field(
+        description="By Korean name, then language: the names of the route, the direction and the"
+        " first and last stops. A missing language uses `en`."
+    )
 
 
 class Journey(CamelModel):

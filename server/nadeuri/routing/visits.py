@@ -55,8 +55,8 @@ class VisitIndex:
 
     def list_boardings(self, stops: IntArray) -> IntArray:
         """Return the visits at `stops` that take passengers, in travel order."""
-        _, positions = expand_ranges(self._stop_starts[stops], self._stop_starts[stops + 1])
-        visits = self._order[positions]
+        _, order_indexes = expand_ranges(self._stop_starts[stops], self._stop_starts[stops + 1])
+        visits = self._order[order_indexes]
         return np.sort(visits[self.visits.can_board[visits]])
 
     def list_rides(self, boardings: IntArray) -> tuple[IntArray, IntArray]:

@@ -39,6 +39,10 @@ class Stop:
     def get_name(self, language: Language) -> str:
         return localize_name(self.name_ko, self.names, language)
 
+    def get_translations(self) -> dict[str, str]:
+        """Return the English name, and the name of each language that has its own."""
+        return {**self.names, Language.EN.value: self.get_name(Language.EN)}
+
     def compute_distance_meters(self, other: "Stop") -> float:
         return compute_distance_meters(self.lat, self.lng, other.lat, other.lng)
 
@@ -70,9 +74,17 @@ class Route:
     names: Mapping[str, str] = field(default_factory=dict)
 
     def get_name(self, language: Language) -> str:
-        if self.short_name and (self.mode is TransitMode.BUS or not self.long_name):
+        if self._is_named_by_number():
             return localize_route_number(self.short_name, language)
         return localize_name(self.long_name, self.names, language)
+
+    def get_translations(self) -> dict[str, str]:
+        """Return the English name, and the name of each language that has its own."""
+        names = {} if self._is_named_by_number() else self.names
+        return {**names, Language.EN.value: self.get_name(Language.EN)}
+
+    def _is_named_by_number(self) -> bool:
+        return bool(self.short_name) and (self.mode is TransitMode.BUS or not self.long_name)
 
     def get_label(self, language: Language) -> str:
         label = localize_route_number(remove_parentheses(self.short_name), language)

@@ -22,7 +22,7 @@ class NearbyStop(NamedTuple):
 
 
 class TransitNetwork:
-    """Lists and arrays are indexed by stop index, the position in `stops`."""
+    """Lists and arrays are parallel to `stops`."""
 
     def __init__(self, feed: Feed) -> None:
         self.feed = feed

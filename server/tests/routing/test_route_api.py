@@ -40,3 +40,19 @@ def test_sokcho_to_seoraksan_rides_bus_7_or_7_1(shipped_client):
     [leg] = list_ride_legs(get_route(shipped_client, "38.1902,128.5967", "38.1730,128.4950"))
 
     assert {leg["label"], *leg["alternativeLabels"]} == {"7", "7-1"}
+
+
+@pytest.mark.parametrize("language", ["en", "ja", "zh-Hant", "ru"])
+def test_translations_give_the_names_of_another_language(shipped_client, language):
+    ends = ("37.4979,127.0276", "37.5133,127.1002")
+    [expected] = list_ride_legs(get_route(shipped_client, *ends, lang=language))
+
+    [leg] = list_ride_legs(get_route(shipped_client, *ends, lang="ko"))
+
+    names = {key: texts.get(language, texts["en"]) for key, texts in leg["translations"].items()}
+    assert names == {
+        leg["routeName"]: expected["routeName"],
+        leg["direction"]: expected["direction"],
+        leg["stops"][0]["name"]: expected["stops"][0]["name"],
+        leg["stops"][-1]["name"]: expected["stops"][-1]["name"],
+    }
