@@ -1,20 +1,15 @@
 import { fillPaths, strokePaths, tintPaths } from "@/lib/covers/layers";
-import {
-  drawCircle,
-  drawCopies,
-  drawEllipse,
-  drawRect,
-  drawRing,
-  drawSparkle,
-} from "@/lib/covers/shapes";
+import { drawCircle, drawCopies, drawEllipse, drawRect, drawRing } from "@/lib/covers/shapes";
 import {
   drawBird,
   drawFace,
   drawFlower,
   drawLeaf,
   fillBackground,
+  fillCircles,
   fillCloud,
   fillLawn,
+  fillSparkles,
   type IllustrationSet,
 } from "./parts";
 
@@ -29,7 +24,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     fillPaths("wood", "M35 14L40 8V90H35z"),
     fillPaths("red", "M37 42H72L82 50L72 58H37z"),
     strokePaths("white", 2.2, "M50 50H70M66 46.5L70 50L66 53.5"),
-    fillPaths("darkRed", drawCircle(41, 46, 1.1), drawCircle(41, 54, 1.1)),
+    fillCircles("darkRed", [41, 46, 1.1], [41, 54, 1.1]),
     ...drawBird(62, 42, "gold"),
     ...drawFlower(20, 79, "white"),
     fillPaths("green", "M31 91l1-8l4 5l4-6l3 6l5-5l1 8z"),
@@ -53,18 +48,12 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     ),
     fillPaths("red", drawCircle(40, 18.5, 2.6)),
     strokePaths("cream", 1.6, "M38 37V72M38 77V82"),
-    fillPaths(
-      "white",
-      drawSparkle(76, 26, 7),
-      drawSparkle(18, 58, 5),
-      drawSparkle(82, 82, 4),
-      drawSparkle(86, 40, 3),
-    ),
+    fillSparkles("white", [76, 26, 7], [18, 58, 5], [82, 82, 4], [86, 40, 3]),
   ],
   "letter-eo": () => [
     fillBackground("cream"),
     fillLawn(),
-    fillPaths("lightGreen", drawCircle(34, 6, 15), drawCircle(86, 8, 16), drawCircle(60, 8, 20)),
+    fillCircles("lightGreen", [34, 6, 15], [86, 8, 16], [60, 8, 20]),
     fillPaths(
       "darkWood",
       "M54 10H66V80Q66 88 72 91H48Q54 88 54 80z",
@@ -80,7 +69,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     ),
     strokePaths("wood", 1.4, "M58 25v9M62 36v12M58 74v8M34 51h9"),
     fillPaths("ink", drawEllipse(60, 63, 2.8, 4.2)),
-    fillPaths("red", drawCircle(45, 9, 2.6), drawCircle(63, 8, 2.6), drawCircle(80, 9, 2.6)),
+    fillCircles("red", [45, 9, 2.6], [63, 8, 2.6], [80, 9, 2.6]),
     ...drawBird(39, 46, "water"),
     ...drawFlower(84, 80, "pink"),
   ],
@@ -91,7 +80,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     fillLawn(),
     fillPaths("red", "M58 28V45C44 46 36 38 20 38C34 30 44 32 58 28z"),
     fillPaths("blue", "M58 54V71C44 72 36 64 20 64C34 56 44 58 58 54z"),
-    fillPaths("white", drawSparkle(48, 37, 4.5), drawSparkle(48, 63, 4.5)),
+    fillSparkles("white", [48, 37, 4.5], [48, 63, 4.5]),
     fillPaths("slate", drawRect(56.5, 14, 7, 74), drawRect(52, 85, 16, 6, 2)),
     strokePaths("steel", 1.6, "M58.8 21V82"),
     fillPaths("gold", drawCircle(60, 12, 5.5)),
@@ -109,7 +98,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     strokePaths("darkWood", 1.2, "M50 31V36"),
     fillPaths("darkGold", "M14 66H86Q82 75 70 75H30Q18 75 14 66z"),
     fillPaths("gold", drawRect(9, 62, 82, 6, 3)),
-    fillPaths("cream", drawSparkle(18, 30, 3.5), drawSparkle(84, 20, 3), drawSparkle(80, 46, 2.5)),
+    fillSparkles("cream", [18, 30, 3.5], [84, 20, 3], [80, 46, 2.5]),
   ],
   "letter-yo": () => [
     fillBackground("cream"),
@@ -137,7 +126,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     strokePaths("wood", 1.8, drawCopies("16,68 27,72 38,68 49,72 58,67 69,72 80,68", "h2.5")),
     fillPaths("ink", drawCircle(78, 60, 2)),
     fillPaths("red", "M78.5 62a4.5 5 0 0 1 9 0z"),
-    fillPaths("ink", drawCircle(82, 59.3, 0.8), drawCircle(85, 60.4, 0.8)),
+    fillCircles("ink", [82, 59.3, 0.8], [85, 60.4, 0.8]),
   ],
   "letter-u": () => [
     fillBackground("sky"),
@@ -162,7 +151,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
   "letter-yu": () => [
     fillBackground("sky"),
     fillCloud(22, 15),
-    fillPaths("mint", drawCircle(8, 72, 16), drawCircle(50, 76, 14), drawCircle(92, 70, 17)),
+    fillCircles("mint", [8, 72, 16], [50, 76, 14], [92, 70, 17]),
     fillBackground("lightGreen", 72),
     tintPaths("green", 0.35, drawEllipse(50, 77, 34, 3.5)),
     fillPaths(
@@ -174,7 +163,7 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     fillPaths("sand", "M16 31H84L91 39H9z"),
     strokePaths("wood", 0.9, "M14 33.6H86M12 36.2H88"),
     fillPaths("wood", drawRect(8, 38.5, 84, 7.5, 2)),
-    fillPaths("darkWood", drawCircle(35.5, 42.2, 1.2), drawCircle(64.5, 42.2, 1.2)),
+    fillCircles("darkWood", [35.5, 42.2, 1.2], [64.5, 42.2, 1.2]),
     ...drawBird(70, 35, "red"),
     ...drawFlower(14, 78, "white"),
     ...drawFlower(86, 81, "pink"),
@@ -214,6 +203,6 @@ export const BASIC_VOWEL_ILLUSTRATIONS: IllustrationSet = {
     ),
     strokePaths("ink", 1.2, "M47 46q3 3.5 6 0"),
     strokePaths("violet", 1.5, "M50 92C62 94 72 88 69 84S62 92 74 92S86 86 90 86"),
-    fillPaths("white", drawSparkle(24, 30, 6), drawSparkle(76, 48, 5)),
+    fillSparkles("white", [24, 30, 6], [76, 48, 5]),
   ],
 };

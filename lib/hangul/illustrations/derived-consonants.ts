@@ -14,8 +14,9 @@ import {
   drawFace,
   drawFlower,
   drawLeaf,
-  drawMoon,
+  drawNightSky,
   fillBackground,
+  fillCircles,
   fillCloud,
   fillLawn,
   type IllustrationLayer,
@@ -61,12 +62,7 @@ function drawGlass(
     tintPaths(drink, 0.6, drawRect(x - 15, 50, 30, 30)),
     strokePaths(drink, 5, formatPath`M${x - 14} 50h28`),
     strokePaths(rim, 5, formatPath`M${x - 15} 26V75q0 5 5 5h20q5 0 5-5V26`),
-    fillPaths(
-      drink,
-      drawCircle(x - 4, 41, 1.6),
-      drawCircle(x + 4, 35, 2),
-      drawCircle(x - 2, 30, 1.1),
-    ),
+    fillCircles(drink, [x - 4, 41, 1.6], [x + 4, 35, 2], [x - 2, 30, 1.1]),
     ...drawFace(x, 63),
   ];
 }
@@ -182,7 +178,7 @@ export const DERIVED_CONSONANT_ILLUSTRATIONS: IllustrationSet = {
     fillPaths("ink", "M40 18C38 3 62 3 60 18Q57 15 55 12Q48 16 42 15z"),
     ...drawFace(50, 19),
     strokePaths("pink", 1.4, "M78 20V10L85 8V18"),
-    fillPaths("pink", drawCircle(76.3, 20, 2.3), drawCircle(83.3, 18, 2.3)),
+    fillCircles("pink", [76.3, 20, 2.3], [83.3, 18, 2.3]),
   ],
   "letter-ssanggiyeok": () => [
     fillBackground("peach"),
@@ -215,15 +211,8 @@ export const DERIVED_CONSONANT_ILLUSTRATIONS: IllustrationSet = {
     strokePaths("white", 1.6, "M41 47H56a2.5 2.5 0 1 0-2.5-2.5M45 52H56"),
   ],
   "letter-ssangjieut": () => [
-    fillBackground("night"),
-    fillPaths(
-      "cream",
-      drawMoon(50, 11),
-      drawSparkle(14, 11, 2.5),
-      drawSparkle(84, 10, 2.5),
-      drawSparkle(50, 48, 2.5),
-      drawSparkle(92, 50, 2),
-    ),
+    ...drawNightSky(50, 11, [14, 11, 2.5], [84, 10, 2.5], [50, 48, 2.5], [92, 50, 2]),
+
     fillBackground("darkTeal", 76),
     ...drawStool(28, "orange"),
     ...drawStool(72, "water"),

@@ -1,11 +1,28 @@
 import { fillPaths, type Layer, strokePaths } from "@/lib/covers/layers";
-import { drawCircle, drawEllipse, drawRect, drawRing, formatPath } from "@/lib/covers/shapes";
+import {
+  drawCircle,
+  drawEllipse,
+  drawRect,
+  drawRing,
+  drawSparkle,
+  formatPath,
+} from "@/lib/covers/shapes";
 import type { IllustrationColor } from "./palette";
 
 export type IllustrationLayer = Layer<IllustrationColor>;
 
 /** Keyed by letter id. Coordinates run from 0 to 100, like those of the letter's strokes. */
 export type IllustrationSet = Record<string, () => IllustrationLayer[]>;
+
+type Disk = [x: number, y: number, radius: number];
+
+export function fillCircles(color: IllustrationColor, ...disks: Disk[]): IllustrationLayer {
+  return fillPaths(color, ...disks.map((disk) => drawCircle(...disk)));
+}
+
+export function fillSparkles(color: IllustrationColor, ...disks: Disk[]): IllustrationLayer {
+  return fillPaths(color, ...disks.map((disk) => drawSparkle(...disk)));
+}
 
 /** Fills the picture from `top` to its bottom edge. */
 export function fillBackground(color: IllustrationColor, top = 0): IllustrationLayer {
@@ -67,6 +84,7 @@ export function drawFlower(x: number, y: number, color: IllustrationColor): Illu
   ];
 }
 
-export function drawMoon(x: number, y: number): string {
-  return formatPath`M${x} ${y - 7}a7 7 0 1 0 7 8a6 6 0 0 1-7-8z`;
+export function drawNightSky(moonX: number, moonY: number, ...stars: Disk[]): IllustrationLayer[] {
+  const moon = formatPath`M${moonX} ${moonY - 7}a7 7 0 1 0 7 8a6 6 0 0 1-7-8z`;
+  return [fillBackground("night"), fillPaths("cream", moon), fillSparkles("cream", ...stars)];
 }
