@@ -3,6 +3,7 @@ import { ActivityCard } from "@/components/learn/activity-card";
 import { ContinueCard } from "@/components/learn/continue-card";
 import { CourseProgress } from "@/components/learn/course-progress";
 import { LearningAreas } from "@/components/learn/learning-areas";
+import { SignCarousel } from "@/components/learn/sign-carousel";
 import { Card } from "@/components/ui/card";
 import { Screen } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-header";
@@ -17,6 +18,7 @@ export default function LearnScreen() {
       <ScreenScroll>
         <ContinueCard />
         <LearningAreas />
+        <SignCarousel />
         <Section title={t("learn.progress.title")}>
           <ActivityCard />
           <Card className="gap-4">

@@ -9,6 +9,10 @@ import { playHaptic } from "@/lib/haptics";
 import { JamoPicker } from "./jamo-picker";
 import { SyllableBlock } from "./syllable-block";
 
+function getGivenParts({ expectedParts, slots }: BuildQuestion): SyllableParts {
+  return { ...expectedParts, ...Object.fromEntries(slots.map(({ position }) => [position, ""])) };
+}
+
 interface BuildAnswerProps {
   question: BuildQuestion;
   onAnswer: (isCorrect: boolean) => void;
@@ -16,15 +20,12 @@ interface BuildAnswerProps {
 
 export function BuildAnswer({ question, onAnswer }: BuildAnswerProps) {
   const { t } = useTranslation();
-  const [parts, setParts] = useState<SyllableParts>({ initial: "", vowel: "", final: "" });
+  const { expectedParts, slots } = question;
+  const [parts, setParts] = useState(() => getGivenParts(question));
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  function updateParts(changes: Partial<SyllableParts>): void {
-    if (!isSubmitted) setParts({ ...parts, ...changes });
-  }
-
   function submitSyllable(): void {
-    const isCorrect = composeSyllable(parts) === composeSyllable(question.expectedParts);
+    const isCorrect = composeSyllable(parts) === composeSyllable(expectedParts);
     setIsSubmitted(true);
     playHaptic(isCorrect ? "success" : "error");
     onAnswer(isCorrect);
@@ -36,21 +37,22 @@ export function BuildAnswer({ question, onAnswer }: BuildAnswerProps) {
         <SyllableBlock parts={parts} />
       </Card>
       <View className="gap-2">
-        {question.slots.map(({ position, options }) => (
+        {slots.map(({ position, options }) => (
           <JamoPicker
             key={position}
             position={position}
             options={options}
             value={parts[position]}
+            revealedAnswer={isSubmitted ? expectedParts[position] : undefined}
             columnCount={options.length}
-            onChange={(jamo) => updateParts({ [position]: jamo })}
+            onChange={(jamo) => setParts({ ...parts, [position]: jamo })}
           />
         ))}
       </View>
       {!isSubmitted && (
         <Button
           label={t("hangul.quiz.check")}
-          disabled={question.slots.some(({ position }) => !parts[position])}
+          disabled={slots.some(({ position }) => !parts[position])}
           onPress={submitSyllable}
         />
       )}

@@ -1,23 +1,24 @@
+import { useRouter } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText, Text } from "@/components/ui/text";
 import { TileGrid } from "@/components/ui/tile-grid";
 import { Touchable } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { mergeClasses } from "@/lib/class-names";
 import type { Letter } from "@/lib/learning/content";
+import { getLessonPath } from "@/lib/learning/course";
 import { useProgressStore } from "@/stores/progress";
-
-const FIVE_COLUMN_MIN_WIDTH_POINTS = 360;
 
 interface LetterTileProps {
   letter: Letter;
-  onPress: () => void;
 }
 
-function LetterTile({ letter, onPress }: LetterTileProps) {
+function LetterTile({ letter }: LetterTileProps) {
   const { t } = useTranslation();
+  const router = useRouter();
   const isCompleted = useProgressStore(({ progress }) => progress[letter.id]?.completed);
   const label = `${letter.letter} ${letter.soundLabel}`;
   const textClasses = mergeClasses(
@@ -32,7 +33,7 @@ function LetterTile({ letter, onPress }: LetterTileProps) {
         "justify-center rounded-button py-2",
         isCompleted ? "bg-primary" : "bg-soft",
       )}
-      onPress={onPress}
+      onPress={() => router.push(getLessonPath("letter", letter.id))}
     >
       <KoreanText variant="title" maxFontSizeMultiplier={1.5} className={textClasses}>
         {letter.letter}
@@ -50,16 +51,19 @@ function LetterTile({ letter, onPress }: LetterTileProps) {
 }
 
 interface LetterGridProps {
+  /** Can contain a letter more than once. */
   letters: Letter[];
-  onSelect: (letterId: string) => void;
+  /** By default, as many as fit the screen's width. */
+  columnCount?: number;
 }
 
-export function LetterGrid({ letters, onSelect }: LetterGridProps) {
-  const { width, fontScale } = useWindowDimensions();
+export function LetterGrid({ letters, columnCount }: LetterGridProps) {
+  const { isCompact } = useLayoutSize();
+  const tiles = letters.map((letter, index) => ({ letter, index }));
   return (
-    <TileGrid columnCount={width / fontScale >= FIVE_COLUMN_MIN_WIDTH_POINTS ? 5 : 4}>
-      {letters.map((letter) => (
-        <LetterTile key={letter.id} letter={letter} onPress={() => onSelect(letter.id)} />
+    <TileGrid columnCount={columnCount ?? (isCompact ? 4 : 5)}>
+      {tiles.map(({ letter, index }) => (
+        <LetterTile key={index} letter={letter} />
       ))}
     </TileGrid>
   );

@@ -16,8 +16,9 @@ export function QuestionAnswerBar({
   const translation = useContentText("lessons")(item.id, "translation");
   return (
     <AnswerBar
-      message={translation ? `${solution} · ${translation}` : solution}
-      trailing={<PlayButton item={item} />}
+      koreanText={solution.ko}
+      message={translation ? `${solution.romanization} · ${translation}` : solution.romanization}
+      trailing={<PlayButton item={item} variant="card" />}
       {...props}
     />
   );

@@ -5,14 +5,13 @@ import { View } from "react-native";
 import { VoiceLabel } from "@/components/audio/voice-label";
 import { SessionFrame } from "@/components/quiz/session-frame";
 import { RatingInput } from "@/components/ratings/rating-input";
-import { BottomBar } from "@/components/ui/bottom-bar";
-import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useContentText } from "@/hooks/useContentText";
 import { useLessonVisit } from "@/hooks/useLessonVisit";
 import type { ReadingLesson, ReadingStep } from "@/lib/learning/content";
 import { getLessonPath } from "@/lib/learning/course";
 import { ExampleDiagram } from "./example-diagram";
+import { StepBar } from "./step-bar";
 import { SyllableBuilder } from "./syllable-builder";
 import { WordCard } from "./word-card";
 
@@ -70,7 +69,6 @@ interface ReadingStepsProps {
 }
 
 export function ReadingSteps({ lesson }: ReadingStepsProps) {
-  const { t } = useTranslation();
   const router = useRouter();
   const getText = useContentText("lessons");
   const [stepIndex, setStepIndex] = useState(0);
@@ -79,27 +77,13 @@ export function ReadingSteps({ lesson }: ReadingStepsProps) {
   const isLastStep = stepIndex >= stepCount - 1;
   useLessonVisit(lesson.id);
 
-  function showNextStep(): void {
-    if (isLastStep) router.push(`${getLessonPath("reading", lesson.id)}/quiz`);
-    else setStepIndex(stepIndex + 1);
-  }
-
   const footer = (
-    <BottomBar>
-      {stepIndex > 0 && (
-        <Button
-          variant="soft"
-          label={t("hangul.reading.previous")}
-          layoutClassName="flex-1"
-          onPress={() => setStepIndex(stepIndex - 1)}
-        />
-      )}
-      <Button
-        label={isLastStep ? t("hangul.takeQuiz") : t("common.next")}
-        layoutClassName="flex-1"
-        onPress={showNextStep}
-      />
-    </BottomBar>
+    <StepBar
+      stepIndex={stepIndex}
+      stepCount={stepCount}
+      onStepChange={setStepIndex}
+      onStartQuiz={() => router.push(`${getLessonPath("reading", lesson.id)}/quiz`)}
+    />
   );
   return (
     <SessionFrame

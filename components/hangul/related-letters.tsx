@@ -6,7 +6,6 @@ import { Section } from "@/components/ui/section";
 import { useLearningContent } from "@/hooks/useLearningContent";
 import { listConfusableLetters } from "@/lib/hangul/letter-quiz";
 import type { Letter } from "@/lib/learning/content";
-import { getLessonPath } from "@/lib/learning/course";
 import { LetterGrid } from "./letter-grid";
 
 const NEIGHBORS = [
@@ -20,14 +19,10 @@ interface RelatedLettersProps {
 
 export function ConfusableLetters({ letter }: RelatedLettersProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { lettersById } = useLearningContent();
   return (
     <Section title={t("hangul.letter.confusables")}>
-      <LetterGrid
-        letters={listConfusableLetters(letter, lettersById)}
-        onSelect={(id) => router.push(getLessonPath("letter", id))}
-      />
+      <LetterGrid letters={listConfusableLetters(letter, lettersById)} />
     </Section>
   );
 }

@@ -1,11 +1,9 @@
-import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useContentText } from "@/hooks/useContentText";
 import { useLearningContent } from "@/hooks/useLearningContent";
 import type { LessonUnit } from "@/lib/learning/content";
-import { getLessonPath } from "@/lib/learning/course";
 import { countCompleted } from "@/lib/learning/progress";
 import { useProgressStore } from "@/stores/progress";
 import { LetterGrid } from "./letter-grid";
@@ -15,7 +13,6 @@ interface UnitCardProps {
 }
 
 export function UnitCard({ unit }: UnitCardProps) {
-  const router = useRouter();
   const getText = useContentText("lessons");
   const { lettersById } = useLearningContent();
   const letters = unit.letterIds.flatMap((id) => lettersById.get(id) ?? []);
@@ -33,7 +30,7 @@ export function UnitCard({ unit }: UnitCardProps) {
       <Text variant="caption" className="mb-2 text-muted-foreground">
         {getText(`unit-${unit.id}`, "summary")}
       </Text>
-      <LetterGrid letters={letters} onSelect={(id) => router.push(getLessonPath("letter", id))} />
+      <LetterGrid letters={letters} />
     </Card>
   );
 }

@@ -10,9 +10,15 @@ import { listRecentDays } from "@/lib/learning/activity";
 import { usePracticeDatesStore } from "@/stores/practice-dates";
 import { StreakSummary } from "./streak-summary";
 
-function RecentDays({ className }: { className?: string }) {
+interface RecentDaysProps {
+  className?: string;
+}
+
+/** Renders nothing when none of the days has practice. */
+function RecentDays({ className }: RecentDaysProps) {
   const practiceDates = usePracticeDatesStore((state) => state.practiceDates);
   const recentDays = listRecentDays(practiceDates, useLocalDay().date);
+  if (recentDays.every(({ level }) => level === 0)) return null;
   return (
     <View aria-hidden className={mergeClasses("flex-row gap-0.5", className)}>
       {recentDays.map(({ date, level }) => (

@@ -1,26 +1,19 @@
 import { cva } from "class-variance-authority";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleX from "lucide-react-native/icons/circle-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { playHaptic } from "@/lib/haptics";
 import type { Choice } from "@/lib/learning/quiz";
+import { CHOICE_STATUS_CLASSES, type ChoiceStatus, ChoiceStatusIcon } from "./choice-status";
 
 type ChoiceLayout = "list" | "grid";
-type ChoiceStatus = "neutral" | "correct" | "incorrect";
 
 const KOREAN_FONT_SIZES = { list: 19, grid: 34 };
 
 const getChoiceClasses = cva("flex-row items-center gap-3 rounded-card border-2 px-4 py-2", {
   variants: {
-    status: {
-      neutral: "border-border bg-card",
-      correct: "border-success bg-success-soft",
-      incorrect: "border-danger bg-danger-soft",
-    },
+    status: CHOICE_STATUS_CLASSES,
     layout: { list: "min-h-14", grid: "min-h-[72px]" },
   },
 });
@@ -35,7 +28,7 @@ interface ChoiceButtonProps {
 
 function ChoiceButton({ choice, status, layout, isSelected, onPress }: ChoiceButtonProps) {
   const { t } = useTranslation();
-  const { label, caption, isKorean, isCorrect } = choice;
+  const { label, caption, isKorean } = choice;
   const isGrid = layout === "grid";
   const latinFontSize = isGrid ? 22 : 16;
   return (
@@ -65,7 +58,7 @@ function ChoiceButton({ choice, status, layout, isSelected, onPress }: ChoiceBut
       </View>
       {status !== "neutral" && (
         <View className={isGrid ? "absolute right-2 top-2" : undefined}>
-          <Icon icon={isCorrect ? CircleCheck : CircleX} color={isCorrect ? "success" : "danger"} />
+          <ChoiceStatusIcon status={status} />
         </View>
       )}
     </Touchable>

@@ -17,6 +17,7 @@ import { PASS_SCORE } from "@/lib/learning/progress";
 import { calculateScore } from "@/lib/learning/quiz";
 import { Confetti } from "./confetti";
 import { ScoreRing } from "./score-ring";
+import { Sparkles } from "./sparkles";
 
 function getGrade(score: number): "perfect" | "passed" | "failed" {
   if (score === 100) return "perfect";
@@ -61,7 +62,8 @@ export function ResultScreen({
   const grade = getGrade(score);
   const isPassed = grade !== "failed";
   const summary = t("learn.result.summary", { correct: correctCount, total: questionCount });
-  useAnnouncement(summary);
+  const gradeLabel = t(`learn.result.grades.${grade}`);
+  useAnnouncement(`${gradeLabel}\n${summary}`);
 
   useEffect(() => {
     playHaptic(isPassed ? "success" : "impact");
@@ -72,14 +74,17 @@ export function ResultScreen({
       <ScreenHeader title={title} />
       <ScreenScroll>
         <View className="items-center gap-1 py-3">
-          <ScoreRing score={score} size={136} />
+          <View className="items-center justify-center self-stretch">
+            {isPassed && <Sparkles />}
+            <ScoreRing score={score} size={136} />
+          </View>
           <Text
             role="heading"
             variant="title"
             maxFontSizeMultiplier={1.5}
             className="mt-3 text-center"
           >
-            {t(`learn.result.grades.${grade}`)}
+            {gradeLabel}
           </Text>
           <Text className="text-center text-muted-foreground">{summary}</Text>
           <StreakBadge />

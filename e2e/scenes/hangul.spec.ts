@@ -124,9 +124,28 @@ test("syllable block lesson", async ({ app }) => {
   await app.capture("hangul-reading-blocks");
 });
 
+test("word list", async ({ app }) => {
+  await app.open("/hangul/games/game-signs");
+  await expect(app.getText(app.t("hangul.words.hint"))).toBeVisible();
+  await app.capture("hangul-words");
+  await app.tap(/^화장실/);
+  await app.capture("hangul-word");
+});
+
+test("syllable question", async ({ app, page }) => {
+  await app.open(`${LETTER_PATH}/quiz`);
+  for (let index = 0; index < 5; index++) {
+    await answerRieulQuestion(app, page, index);
+    await app.tap(app.t("common.continue"));
+  }
+  await app.capture("hangul-quiz-build");
+  await guessAnswer(app, page);
+  await app.capture("hangul-quiz-build-guessed");
+});
+
 for (const groupId of ["game-stations", "game-signs", "game-menu"]) {
   test(groupId, async ({ app, page }) => {
-    await app.open(`/hangul/games/${groupId}`);
+    await app.open(`/hangul/games/${groupId}/quiz`);
     await guessAnswer(app, page);
     await app.capture(`hangul-${groupId}`);
   });

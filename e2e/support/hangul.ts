@@ -17,7 +17,8 @@ export async function guessAnswer(app: AppDriver, page: Page) {
   const groups = page.getByRole("radiogroup");
   await expect(groups.first()).toBeVisible();
   for (const group of await groups.all()) await group.getByRole("radio").first().click();
-  if ((await groups.count()) > 1) await app.tap(app.t("hangul.quiz.check"));
+  const checkButton = app.getText(app.t("hangul.quiz.check"));
+  if (await checkButton.isVisible()) await checkButton.click();
 }
 
 /** Answers one question of the quiz on ㄹ. */
@@ -25,11 +26,7 @@ export async function answerRieulQuestion(app: AppDriver, page: Page, questionIn
   const answers = ["r / l", "ㄹ", /^(라|울|름)$/, "ㄷ", "라면"];
   if (questionIndex < answers.length) return app.tap(answers[questionIndex], "radio");
 
-  for (const [romanization, jamos] of Object.entries({
-    ra: "ㄹㅏ",
-    ul: "ㅇㅜㄹ",
-    reum: "ㄹㅡㅁ",
-  })) {
+  for (const [romanization, jamos] of Object.entries({ ra: "ㄹㅏ", ul: "ㅜㄹ", reum: "ㄹㅡ" })) {
     const instruction = app.t("hangul.quiz.instructions.buildSyllable", { romanization });
     if (!(await app.getText(instruction).isVisible())) continue;
     for (const [index, name] of [...jamos].entries())

@@ -4,15 +4,17 @@ import {
   type BuildQuestion,
   type ChoiceQuestion,
   createChoices,
-  formatWordSolution,
+  createWordSolution,
   type HangulQuestion,
   pickOptions,
+  type Solution,
 } from "./questions";
 import {
   canFillPosition,
   composeSyllable,
   findOccurrences,
   type JamoOccurrence,
+  listJamos,
   romanizeSyllable,
   SYLLABLE_POSITIONS,
   type SyllableParts,
@@ -33,6 +35,12 @@ export function listConfusableLetters(letter: Letter, lettersById: LettersById):
   return letter.confusableIds.flatMap((id) => lettersById.get(id) ?? []);
 }
 
+/** Returns the letters of the course up to and including `letter`. */
+function listTaughtLetters(letter: Letter, lettersById: LettersById): Letter[] {
+  const letters = [...lettersById.values()];
+  return letters.slice(0, letters.findIndex(({ id }) => id === letter.id) + 1);
+}
+
 /** Omits the letters that sound like `letter`, which no listener could tell apart. */
 function listDistractors(letter: Letter, lettersById: LettersById): string[] {
   return listConfusableLetters(letter, lettersById)
@@ -40,8 +48,8 @@ function listDistractors(letter: Letter, lettersById: LettersById): string[] {
     .map((distractor) => distractor.letter);
 }
 
-function formatLetterSolution(letter: Letter): string {
-  return `${letter.letter} = ${letter.soundLabel}`;
+function createLetterSolution(letter: Letter): Solution {
+  return { ko: letter.letter, romanization: letter.soundLabel };
 }
 
 function createReadLetterQuestion(letter: Letter, lettersById: LettersById): ChoiceQuestion {
@@ -52,7 +60,7 @@ function createReadLetterQuestion(letter: Letter, lettersById: LettersById): Cho
     kind: "readLetter",
     item: letter.sample,
     prompt: letter.letter,
-    solution: formatLetterSolution(letter),
+    solution: createLetterSolution(letter),
     choices: createChoices(letter.soundLabel, soundLabels),
   };
 }
@@ -62,23 +70,23 @@ function createHearLetterQuestion(letter: Letter, lettersById: LettersById): Cho
     kind: "hearLetter",
     item: letter.sample,
     prompt: null,
-    solution: formatLetterSolution(letter),
+    solution: createLetterSolution(letter),
     choices: createChoices(letter.letter, listDistractors(letter, lettersById)),
   };
 }
 
 /** Asks for an earlier look-alike, so that the lesson's letter is not the answer every time. */
 function createContrastQuestion(letter: Letter, lettersById: LettersById): ChoiceQuestion {
-  const letterIds = [...lettersById.keys()];
+  const taughtLetters = listTaughtLetters(letter, lettersById);
   const target =
-    listConfusableLetters(letter, lettersById).find(
-      ({ id }) => letterIds.indexOf(id) < letterIds.indexOf(letter.id),
+    listConfusableLetters(letter, lettersById).find((candidate) =>
+      taughtLetters.includes(candidate),
     ) ?? letter;
   return {
     kind: "findLetter",
     item: target.sample,
     prompt: target.soundLabel,
-    solution: formatLetterSolution(target),
+    solution: createLetterSolution(target),
     choices: createChoices(target.letter, [letter.letter, ...listDistractors(target, lettersById)]),
   };
 }
@@ -114,7 +122,7 @@ function createCompleteWordQuestion(
     kind: "completeWord",
     item: occurrence.word,
     prompt: replaceSyllable(occurrence, "＿"),
-    solution: formatWordSolution(occurrence.word),
+    solution: createWordSolution(occurrence.word),
     choices: createChoices(
       composeSyllable(occurrence.parts),
       listSyllableVariants(occurrence, distractors),
@@ -130,15 +138,22 @@ function createHearWordQuestion(occurrence: WordOccurrence, distractors: string[
     kind: "hearWord",
     item: occurrence.word,
     prompt: null,
-    solution: formatWordSolution(occurrence.word),
+    solution: createWordSolution(occurrence.word),
     choices: createChoices(occurrence.word.ko, misspellings),
   };
 }
 
-function createSlots(parts: SyllableParts, lettersById: LettersById): BuildQuestion["slots"] {
-  return SYLLABLE_POSITIONS.filter((position) => parts[position]).map((position) => {
-    const letter = [...lettersById.values()].find(({ letter }) => letter === parts[position]);
-    const distractors = [...(letter ? listDistractors(letter, lettersById) : []), ...COMMON_FINALS];
+/** Omits the positions whose letter comes later in the course than `lessonLetter`. */
+function createSlots(
+  parts: SyllableParts,
+  lessonLetter: Letter,
+  lettersById: LettersById,
+): BuildQuestion["slots"] {
+  const taughtLetters = listTaughtLetters(lessonLetter, lettersById);
+  return SYLLABLE_POSITIONS.flatMap((position) => {
+    const expectedLetter = taughtLetters.find(({ letter }) => letter === parts[position]);
+    if (!expectedLetter) return [];
+    const distractors = [...listDistractors(expectedLetter, lettersById), ...COMMON_FINALS];
     return {
       position,
       options: pickOptions(parts[position], filterSubstitutes(parts, position, distractors)),
@@ -148,17 +163,21 @@ function createSlots(parts: SyllableParts, lettersById: LettersById): BuildQuest
 
 function createBuildQuestion(
   { word, parts }: WordOccurrence,
+  letter: Letter,
   lettersById: LettersById,
 ): BuildQuestion {
-  const slots = createSlots(parts, lettersById);
-  const formula = slots.map(({ position }) => parts[position]).join(" + ");
+  const syllable = composeSyllable(parts);
+  const formula = `${listJamos(syllable).join(" + ")} = ${syllable}`;
   return {
     kind: "buildSyllable",
     item: word,
     prompt: romanizeSyllable(parts),
-    solution: `${formula} = ${composeSyllable(parts)}\n${formatWordSolution(word)}`,
+    solution: {
+      ko: word.ko === syllable ? formula : `${formula} → ${word.ko}`,
+      romanization: word.romanization,
+    },
     expectedParts: parts,
-    slots,
+    slots: createSlots(parts, letter, lettersById),
   };
 }
 
@@ -186,7 +205,7 @@ export function createLetterQuiz(letter: Letter, lettersById: LettersById): Hang
       .map((occurrence) => createHearWordQuestion(occurrence, distractors)),
     ...shuffledOccurrences
       .slice(-1)
-      .map((occurrence) => createBuildQuestion(occurrence, lettersById)),
+      .map((occurrence) => createBuildQuestion(occurrence, letter, lettersById)),
   ];
 }
 

@@ -5,13 +5,18 @@ import type { SyllableParts, SyllablePosition } from "./syllables";
 
 const CHOICE_COUNT = 4;
 
+export interface Solution {
+  ko: string;
+  romanization: string;
+}
+
 interface BaseQuestion {
   /** Plays before the answer in a listening question, and after it in any other. */
   item: SpokenItem;
   /** Null in a listening question. */
   prompt: string | null;
   /** Shown after the answer. */
-  solution: string;
+  solution: Solution;
 }
 
 export interface ChoiceQuestion extends BaseQuestion {
@@ -28,6 +33,7 @@ export interface SignQuestion extends BaseQuestion {
 export interface BuildQuestion extends BaseQuestion {
   kind: "buildSyllable";
   expectedParts: SyllableParts;
+  /** The positions that the learner fills. Any other position is given. */
   slots: { position: SyllablePosition; options: string[] }[];
 }
 
@@ -48,6 +54,6 @@ export function createChoices(answer: string, distractors: string[]): Choice[] {
   }));
 }
 
-export function formatWordSolution({ ko, pronounced, romanization }: SpokenItem): string {
-  return ko === pronounced ? `${ko} · ${romanization}` : `${ko} [${pronounced}] · ${romanization}`;
+export function createWordSolution({ ko, pronounced, romanization }: SpokenItem): Solution {
+  return { ko: ko === pronounced ? ko : `${ko} [${pronounced}]`, romanization };
 }

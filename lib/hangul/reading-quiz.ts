@@ -4,7 +4,7 @@ import { shuffleItems } from "@/lib/learning/shuffle";
 import {
   type ChoiceQuestion,
   createChoices,
-  formatWordSolution,
+  createWordSolution,
   type SignQuestion,
 } from "./questions";
 
@@ -16,7 +16,7 @@ export function createReadingQuiz({ quiz, quizKind }: ReadingLesson): ChoiceQues
     kind: isListening ? "hearWord" : "pronounceWord",
     item: word,
     prompt: isListening ? null : word.ko,
-    solution: formatWordSolution(word),
+    solution: createWordSolution(word),
     choices: createChoices(word.pronounced, wrongPronunciations),
   }));
 }
@@ -45,7 +45,7 @@ export function createReadingGame({ id: groupId, words }: WordGroup): SignQuesti
         groupId,
         item: word,
         prompt: word.ko,
-        solution: formatWordSolution(word),
+        solution: createWordSolution(word),
         choices: createChoices(word.romanization, distractors),
       };
     });

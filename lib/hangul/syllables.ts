@@ -3,6 +3,7 @@ import {
   canBeChoseong,
   canBeJongseong,
   canBeJungseong,
+  disassemble,
   getChoseong,
   getJongseong,
   getJungseong,
@@ -36,6 +37,12 @@ export function decomposeSyllable(syllable: string): SyllableParts {
     vowel: getJungseong(syllable),
     final: getJongseong(syllable),
   };
+}
+
+/** Returns the letters of `syllable` in reading order. A final such as ㄺ is two letters. */
+export function listJamos(syllable: string): string[] {
+  const { initial, vowel, final } = decomposeSyllable(syllable);
+  return [initial, vowel, ...disassemble(final)];
 }
 
 export function romanizeSyllable(parts: SyllableParts): string {

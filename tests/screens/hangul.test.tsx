@@ -11,26 +11,31 @@ jest.mock("expo-haptics", () => ({
 }));
 
 const LETTER_URL = "/hangul/letters/letter-rieul";
-const SYLLABLE_JAMOS = { ra: "ㄹㅏ", ul: "ㅇㅜㄹ", reum: "ㄹㅡㅁ" };
+const CHOICE_ANSWERS = ["r / l", "ㄹ", /^(라|울|름)$/, "ㄷ", "라면"];
+const JAMOS_BY_SYLLABLE = {
+  ra: { "First letter": "ㄹ", Vowel: "ㅏ" },
+  ul: { Vowel: "ㅜ", "Final letter": "ㄹ" },
+  reum: { "First letter": "ㄹ", Vowel: "ㅡ" },
+};
 
 async function answerQuestion(name: string | RegExp) {
   await pressControl(name, "radio");
   await pressControl("Continue");
 }
 
-async function buildSyllable() {
+/** Selects the expected letter of each position, or another one when `isCorrect` is false. */
+async function buildSyllable(isCorrect = true) {
   const [, romanization] = screen.getByText(/^Build the syllable/).props.children.split(/[“”]/);
-  for (const [index, name] of [...SYLLABLE_JAMOS[romanization]].entries()) {
-    const group = screen.getByLabelText(["First letter", "Vowel", "Final letter"][index]);
-    await userEvent.press(within(group).getByRole("radio", { name }));
+  for (const [label, jamo] of Object.entries(JAMOS_BY_SYLLABLE[romanization])) {
+    const name = isCorrect ? jamo : new RegExp(`^[^${jamo}]$`);
+    await userEvent.press(within(screen.getByLabelText(label)).getAllByRole("radio", { name })[0]);
   }
   await pressControl("Check");
 }
 
 /** Leaves the feedback on the last answer open. */
 async function answerQuiz(firstAnswer = "r / l") {
-  for (const answer of [firstAnswer, "ㄹ", /^(라|울|름)$/, "ㄷ", "라면"])
-    await answerQuestion(answer);
+  for (const answer of [firstAnswer, ...CHOICE_ANSWERS.slice(1)]) await answerQuestion(answer);
   await buildSyllable();
 }
 
@@ -108,7 +113,34 @@ describe("tracing ㅏ", () => {
 describe("letter quiz", () => {
   const url = `${LETTER_URL}/quiz`;
 
-  test("an incorrect answer reveals the correct one, and cannot be changed to it", async () => {
+  test("an incorrect answer reveals the correct one", async () => {
+    await renderApp({ url });
+
+    await pressControl("n", "radio");
+
+    expect(screen.getByRole("radio", { name: "r / l, right answer" })).toBeOnTheScreen();
+  });
+
+  test("the solution's Korean is marked as Korean", async () => {
+    await renderApp({ url: "/hangul/letters/letter-a/quiz" });
+    await answerQuestion("a");
+
+    await pressControl("ㅏ", "radio");
+
+    const languages = screen.getAllByText("ㅏ").map(({ props }) => props.accessibilityLanguage);
+    expect(languages).toEqual(["ko", "ko"]);
+  });
+
+  test("an incorrect syllable reveals the letter of each position", async () => {
+    await renderApp({ url });
+    for (const answer of CHOICE_ANSWERS) await answerQuestion(answer);
+
+    await buildSyllable(false);
+
+    expect(screen.getAllByRole("radio", { name: /right answer$/ })).toHaveLength(2);
+  });
+
+  test("a submitted answer cannot be changed", async () => {
     await renderApp({ url });
 
     await pressControl("n", "radio");
@@ -120,19 +152,27 @@ describe("letter quiz", () => {
   test("a listening question plays its sound when it appears", async () => {
     const { adapters } = await renderApp({ url });
 
-    for (const answer of ["r / l", "ㄹ", /^(라|울|름)$/, "ㄷ"]) await answerQuestion(answer);
+    for (const answer of CHOICE_ANSWERS.slice(0, 4)) await answerQuestion(answer);
     await advanceTime(0);
 
     expect(listPlayedIds(adapters).at(-1)).toBe("word-ramyeon");
   });
 
-  test("the result counts the correct answers and lists the missed sound", async () => {
+  test("the result counts the correct answers", async () => {
     await renderApp({ url });
 
     await answerQuiz("n");
     await pressControl("Continue");
 
     expect(screen.getByText("5 of 6 correct")).toBeOnTheScreen();
+  });
+
+  test("the result lists the missed sound", async () => {
+    await renderApp({ url });
+
+    await answerQuiz("n");
+    await pressControl("Continue");
+
     expect(screen.getByRole("button", { name: "Play 라" })).toBeOnTheScreen();
   });
 
@@ -144,6 +184,18 @@ describe("letter quiz", () => {
     await pressControl("Continue");
 
     expect(notificationAsync).toHaveBeenCalledWith("success");
+  });
+
+  test("a passing result keeps its sparkles after the animation", async () => {
+    await renderApp({ url });
+    await answerQuiz();
+
+    await pressControl("Continue");
+    await advanceTime(3_000);
+
+    expect(screen.getByTestId("sparkles", { includeHiddenElements: true })).toHaveAnimatedStyle({
+      transform: [{ scale: 1 }],
+    });
   });
 
   test("the next lesson replaces the finished one in the history", async () => {
@@ -202,7 +254,7 @@ describe("reading", () => {
 
   test("reading all ten station signs records a score of 100", async () => {
     const { id, words } = getBundledContent().wordGroups[0];
-    await renderApp({ url: `/hangul/games/${id}` });
+    await renderApp({ url: `/hangul/games/${id}/quiz` });
 
     for (let index = 0; index < 10; index++)
       await answerQuestion(words.find(({ ko }) => screen.queryByText(ko)).romanization);
@@ -211,5 +263,48 @@ describe("reading", () => {
       completed: true,
       bestScore: 100,
     });
+  });
+});
+
+describe("word list", () => {
+  const WORD_URL = "/hangul/games/game-signs/words/sign-chulgu";
+
+  test("the Learn tab leads to the meaning of a sign", async () => {
+    await renderApp({ url: "/learn" });
+
+    await pressControl("Signs");
+
+    expect(await screen.findByRole("button", { name: /^출구/ })).toHaveTextContent(/Exit/);
+  });
+
+  test("an opened word plays its clip", async () => {
+    const { adapters } = await renderApp({ url: "/hangul/games/game-signs" });
+
+    await pressControl(/^출구/);
+    await advanceTime(0);
+
+    expect(listPlayedIds(adapters)).toEqual(["sign-chulgu"]);
+  });
+
+  test("a letter of a word opens its lesson", async () => {
+    const { getPathname } = await renderApp({ url: WORD_URL });
+
+    await pressControl("ㅊ ch");
+
+    expect(getPathname()).toBe("/hangul/letters/letter-chieut");
+  });
+
+  test("Next shows the following word", async () => {
+    await renderApp({ url: WORD_URL });
+
+    await pressControl("Next");
+
+    expect(await screen.findByText("hwajangsil · Restroom")).toBeOnTheScreen();
+  });
+
+  test("an unknown word shows the not-found screen", async () => {
+    await renderApp({ url: "/hangul/games/game-signs/words/sign-unknown" });
+
+    expect(await screen.findByText("We can’t find that")).toBeOnTheScreen();
   });
 });

@@ -21,6 +21,11 @@ function findQuestion(letterId: string, kind: string) {
   );
 }
 
+function findBuildQuestion(letterId: string, ko: string) {
+  const letter = { ...lettersById.get(letterId), vocabulary: [{ ko, pronounced: ko }] };
+  return createLetterQuiz(letter, lettersById).find(({ kind }) => kind === "buildSyllable");
+}
+
 function listLabels({ choices }) {
   return choices.map(({ label }) => label).sort();
 }
@@ -70,11 +75,15 @@ test("a listening question omits a letter that sounds the same", () => {
 });
 
 test("a build question omits a final with the same romanization", () => {
-  const { slots } = allQuestions.find(
-    ({ kind, prompt }) => kind === "buildSyllable" && prompt === "yak",
-  );
+  const { slots } = findBuildQuestion("letter-giyeok", "약");
 
-  expect(slots[2].options).not.toContain("ㅋ");
+  expect(slots.find(({ position }) => position === "final").options).not.toContain("ㅋ");
+});
+
+test("a build question does not ask for a letter that comes later in the course", () => {
+  const { slots } = findBuildQuestion("letter-a", "밥");
+
+  expect(slots.map(({ position }) => position)).toEqual(["vowel"]);
 });
 
 test("one question asks for an earlier look-alike", () => {

@@ -4,6 +4,7 @@ import {
   decomposeSyllable,
   findChangedSyllables,
   findOccurrences,
+  listJamos,
   romanizeSyllable,
 } from "@/lib/hangul/syllables";
 
@@ -30,6 +31,14 @@ test.each([
   ["왜", "wae"],
 ])("%s is romanized as %s", (syllable, expected) => {
   expect(romanizeSyllable(decomposeSyllable(syllable))).toBe(expected);
+});
+
+test.each([
+  ["과", "ㄱㅘ"],
+  ["볶", "ㅂㅗㄲ"],
+  ["닭", "ㄷㅏㄹㄱ"],
+])("the letters of %s are %s", (syllable, expected) => {
+  expect(listJamos(syllable)).toEqual([...expected]);
 });
 
 test("a letter is found as a final", () => {

@@ -1,9 +1,10 @@
-import { ReadingGame } from "@/components/hangul/reading-game";
+import { WordLesson } from "@/components/hangul/word-lesson";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
 import { useLearningContent } from "@/hooks/useLearningContent";
 import { useRouteItem } from "@/hooks/useRouteItem";
 
-export default function ReadingGameScreen() {
+export default function WordScreen() {
   const group = useRouteItem("groupId", useLearningContent().wordGroups);
-  return group ? <ReadingGame key={group.id} group={group} /> : <NotFoundScreen />;
+  const word = useRouteItem("wordId", group?.words ?? []);
+  return group && word ? <WordLesson group={group} word={word} /> : <NotFoundScreen />;
 }
