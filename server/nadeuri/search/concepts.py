@@ -24,13 +24,14 @@ DESCRIPTIVE_KIND_WEIGHTS = {
 
 
 class Marker(StrEnum):
-    """A function word. BEFORE and AFTER give its position relative to its operand."""
+    """A word without a chip. BEFORE and AFTER give its position relative to its operand."""
 
     NEGATION_BEFORE = "grammar:negation-before"
     NEGATION_AFTER = "grammar:negation-after"
     NEAR_BEFORE = "grammar:near-before"
     NEAR_AFTER = "grammar:near-after"
     CONJUNCTION = "grammar:conjunctions"
+    UNCOVERED_AREA = "grammar:uncovered-areas"
     STOP_WORD = "grammar:stop-words"
 
 

@@ -7,7 +7,7 @@ import numpy as np
 
 from nadeuri.core.enums import Language
 from nadeuri.search.anchors import Anchor, AnchorFinder
-from nadeuri.search.concepts import Concept, Constraint
+from nadeuri.search.concepts import Concept, Constraint, Marker
 from nadeuri.search.index import SearchIndex
 from nadeuri.search.keywords import KeywordMatch, intersect_matches, match_keyword
 from nadeuri.search.operators import find_negated_indexes
@@ -75,7 +75,9 @@ class _QueryBuilder:
             self._add_constraint(Constraint(concept, is_negated=True))
 
     def add_segment(self, segment: Segment) -> None:
-        if segment.meanings:
+        if Marker.UNCOVERED_AREA in segment.meanings:
+            self._add_required_keywords(segment)
+        elif segment.meanings:
             self._add_term(segment)
         elif terms := self._split_descriptive_name(segment):
             self.query.described_indexes += segment.place_indexes
@@ -91,6 +93,13 @@ class _QueryBuilder:
             self.query.named_indexes += segment.place_indexes
             name_coverage = intersect_matches(keywords).name_coverage
             self.query.partial_name_indexes += np.flatnonzero(name_coverage == 1).tolist()
+
+    def _add_required_keywords(self, segment: Segment) -> None:
+        """No beach answers "beaches in Jeju", but an airport that mentions Jeju answers "Jeju"."""
+        keywords = self._match_words(segment)
+        self.query.keywords += keywords
+        coverage = intersect_matches(keywords).coverage
+        self.query.excluded_indexes += np.flatnonzero(coverage == 0).tolist()
 
     def _add_term(self, segment: Segment) -> None:
         constraints = list(filter(self._add_constraint, map(Constraint, segment.concepts)))

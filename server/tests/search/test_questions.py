@@ -182,3 +182,21 @@ def test_unsatisfiable_question_keeps_its_chips(search):
     result = search("beaches in Daejeon")
 
     assert (result["totalCount"], len(result["chips"])) == (0, 2)
+
+
+@pytest.mark.parametrize(
+    ("query", "language"),
+    [
+        ("beaches in Jeju", "en"),
+        ("제주도 해변", "ko"),
+        ("済州島のビーチ", "ja"),
+        ("ชายหาดเชจู", "th"),
+        ("пляжи на Чеджу", "ru"),
+    ],
+)
+def test_area_outside_the_guide_returns_no_beach_from_elsewhere(search, query, language):
+    assert "beach" not in {item["category"] for item in search(query, language)["items"]}
+
+
+def test_area_outside_the_guide_finds_the_station_that_serves_it(find_place_ids):
+    assert find_place_ids("train to Yeosu") == ["yongsan-station"]
