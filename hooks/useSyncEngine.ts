@@ -42,16 +42,15 @@ function startSyncLoop(transport: SyncTransport, adapters: Adapters): () => void
     replica.store.subscribe((state, previous) =>
       requestRunIf(state.lastSequence > previous.lastSequence),
     ),
-    useSyncStatusStore.subscribe((state, previous) =>
-      requestRunIf(state.requestCount > previous.requestCount),
-    ),
     // An effect's cleanup runs too late to keep a reply in flight out of the cleared stores.
     useTokenStore.subscribe(({ token }, previous) => {
       if (token !== previous.token) scheduler.stop();
     }),
   ];
+  useSyncStatusStore.setState({ scheduler });
   return () => {
     scheduler.stop();
+    useSyncStatusStore.setState({ scheduler: null });
     for (const unsubscribe of subscriptions) unsubscribe();
   };
 }

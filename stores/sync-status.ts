@@ -1,17 +1,19 @@
 import { create } from "zustand";
+import type { SyncScheduler } from "@/lib/sync/scheduler";
 
 interface SyncStatus {
   /** The outcome of the latest finished run, or null before the first. */
   lastOutcome: "success" | "failure" | null;
-  /** Incremented to start a run. */
-  requestCount: number;
+  /** Null without a token. */
+  scheduler: SyncScheduler | null;
 }
 
 export const useSyncStatusStore = create<SyncStatus>(() => ({
   lastOutcome: null,
-  requestCount: 0,
+  scheduler: null,
 }));
 
-export function requestSync(): void {
-  useSyncStatusStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1 }));
+/** Resolves when the requested run has ended, and at once without a token. Never rejects. */
+export async function requestSync(): Promise<void> {
+  await useSyncStatusStore.getState().scheduler?.requestRun();
 }

@@ -1,8 +1,8 @@
 import { getBackoffDelayMs } from "./backoff";
 
 export interface SyncScheduler {
-  /** Runs the task now, or once more after the current run. */
-  requestRun(): void;
+  /** Runs the task now, or once more after the current run. Resolves when that run ends or is cancelled. */
+  requestRun(): Promise<void>;
   stop(): void;
 }
 
@@ -14,7 +14,8 @@ export function startScheduler(task: (signal: AbortSignal) => Promise<void>): Sy
   const controller = new AbortController();
   let timeout: ReturnType<typeof setTimeout> | undefined;
   let isRunning = false;
-  let isRerunRequested = false;
+  // Each resolves a request that no run has started to serve.
+  const pendingRequests: (() => void)[] = [];
   let failureCount = 0;
 
   function scheduleRun(delayMs: number): void {
@@ -24,27 +25,30 @@ export function startScheduler(task: (signal: AbortSignal) => Promise<void>): Sy
 
   async function runTask(): Promise<void> {
     isRunning = true;
-    isRerunRequested = false;
+    const servedRequests = pendingRequests.splice(0);
     try {
       await task(controller.signal);
       failureCount = 0;
-      scheduleRun(isRerunRequested ? 0 : POLL_INTERVAL_MS);
     } catch {
       failureCount += 1;
-      scheduleRun(isRerunRequested ? 0 : getBackoffDelayMs(failureCount));
     }
     isRunning = false;
+    for (const resolve of servedRequests) resolve();
+    const delayMs = failureCount === 0 ? POLL_INTERVAL_MS : getBackoffDelayMs(failureCount);
+    scheduleRun(pendingRequests.length > 0 ? 0 : delayMs);
   }
 
   scheduleRun(0);
   return {
-    requestRun() {
-      if (isRunning) isRerunRequested = true;
-      else scheduleRun(0);
+    async requestRun() {
+      if (controller.signal.aborted) return;
+      if (!isRunning) scheduleRun(0);
+      await new Promise<void>((resolve) => pendingRequests.push(resolve));
     },
     stop() {
       controller.abort();
       clearTimeout(timeout);
+      for (const resolve of pendingRequests.splice(0)) resolve();
     },
   };
 }

@@ -46,6 +46,36 @@ test("requests during a run cause exactly one more run", async () => {
   expect(startTimesMs).toHaveLength(2);
 });
 
+test("a request during a run resolves when the following run ends", async () => {
+  const { scheduler } = startRecordedScheduler(
+    () => new Promise((resolve) => setTimeout(resolve, 100)),
+  );
+  await jest.advanceTimersByTimeAsync(50);
+
+  const resolvedAtMs = scheduler.requestRun().then(() => Date.now());
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(await resolvedAtMs).toBeGreaterThanOrEqual(200);
+});
+
+test("a request resolves when its run fails", async () => {
+  const { scheduler } = startRecordedScheduler(() => Promise.reject());
+
+  const request = scheduler.requestRun();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await expect(request).resolves.toBeUndefined();
+});
+
+test("stopping resolves a pending request", async () => {
+  const { scheduler } = startRecordedScheduler();
+  const request = scheduler.requestRun();
+
+  scheduler.stop();
+
+  await expect(request).resolves.toBeUndefined();
+});
+
 test("a stopped scheduler ignores requests", async () => {
   const { scheduler, startTimesMs } = startRecordedScheduler();
 
