@@ -1,5 +1,5 @@
 import { IS_BROWSER } from "@/dev/environment";
-import { createNativeHttp, getApiUrl } from "@/lib/platform/native/http";
+import { createNativeHttp, getApiUrl, LOCAL_API_PORT } from "@/lib/platform/native/http";
 
 declare global {
   /** Set by the Playwright fixture before the bundle loads. */
@@ -7,7 +7,7 @@ declare global {
 }
 
 function getBrowserApiUrl(): string {
-  return globalThis.nadeuriApiUrl ?? `http://${window.location.hostname}:8000`;
+  return globalThis.nadeuriApiUrl ?? `http://${window.location.hostname}:${LOCAL_API_PORT}`;
 }
 
 export const devHttp = createNativeHttp(IS_BROWSER ? getBrowserApiUrl() : getApiUrl());

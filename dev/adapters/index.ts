@@ -1,5 +1,6 @@
 import type { Adapters } from "@/lib/platform/adapters";
 import { nativeLocation } from "@/lib/platform/native/location";
+import { nativeSocket } from "@/lib/platform/native/socket";
 import { devAudioPlayer } from "./audio-player";
 import { devConnectivity } from "./connectivity";
 import { devFileCache } from "./file-cache";
@@ -10,7 +11,6 @@ import { devNotifications } from "./notifications";
 import { devRecorder } from "./recorder";
 import { devRideTracking } from "./ride-tracking";
 import { devSecureStorage } from "./secure-storage";
-import { devSocket } from "./socket";
 import { devSpeech } from "./speech";
 import { devStorage } from "./storage";
 
@@ -27,7 +27,7 @@ export const devAdapters: Adapters = {
   recorder: devRecorder,
   rideTracking: devRideTracking,
   secureStorage: devSecureStorage,
-  socket: devSocket,
+  socket: nativeSocket,
   speech: devSpeech,
   storage: devStorage,
 };

@@ -8,11 +8,11 @@ import {
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.useFakeTimers();
 
-async function startClip() {
+async function startClip(play = jest.fn()) {
   const player = {
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     setPlaybackRate: jest.fn(),
-    play: jest.fn(),
+    play,
     pause: jest.fn(),
     remove: jest.fn(),
     release: jest.fn(),
@@ -40,6 +40,16 @@ test("a clip plays in silent mode, with recording turned off", async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true, allowsRecording: false }),
   );
+});
+
+test("a player that cannot start is released", async () => {
+  const { player } = await startClip(
+    jest.fn(() => {
+      throw new Error("Session activation failed");
+    }),
+  );
+
+  expect(player.release).toHaveBeenCalledTimes(1);
 });
 
 test("the rate is set with pitch correction", async () => {

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
 import { nativeRideTracking } from "@/lib/platform/native/ride-tracking";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -30,7 +31,22 @@ test("updates are precise, never pause and continue in the background", async ()
   ]);
 });
 
+test("only iOS defers background fixes", async () => {
+  await nativeRideTracking.startUpdates({ title: "Stop alarm", body: "To Sinchon" });
+
+  const [, options] = jest.mocked(Location.startLocationUpdatesAsync).mock.lastCall;
+  expect(options.deferredUpdatesInterval).toBe(Platform.OS === "ios" ? 5_000 : 0);
+});
+
 test.each([
+  [
+    {
+      data: {
+        locations: [{ coords: { latitude: 37.5, longitude: 127, accuracy: -1 }, timestamp: 5 }],
+      },
+    },
+    [{ lat: 37.5, lng: 127, accuracyMeters: Infinity, timestampMs: 5 }],
+  ],
   [
     {
       data: {

@@ -1,36 +1,75 @@
+import { DeviceEventEmitter } from "react-native";
+import NativeWebSocketModule from "react-native/Libraries/WebSocket/NativeWebSocketModule";
+import WebSocket from "react-native/Libraries/WebSocket/WebSocket";
 import { nativeSocket } from "@/lib/platform/native/socket";
 
+jest.mock("react-native/Libraries/WebSocket/NativeWebSocketModule", () => ({
+  __esModule: true,
+  default: {
+    connect: jest.fn(),
+    send: jest.fn(),
+    close: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+/** Opens a socket on React Native's own WebSocket class, with only its native module mocked. */
 function openSocket() {
-  const webSocket = { send: jest.fn(), close: jest.fn() };
-  globalThis.WebSocket = jest.fn(() => webSocket);
+  globalThis.WebSocket = WebSocket;
   const listener = { onOpen: jest.fn(), onMessage: jest.fn(), onClose: jest.fn() };
-  return { webSocket, listener, socket: nativeSocket.openSocket("wss://api.test/live", listener) };
+  const socket = nativeSocket.openSocket("wss://api.test/live", listener);
+  const id = NativeWebSocketModule.connect.mock.lastCall[3];
+  const emitEvent = (name, fields = {}) => DeviceEventEmitter.emit(name, { id, ...fields });
+  return { socket, listener, emitEvent };
 }
 
-test("text is passed in both directions", () => {
-  const { webSocket, listener, socket } = openSocket();
+test("sent text reaches the native module", () => {
+  const { socket, emitEvent } = openSocket();
+  emitEvent("websocketOpen");
 
   socket.send("subscription");
-  webSocket.onmessage({ data: "account" });
 
-  expect(webSocket.send).toHaveBeenCalledWith("subscription");
+  expect(NativeWebSocketModule.send.mock.lastCall[0]).toBe("subscription");
+});
+
+test("received text reaches the listener", () => {
+  const { listener, emitEvent } = openSocket();
+
+  emitEvent("websocketMessage", { type: "text", data: "account" });
+
   expect(listener.onMessage).toHaveBeenCalledWith("account");
 });
 
+test.each([
+  [["websocketFailed"]],
+  [["websocketOpen", "websocketClosed"]],
+  [["websocketOpen", "websocketFailed", "websocketClosed"]],
+])("the events %j are reported as one disconnect", (eventNames) => {
+  const { listener, emitEvent } = openSocket();
+
+  for (const name of eventNames) emitEvent(name);
+
+  expect(listener.onClose).toHaveBeenCalledTimes(1);
+});
+
 test("the app's own close is not reported as a disconnect", () => {
-  const { webSocket, listener, socket } = openSocket();
+  const { socket, listener, emitEvent } = openSocket();
+  emitEvent("websocketOpen");
 
   socket.close();
-  webSocket.onclose?.();
+  emitEvent("websocketClosed");
 
   expect(listener.onClose).not.toHaveBeenCalled();
 });
 
 test("a socket closed during its handshake is closed again once it opens", () => {
-  const { webSocket, socket } = openSocket();
+  const { socket, emitEvent } = openSocket();
 
   socket.close();
-  webSocket.onopen();
+  emitEvent("websocketOpen");
 
-  expect(webSocket.close).toHaveBeenCalledTimes(2);
+  expect(NativeWebSocketModule.close).toHaveBeenCalledTimes(2);
 });

@@ -30,8 +30,13 @@ export const nativeAudioPlayer: AudioPlayerAdapter = {
         timeout = setTimeout(() => finish("stopped"), STALL_TIMEOUT_MS);
         if (status.duration > 0) onProgress?.(Math.min(status.currentTime / status.duration, 1));
       });
-      player.setPlaybackRate(rate, "high");
-      player.play();
+      try {
+        player.setPlaybackRate(rate, "high");
+        player.play();
+      } catch {
+        // iOS throws when it cannot activate the audio session, as during a call.
+        finish("failed");
+      }
       return () => {
         clearTimeout(timeout);
         subscription.remove();

@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import type { HttpAdapter } from "@/lib/platform/http";
 
-const LOCAL_API_PORT = 8000;
+export const LOCAL_API_PORT = 8000;
 
 /** Returns `API_URL` from build time, else the API on the computer that serves the bundle. */
 export function getApiUrl(): string {

@@ -3,9 +3,12 @@ import { Share } from "react-native";
 import type { LinksAdapter } from "@/lib/platform/links";
 
 export const nativeLinks: LinksAdapter = {
-  // canOpenURL answers false for every scheme that the manifest does not declare; openURL rejects
-  // only when no app handles it.
-  openUrl: (url) => Linking.openURL(url).catch(() => false),
+  // iOS also rejects when the user declines its confirmation. canOpenURL distinguishes that from a
+  // missing app, for the schemes in LSApplicationQueriesSchemes.
+  openUrl: (url) =>
+    Linking.openURL(url)
+      .catch(() => Linking.canOpenURL(url))
+      .catch(() => false),
 
   openSettings: () => Linking.openSettings(),
 

@@ -16,7 +16,8 @@ export function convertToFix({ coords, timestamp }: Location.LocationObject): Fi
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    accuracyMeters: coords.accuracy ?? Infinity,
+    // iOS marks an invalid coordinate with a negative accuracy.
+    accuracyMeters: coords.accuracy === null || coords.accuracy < 0 ? Infinity : coords.accuracy,
     timestampMs: timestamp,
   };
 }

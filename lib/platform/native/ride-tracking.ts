@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
 import type { FixListener, RideTrackingAdapter } from "@/lib/platform/ride-tracking";
 import { convertToFix, getLocationAccess, requestLocationAccess } from "./location-access";
 
@@ -30,8 +31,8 @@ export const nativeRideTracking: RideTrackingAdapter = {
       accuracy: Location.Accuracy.High,
       distanceInterval: 0,
       timeInterval: UPDATE_INTERVAL_MS,
-      // iOS ignores timeInterval and would run the task every second.
-      deferredUpdatesInterval: UPDATE_INTERVAL_MS,
+      // iOS ignores timeInterval. Android would defer a slightly early fix until the next one.
+      deferredUpdatesInterval: Platform.OS === "ios" ? UPDATE_INTERVAL_MS : 0,
       activityType: Location.ActivityType.OtherNavigation,
       // The native default is true, and paused updates do not resume in the background.
       pausesUpdatesAutomatically: false,

@@ -9,7 +9,7 @@ export const nativeSecureStorage: SecureStorageAdapter = {
     try {
       return SecureStore.getItem(key, OPTIONS);
     } catch {
-      // Android throws when its keystore has lost the key.
+      // Android throws for a value that its keystore cannot decrypt. Signing in again replaces it.
       return null;
     }
   },

@@ -1,7 +1,8 @@
 import { createMMKV } from "react-native-mmkv";
 import type { StorageAdapter } from "@/lib/platform/storage";
 
-const mmkv = createMMKV({ id: "nadeuri" });
+// By default, MMKV discards every key after a failed checksum. Each record is validated on reading.
+const mmkv = createMMKV({ id: "nadeuri", recoveryStrategy: "recover-on-error" });
 
 export const nativeStorage: StorageAdapter = {
   getItem: (key) => mmkv.getString(key),

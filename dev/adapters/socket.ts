@@ -1,1 +1,0 @@
-export { nativeSocket as devSocket } from "@/lib/platform/native/socket";
