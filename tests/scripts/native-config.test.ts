@@ -30,6 +30,10 @@ test("the only iOS entitlement is time-sensitive notifications", () => {
   });
 });
 
+test("iOS can query the phone and map apps", () => {
+  expect(ios.infoPlist.LSApplicationQueriesSchemes).toEqual(["tel", "nmap", "kakaomap"]);
+});
+
 test("each language has its own permission prompts", () => {
   const prompts = LANGUAGES.flatMap((language) => Object.values(config.locales[language].ios));
 
@@ -52,6 +56,13 @@ test("the Android manifest requests only the permissions that features use", () 
     "SCHEDULE_EXACT_ALARM",
     "VIBRATE",
   ]);
+});
+
+test("Android backups follow the app's own rules", () => {
+  expect(manifest.application[0].$).toMatchObject({
+    "android:fullBackupContent": "@xml/backup_rules",
+    "android:dataExtractionRules": "@xml/data_extraction_rules",
+  });
 });
 
 test("the Android manifest receives the Maps key", () => {
