@@ -21,8 +21,9 @@ function flattenTree(tree: StringTree, prefix: string): [string, string][] {
 export function readLocale(language: string): Strings {
   const directory = path.join(LOCALES_DIRECTORY, language);
   const fileNames = existsSync(directory) ? readdirSync(directory) : [];
+  const jsonFileNames = fileNames.filter((fileName) => fileName.endsWith(".json"));
   return Object.fromEntries(
-    fileNames.flatMap((fileName) =>
+    jsonFileNames.flatMap((fileName) =>
       flattenTree(
         JSON.parse(readFileSync(path.join(directory, fileName), "utf8")),
         path.parse(fileName).name,

@@ -8,10 +8,20 @@ function requestHealth(fetch) {
   return readReply(createApiClient({ baseUrl: "http://api.test", fetch }).GET("/health"));
 }
 
+/** Returns a response whose headers have arrived, and whose body `readBody` delivers. */
+function createResponse(status, readBody) {
+  return Object.assign(new Response("{}", { status }), {
+    text: readBody,
+    json: async () => JSON.parse(await readBody()),
+  });
+}
+
 test.each([
   ["a Wi-Fi login page", () => new Response("<html>Log in</html>"), "offline"],
   ["a captive portal's 511", () => new Response("<html>Log in</html>", { status: 511 }), "offline"],
   ["a truncated reply", () => new Response('{"status":"o'), "offline"],
+  ["a connection reset in the body", () => createResponse(200, () => Promise.reject()), "offline"],
+  ["a hotel's 403 page", () => new Response("<html>Blocked</html>", { status: 403 }), "offline"],
   ["an empty reply", () => new Response(""), "offline"],
   ["a network failure", () => Promise.reject(new TypeError("Network request failed")), "offline"],
   ["a proxy's 502 page", () => new Response("<html>Bad Gateway</html>", { status: 502 }), "server"],
@@ -23,24 +33,36 @@ test.each([
   expect(cause).toBe(expectedCause);
 });
 
-test("a request that reaches the timeout counts as offline", async () => {
-  const timeoutSpy = jest.spyOn(AbortSignal, "timeout").mockReturnValueOnce(AbortSignal.abort());
+test("the connection is closed at the timeout", async () => {
+  const timeoutSpy = jest.spyOn(AbortSignal, "timeout");
+  const fetch = jest.fn(async () => new Response("{}"));
 
-  const cause = await requestHealth(async (_request, { signal }) => signal.throwIfAborted()).catch(
-    getErrorCause,
-  );
+  await requestHealth(fetch);
 
-  expect(timeoutSpy).toHaveBeenCalledWith(REQUEST_TIMEOUT_MS);
-  expect(cause).toBe("offline");
+  expect(timeoutSpy).toHaveBeenLastCalledWith(REQUEST_TIMEOUT_MS);
+  expect(fetch.mock.lastCall[1].signal).toBe(timeoutSpy.mock.results.at(-1).value);
 });
 
-test("a body that never finishes counts as offline after the timeout", async () => {
-  const response = Object.assign(new Response("{}"), { text: () => new Promise(() => {}) });
-  const cause = requestHealth(async () => response).catch(getErrorCause);
+test.each([
+  ["headers that never arrive", () => new Promise(() => {})],
+  ["a body that stalls after its headers", () => createResponse(200, () => new Promise(() => {}))],
+  ["an error body that stalls", () => createResponse(503, () => new Promise(() => {}))],
+])("the timeout reports %s as offline", async (_name, createReply) => {
+  const cause = requestHealth(async () => createReply()).catch(getErrorCause);
 
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(await cause).toBe("offline");
+});
+
+test("a slow body that ends before the timeout is read", async () => {
+  const readBody = () =>
+    new Promise((resolve) => setTimeout(resolve, REQUEST_TIMEOUT_MS - 1_000, '{"status":"ok"}'));
+  const reply = requestHealth(async () => createResponse(200, readBody));
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await reply).toEqual({ status: "ok" });
 });
 
 test("a validation error keeps its code and field", async () => {
