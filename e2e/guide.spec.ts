@@ -59,3 +59,16 @@ test("changing the language renames the places that are already loaded", async (
 
   await expect(app.getText("경복궁")).toBeVisible();
 });
+
+test("changing a filter scrolls the results to the top", async ({ app, page }) => {
+  await app.open("/explore");
+  const firstRow = page.getByRole("button", { name: /^Gyeongbokgung Palace/ });
+  await firstRow.hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(firstRow).not.toBeInViewport();
+
+  await app.tap("All regions");
+  await app.tap("Seoul", "radio");
+
+  await expect(firstRow).toBeInViewport();
+});

@@ -10,6 +10,7 @@ interface BookmarkedPlaces {
   /** Why a place that is not on the device failed to load. */
   error: Error | null;
   retry: () => void;
+  refresh: () => Promise<unknown>;
 }
 
 export function useBookmarkedPlaces(): BookmarkedPlaces {
@@ -25,5 +26,6 @@ export function useBookmarkedPlaces(): BookmarkedPlaces {
     isLoading: queries.some((query) => query.isPending),
     error: failedQueries[0]?.error ?? null,
     retry: () => Promise.all(failedQueries.map((query) => query.refetch())),
+    refresh: () => Promise.all(queries.map((query) => query.refetch())),
   };
 }

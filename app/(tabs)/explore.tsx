@@ -18,7 +18,9 @@ export default function ExploreScreen() {
   const { t } = useTranslation();
   const filters = useExploreFiltersStore();
   const search = usePlaceSearch(filters);
-  const hasResults = useIsOnline() && Boolean(search.data?.totalCount);
+  const isOnline = useIsOnline();
+  const firstPlace = search.data?.items[0];
+  const isNarrowed = Boolean(filters.q || filters.region || filters.category);
   return (
     <Screen>
       <TabHeader title={t("common.tabs.explore")} />
@@ -28,14 +30,16 @@ export default function ExploreScreen() {
           value={filters.q ?? ""}
           onChange={(q) => updateExploreFilters({ q, ignore: undefined })}
         />
-        <FilterBar
-          filters={filters}
-          chips={search.data?.chips ?? []}
-          onChange={updateExploreFilters}
-        />
+        {isOnline && (
+          <FilterBar
+            filters={filters}
+            chips={search.data?.chips ?? []}
+            onChange={updateExploreFilters}
+          />
+        )}
       </View>
       <SearchResults search={search} onRestart={(q) => replaceExploreFilters({ q })} />
-      {hasResults && <MapButton />}
+      {isOnline && firstPlace && <MapButton placeId={isNarrowed ? firstPlace.id : undefined} />}
     </Screen>
   );
 }

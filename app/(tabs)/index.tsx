@@ -1,5 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { RefreshControl } from "react-native";
+import { useScrollToTop } from "expo-router";
+import { useRef } from "react";
+import { RefreshControl, type ScrollView } from "react-native";
 import {
   SeasonalThemes,
   SignatureRoutes,
@@ -18,9 +20,11 @@ import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 export default function HomeScreen() {
   const queryClient = useQueryClient();
   const refreshProps = usePullToRefresh(() => queryClient.invalidateQueries());
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <Screen>
-      <ScreenScroll refreshControl={<RefreshControl {...refreshProps} />}>
+      <ScreenScroll ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
         <HomeHeader />
         <PlanDayCard />
         <Shortcuts />

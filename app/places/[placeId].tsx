@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { FilmedHere } from "@/components/collections/filmed-here";
 import { PlacePhrases } from "@/components/phrases/place-phrases";
 import { AddressCard } from "@/components/places/address-card";
 import { BookmarkButton } from "@/components/places/bookmark-button";
@@ -35,6 +36,7 @@ export default function PlaceScreen() {
             <NearestStopCard place={place} />
             <AddressCard place={place} />
             <RatingInput targetType="place" targetId={place.id} />
+            <FilmedHere placeId={place.id} />
             <WeekHours place={place} />
             <PhotoGallery place={place} />
             <PlacePhrases category={place.category} tags={place.tags} />

@@ -21,7 +21,7 @@ export function CollectionPage({
   return (
     <CoverPage title={preview.title} art={preview.art} onRefresh={onRefresh}>
       <View className="gap-1">
-        <Text role="heading" variant="title" size={26} maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title" size={26}>
           {preview.title}
         </Text>
         <Text variant="caption" weight="semibold" className="text-primary">

@@ -26,7 +26,8 @@ export function FilterBar({ filters, chips, onChange }: FilterBarProps) {
     chips.some((chip) => chip.kind === kind && !chip.isNegated);
   return (
     <>
-      <Carousel className="gap-2">
+      {/* New chips are inserted at the start, which a scrolled row would hide. */}
+      <Carousel key={chips[0]?.id} className="gap-2">
         {chips.map(({ id, label, isNegated }) => {
           const text = isNegated ? t("places.explore.negatedChip", { label }) : label;
           return (

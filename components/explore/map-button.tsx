@@ -5,17 +5,22 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
-export function MapButton() {
+interface MapButtonProps {
+  /** The place on which the map opens. */
+  placeId?: string;
+}
+
+export function MapButton({ placeId }: MapButtonProps) {
   const { t } = useTranslation();
   const router = useRouter();
   return (
     <Touchable
       layoutClassName="absolute bottom-4 self-center"
       className="min-h-11 flex-row items-center gap-2 rounded-full bg-inverse px-6"
-      onPress={() => router.push("/map")}
+      onPress={() => router.push({ pathname: "/map", params: placeId ? { placeId } : {} })}
     >
       <Icon icon={MapIcon} color="inverseForeground" size={18} />
-      <Text variant="label" className="text-inverse-foreground">
+      <Text variant="label" maxFontSizeMultiplier={1.3} className="text-inverse-foreground">
         {t("home.map")}
       </Text>
     </Touchable>

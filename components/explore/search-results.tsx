@@ -1,10 +1,15 @@
-import { Keyboard, RefreshControl } from "react-native";
-import { PlaceList, PlaceListSkeleton } from "@/components/places/place-list";
+import { useScrollToTop } from "expo-router";
+import { useEffect, useRef } from "react";
+import { Keyboard, RefreshControl, StyleSheet } from "react-native";
+import { PlaceList, type PlaceListRef, PlaceListSkeleton } from "@/components/places/place-list";
 import { ErrorState } from "@/components/ui/error-state";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import type { PlaceSearch } from "@/hooks/usePlaceSearch";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useExploreFiltersStore } from "@/stores/explore-filters";
 import { NoResults } from "./no-results";
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.5 } });
 
 interface SearchResultsProps {
   search: PlaceSearch;
@@ -20,6 +25,15 @@ function NextPageState({ search }: Pick<SearchResultsProps, "search">) {
 
 export function SearchResults({ search, onRestart }: SearchResultsProps) {
   const refreshProps = usePullToRefresh(search.refetch);
+  const listRef = useRef<PlaceListRef>(null);
+  useScrollToTop(listRef);
+  useEffect(
+    () =>
+      useExploreFiltersStore.subscribe(() =>
+        listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+      ),
+    [],
+  );
 
   function loadNextPage(): void {
     if (search.hasNextPage && !search.isFetching && !search.isError) search.fetchNextPage();
@@ -27,11 +41,11 @@ export function SearchResults({ search, onRestart }: SearchResultsProps) {
 
   return (
     <QueryBoundary query={search} skeleton={<PlaceListSkeleton />} requiresConnection>
-      {({ items, totalCount }) => (
+      {({ items }) => (
         <PlaceList
-          // A new result starts scrolled to the top.
-          key={`${items[0]?.id}/${totalCount}`}
+          ref={listRef}
           places={items}
+          style={search.isPlaceholderData ? styles.outdated : undefined}
           refreshControl={<RefreshControl {...refreshProps} />}
           ListEmptyComponent={<NoResults onRestart={onRestart} />}
           ListFooterComponent={<NextPageState search={search} />}

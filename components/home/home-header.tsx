@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useNow } from "@/hooks/useNow";
 import { useSheet } from "@/hooks/useSheet";
 import { getKoreaTime } from "@/lib/dates/korea-time";
@@ -27,6 +28,7 @@ export function HomeHeader() {
   const nowMs = useNow();
   const region = usePreferencesStore((state) => state.region);
   const regionName = t(`places.regions.${region}`);
+  const { isCompact } = useLayoutSize();
   const regionSheet = useSheet();
   return (
     <View className="-mt-2 flex-row items-end gap-3">
@@ -38,12 +40,16 @@ export function HomeHeader() {
           onPress={regionSheet.open}
         >
           <Icon icon={MapPin} color="mutedForeground" size={15} />
-          <Text variant="caption" className="shrink text-muted-foreground">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.5}
+            className="shrink text-muted-foreground"
+          >
             {`${regionName} · ${formatDate(getKoreaTime(nowMs).date, "weekdayDate")}`}
           </Text>
           <Icon icon={ChevronDown} color="mutedForeground" size={15} />
         </Touchable>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title" size={isCompact ? 24 : undefined}>
           {t(`home.greetings.${getDayPeriod(new Date(nowMs).getHours())}`)}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { PlaceImage } from "@/components/places/place-image";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { getRegionCover } from "@/lib/covers/cover-art";
 import { usePreferencesStore } from "@/stores/preferences";
 
@@ -13,6 +14,7 @@ export function PlanDayCard() {
   const { t } = useTranslation();
   const router = useRouter();
   const region = usePreferencesStore((state) => state.region);
+  const { isSingleColumn } = useLayoutSize();
   return (
     <Touchable
       aria-label={t("home.planDay")}
@@ -20,7 +22,11 @@ export function PlanDayCard() {
       className="overflow-hidden rounded-hero"
       onPress={() => router.push("/plan/today")}
     >
-      <PlaceImage art={getRegionCover(region)} className="h-[168px] rounded-none" />
+      <PlaceImage
+        art={getRegionCover(region)}
+        className="rounded-none"
+        style={{ height: isSingleColumn ? 120 : 168 }}
+      />
       <View className="flex-row items-center gap-3 bg-primary px-4 py-3.5">
         <View className="flex-1">
           <Text variant="header" className="text-primary-foreground">

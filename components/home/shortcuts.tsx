@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { mergeClasses } from "@/lib/class-names";
 
 const SHORTCUTS = [
   { href: "/map", labelKey: "home.map", icon: MapIcon },
@@ -25,11 +26,20 @@ export function Shortcuts() {
         <View key={href} className={isSingleColumn ? "flex-row" : "flex-1 flex-row"}>
           <Touchable
             layoutClassName="flex-1"
-            className="items-center gap-1 rounded-button bg-soft px-1 py-3"
+            className={mergeClasses(
+              "items-center rounded-button bg-soft py-3",
+              isSingleColumn ? "flex-row gap-3 px-4" : "flex-col gap-1 px-1",
+            )}
             onPress={() => router.push(href)}
           >
             <Icon icon={icon} color="primary" size={22} />
-            <Text variant="caption" weight="semibold" className="text-center text-primary">
+            <Text
+              variant="caption"
+              weight="semibold"
+              className={
+                isSingleColumn ? "shrink text-left text-primary" : "text-center text-primary"
+              }
+            >
               {t(labelKey)}
             </Text>
           </Touchable>

@@ -1,12 +1,10 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { CoverTile, CoverTilesSkeleton } from "@/components/places/cover-tile";
-import { Carousel } from "@/components/ui/carousel";
+import { CoverTilesSkeleton } from "@/components/places/cover-tile";
+import { PlaceCarousel } from "@/components/places/place-carousel";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { Section } from "@/components/ui/section";
 import { useTopPlaces } from "@/hooks/useTopPlaces";
-import { attachPlaceCovers } from "@/lib/places/covers";
-import { getPlaceCaption } from "@/lib/places/facts";
 import { replaceExploreFilters } from "@/stores/explore-filters";
 import { usePreferencesStore } from "@/stores/preferences";
 
@@ -28,21 +26,7 @@ export function TopPlaces() {
     >
       {isPending && <CoverTilesSkeleton />}
       {error && !data && <ErrorNotice error={error} onRetry={refetch} />}
-      {data && (
-        <Carousel key={region}>
-          {attachPlaceCovers(data.items).map(({ place, art }) => (
-            <CoverTile
-              key={place.id}
-              art={art}
-              photoUrl={place.coverPhotoUrl}
-              title={place.name}
-              caption={getPlaceCaption(place, t)}
-              captionLanguage="ko"
-              onPress={() => router.push(`/places/${place.id}`)}
-            />
-          ))}
-        </Carousel>
-      )}
+      {data && <PlaceCarousel key={region} places={data.items} />}
     </Section>
   );
 }

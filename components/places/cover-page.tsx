@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { RefreshControl, View } from "react-native";
+import { RefreshControl, useWindowDimensions, View } from "react-native";
 import Animated, {
+  clamp,
   interpolate,
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -14,9 +15,10 @@ import { useThemeColors } from "@/hooks/useThemeColors";
 import type { CoverArt } from "@/lib/covers/cover-art";
 import { PlaceImage } from "./place-image";
 
-const COVER_HEIGHT = 240;
+const COVER_HEIGHT_RATIO = 0.3;
+const MIN_COVER_HEIGHT = 170;
+const MAX_COVER_HEIGHT = 240;
 const HEADER_HEIGHT = 60;
-const HEADER_FADE_OFFSETS = [COVER_HEIGHT - 120, COVER_HEIGHT - 70];
 
 interface CoverPageProps {
   title: string;
@@ -32,10 +34,20 @@ export function CoverPage({ title, art, photoUrl, actions, onRefresh, children }
   const insets = useSafeAreaInsets();
   const colors = useThemeColors();
   const refreshProps = usePullToRefresh(onRefresh);
+  const coverHeight = clamp(
+    useWindowDimensions().height * COVER_HEIGHT_RATIO,
+    MIN_COVER_HEIGHT,
+    MAX_COVER_HEIGHT,
+  );
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], "clamp"),
+    opacity: interpolate(
+      scrollOffset.get(),
+      [coverHeight - 120, coverHeight - 70],
+      [0, 1],
+      "clamp",
+    ),
   }));
   const headerStyle = {
     position: "absolute",
@@ -49,14 +61,14 @@ export function CoverPage({ title, art, photoUrl, actions, onRefresh, children }
     <View className="flex-1">
       <Animated.ScrollView
         onScroll={handleScroll}
-        refreshControl={<RefreshControl {...refreshProps} />}
+        refreshControl={<RefreshControl {...refreshProps} progressViewOffset={insets.top} />}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <PlaceImage
           art={art}
           photoUrl={photoUrl}
           className="rounded-none"
-          style={{ height: COVER_HEIGHT + insets.top }}
+          style={{ height: coverHeight + insets.top }}
         />
         <View className="-mt-5 gap-4 rounded-t-3xl bg-background px-4 pb-6 pt-4">{children}</View>
       </Animated.ScrollView>

@@ -1,11 +1,9 @@
-import Copy from "lucide-react-native/icons/copy";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useCopyText } from "@/hooks/useCopyText";
 import type { PlaceDetail } from "@/lib/places/types";
+import { KoreanNameActions } from "./korean-name-actions";
 import { OpenStateLabel } from "./open-state-label";
 import { PlaceRatings } from "./place-ratings";
 import { PlaceSubtitle } from "./place-subtitle";
@@ -16,7 +14,6 @@ interface PlaceHeadingProps {
 
 export function PlaceHeading({ place }: PlaceHeadingProps) {
   const { t } = useTranslation();
-  const copyText = useCopyText();
   return (
     <View className="gap-1.5">
       <Text role="heading" variant="title" size={26}>
@@ -24,13 +21,7 @@ export function PlaceHeading({ place }: PlaceHeadingProps) {
       </Text>
       <View className="-my-2.5 flex-row items-center">
         <PlaceSubtitle place={place} variant="body" hasCategory />
-        <IconButton
-          icon={Copy}
-          iconSize={17}
-          color="primary"
-          label={t("places.copyKoreanName")}
-          onPress={() => copyText(place.nameKo)}
-        />
+        <KoreanNameActions nameKo={place.nameKo} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
         {!place.isArchived && <OpenStateLabel state={place.openState} />}

@@ -24,6 +24,13 @@ export function WeekHours({ place }: WeekHoursProps) {
   const days = place.week.filter((day) => day.date >= today);
   if (days.length === 0) return <Notice message={t("places.week.expired")} />;
 
+  const typicalNotice = place.certainty.hours === "typical" && (
+    <Notice message={t("places.week.typical")} />
+  );
+  // The practical facts already say "24 hours".
+  if (place.hoursKind === "always" && days.every((day) => day.status === "open"))
+    return typicalNotice;
+
   const holidayRule = describeHolidayRule(place.closures, { t, formatDate });
   return (
     <Section title={t("places.week.title")}>
@@ -49,7 +56,7 @@ export function WeekHours({ place }: WeekHoursProps) {
           {[t("places.week.timeZone"), holidayRule].filter(Boolean).join(" ")}
         </Text>
       </Card>
-      {place.certainty.hours === "typical" && <Notice message={t("places.week.typical")} />}
+      {typicalNotice}
     </Section>
   );
 }

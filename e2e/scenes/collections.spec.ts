@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures";
+import { scrollToCenter } from "../support/scrolling";
 
 const LISTS = { themes: "/collections", "tv-trips": "/collections/tv-trips", routes: "/routes" };
 
@@ -23,6 +24,9 @@ test("theme and TV trip", async ({ app, page }) => {
   await app.open("/collections/goblin");
   await page.getByRole("button", { name: /주문진 방파제/ }).scrollIntoViewIfNeeded();
   await app.capture("tv-trip");
+  await page.getByRole("button", { name: /주문진 방파제/ }).click();
+  await scrollToCenter(app.getText(app.t("collections.filmedHere")));
+  await app.capture("filming-location");
 });
 
 test("signature route", async ({ app, context }) => {
@@ -30,7 +34,7 @@ test("signature route", async ({ app, context }) => {
   const stopsHeading = app.getText(app.t("collections.stops"));
   await expect(stopsHeading).toBeVisible();
   await app.capture("route");
-  await stopsHeading.evaluate((heading) => heading.scrollIntoView({ block: "center" }));
+  await scrollToCenter(stopsHeading);
   await app.capture("route-stops");
   await context.setOffline(true);
   await expect(app.getText(app.t("map.stopsOffline"))).toBeVisible();
@@ -59,8 +63,6 @@ test("question with chips", async ({ app, page }) => {
 
 test("collections on Home", async ({ app }) => {
   await app.open();
-  await app
-    .getText(app.t("collections.routes"))
-    .evaluate((heading) => heading.scrollIntoView({ block: "center" }));
+  await scrollToCenter(app.getText(app.t("collections.routes")));
   await app.capture("home-collections");
 });

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures";
+import { scrollToCenter } from "../support/scrolling";
 
 test("onboarding", async ({ app, page }) => {
   await app.open("/", { hasOnboarded: false });
@@ -47,6 +48,10 @@ test("place", async ({ app, page }) => {
   await app.open("/places/gyeongbokgung");
   await app.tap(app.t("places.bookmarks.add"));
   await app.capture("place");
+  await scrollToCenter(app.getText(app.t("places.facts.closedDays")));
+  await app.capture("place-facts");
+  await scrollToCenter(app.getText(app.t("places.week.title")));
+  await app.capture("place-hours");
   await app.getText(app.t("places.nearby")).scrollIntoViewIfNeeded();
   await app.capture("place-end");
   await page.goto("/bookmarks");

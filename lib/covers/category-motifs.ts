@@ -4,6 +4,8 @@ interface CategoryMotifs {
   variants: NonEmptyList<CoverMotif>;
   /** The first pattern that matches a place's id selects its motif instead of the variants. */
   idPatterns?: readonly (readonly [RegExp, CoverMotif])[];
+  /** Replace a motif that a list would repeat. They suit every place; the default is `variants`. */
+  substitutes?: NonEmptyList<CoverMotif>;
 }
 
 const FALLBACK_MOTIFS: CategoryMotifs = { variants: ["park", "lake", "mountain"] };
@@ -14,12 +16,13 @@ const RAILWAY_PATTERN = [/\b(rail|train)\b/, "train"] as const;
 
 const CATEGORY_MOTIFS = new Map(
   Object.entries<CategoryMotifs>({
-    palace: { variants: ["palace"] },
-    temple: { variants: ["temple", "pagoda"] },
-    hanok: { variants: ["hanok"] },
-    fortress: { variants: ["fortress"] },
+    palace: { variants: ["palace"], substitutes: ["heritage", "gyeongpo"] },
+    temple: { variants: ["temple", "pagoda"], substitutes: ["temple", "pagoda", "heritage"] },
+    hanok: { variants: ["hanok"], substitutes: ["jars", "heritage"] },
+    fortress: { variants: ["fortress"], substitutes: ["hilltop", "trail"] },
     heritage: {
       variants: ["heritage"],
+      substitutes: ["heritage", "hanok", "relics"],
       idPatterns: [
         [/church|cathedral/, "church"],
         [/tomb|[lnr]eung$/, "tomb"],
@@ -33,30 +36,47 @@ const CATEGORY_MOTIFS = new Map(
       ],
     },
     museum: {
-      variants: ["museum", "ceramics", "gallery"],
+      variants: ["museum", "ceramics", "gallery", "relics", "paintings"],
+      substitutes: ["gallery", "museum", "paintings", "sculpture"],
       idPatterns: [
+        [/writing|wisdom|manhwa/, "library"],
+        [/onggi|kimchi/, "jars"],
+        [/jjajangmyeon/, "noodles"],
+        [/aviation/, "airport"],
+        [/maritime/, "harbor"],
+        [/mountain|seoraksan/, "mountain"],
+        [/museum-of-korea$|palace|prehistor|money|currency/, "relics"],
         [/science|observatory/, "science"],
-        [/ceramic|craft|folk|onggi/, "ceramics"],
-        [/\barte?\b|gallery|mmca|moca|manhwa/, "gallery"],
-        [/memorial|prison|history|maritime|money|currency/, "museum"],
+        [/ceramic|craft|folk/, "ceramics"],
+        [/haslla|leeum|mmca|moca/, "sculpture"],
+        [/museum-of-art|art-museum/, "paintings"],
+        [/\barte?\b|gallery/, "gallery"],
+        [/memorial|prison|history/, "museum"],
       ],
     },
-    market: { variants: ["market", "market-arcade"], idPatterns: [[/\bfish\b/, "seafood"]] },
+    market: {
+      variants: ["market", "market-arcade"],
+      substitutes: ["market", "market-arcade", "dumplings"],
+      idPatterns: [[/\bfish\b/, "seafood"]],
+    },
     food: {
-      variants: ["food", "stew"],
+      variants: ["food", "banchan", "restaurant"],
+      substitutes: ["restaurant", "banchan", "jars", "food"],
       idPatterns: [
+        [/mandu|kyoja|wandang|sinbalwon/, "dumplings"],
+        [/\bfish\b|samchi|bokguk|mulgogi|hoetjip|mulhoe/, "fish"],
         [/temple|gongyang|plant|namul|sanchae/, "food"],
         [/noodle|guksu|myeon(ok)?\b|memil/, "noodles"],
-        [/gukbap|tang\b|dubu|jjigae|ongsimi/, "stew"],
+        [/gukbap|tang\b|dubu|jjigae|ongsimi|dakhanmari/, "stew"],
         [/galbi|bulgogi|grill/, "grill"],
-        [/crab|hoetjip|mulhoe|jogae|haenyeo/, "seafood"],
+        [/crab|jogae|haenyeo/, "seafood"],
       ],
     },
     cafe: {
-      variants: ["cafe", "cafe-terrace"],
+      variants: ["cafe", "cafe-terrace", "iced-drinks"],
       idPatterns: [
         [/\btea\b|dawon/, "teahouse"],
-        [/bakery|bread/, "bakery"],
+        [/bakery|bread|bagel/, "bakery"],
       ],
     },
     shopping: {
@@ -95,9 +115,13 @@ const CATEGORY_MOTIFS = new Map(
         [/hangang-park/, "picnic"],
       ],
     },
-    beach: { variants: ["beach", "cove"], idPatterns: [[/surf/, "surf"]] },
+    beach: {
+      variants: ["beach", "cove"],
+      substitutes: ["beach", "cove", "island"],
+      idPatterns: [[/surf/, "surf"]],
+    },
     harbor: { variants: ["harbor", "lighthouse"], idPatterns: [LIGHTHOUSE_PATTERN] },
-    island: { variants: ["island"] },
+    island: { variants: ["island"], substitutes: ["cove", "lake"] },
     mountain: {
       variants: ["mountain", "trail"],
       idPatterns: [
@@ -106,10 +130,11 @@ const CATEGORY_MOTIFS = new Map(
         [/forest/, "forest"],
       ],
     },
-    waterfall: { variants: ["waterfall"] },
+    waterfall: { variants: ["waterfall"], substitutes: ["trail"] },
     viewpoint: {
-      variants: ["viewpoint"],
+      variants: ["viewpoint", "lookout"],
       idPatterns: [
+        [/bus-stop/, "coach"],
         [/wheel|\beye\b/, "theme-park"],
         PAVILION_PATTERN,
         CABLE_CAR_PATTERN,
@@ -118,20 +143,25 @@ const CATEGORY_MOTIFS = new Map(
     },
     "theme-park": {
       variants: ["theme-park"],
+      substitutes: ["tickets"],
       idPatterns: [[/cave/, "mountain"], [/luge/, "trail"], RAILWAY_PATTERN],
     },
     entertainment: {
       variants: ["entertainment"],
+      substitutes: ["tickets"],
       idPatterns: [
         [/aquarium/, "aquarium"],
         [/whale/, "whale"],
         [/cruise/, "harbor"],
+        [/dae-jang-geum/, "palace"],
+        [/ballpark/, "tickets"],
         RAILWAY_PATTERN,
       ],
     },
-    spa: { variants: ["spa"] },
+    spa: { variants: ["spa"], substitutes: ["sauna"] },
     transport: {
       variants: ["train"],
+      substitutes: ["luggage"],
       idPatterns: [
         [/airport/, "airport"],
         [/\bbus\b|terminal/, "coach"],
@@ -144,4 +174,9 @@ export function getCategoryMotifs(category: string, id: string): NonEmptyList<Co
   const { variants, idPatterns } = CATEGORY_MOTIFS.get(category) ?? FALLBACK_MOTIFS;
   const match = idPatterns?.find(([pattern]) => pattern.test(id));
   return match ? [match[1]] : variants;
+}
+
+export function getSubstituteMotifs(category: string): NonEmptyList<CoverMotif> {
+  const { variants, substitutes } = CATEGORY_MOTIFS.get(category) ?? FALLBACK_MOTIFS;
+  return substitutes ?? variants;
 }

@@ -16,7 +16,7 @@ export interface CoverArt {
   isMirrored: boolean;
 }
 
-interface CoverPlace {
+export interface CoverPlace {
   id: string;
   category: string;
 }
@@ -31,8 +31,6 @@ interface CoverCollection {
 const SEASON_PALETTES: readonly CoverPalette[] = ["spring", "summer", "autumn", "winter"];
 const LETTERED_MOTIFS: readonly CoverMotif[] = ["market-arcade", "shopping-street"];
 const FALLBACK_REGION_MOTIF: CoverMotif = "mountain";
-// A distance of 2 also separates vertical neighbors in a two-column grid.
-const NEIGHBOR_DISTANCE_ROWS = 2;
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
@@ -49,7 +47,7 @@ function selectByHash<Item>(items: NonEmptyList<Item>, key: string): Item {
   return items[hashKey(key) % items.length] ?? items[0];
 }
 
-function createHashedCover(motif: CoverMotif, id: string): CoverArt {
+export function createHashedCover(motif: CoverMotif, id: string): CoverArt {
   return {
     motif,
     palette: selectByHash<CoverPalette>(MOTIF_PALETTES[motif], `palette:${id}`),
@@ -79,25 +77,4 @@ export function getCollectionCover({ id, season, motif }: CoverCollection): Cove
   const cover = createHashedCover(isCoverMotif(motif) ? motif : selectCategoryMotif(motif, id), id);
   const seasonPalette = SEASON_PALETTES.find((palette) => palette === season);
   return { ...cover, palette: seasonPalette ?? cover.palette };
-}
-
-function separateCover(cover: CoverArt, neighbors: readonly CoverArt[]): CoverArt {
-  const isRepeated = neighbors.some(
-    ({ motif, palette }) => motif === cover.motif && palette === cover.palette,
-  );
-  if (!isRepeated) return cover;
-  const palettes: readonly CoverPalette[] = MOTIF_PALETTES[cover.motif];
-  const unusedPalette = palettes.find((palette) =>
-    neighbors.every((neighbor) => neighbor.palette !== palette),
-  );
-  return { ...cover, palette: unusedPalette ?? cover.palette };
-}
-
-/** Each result depends only on earlier covers, so appending a page never recolors visible rows. */
-export function separateNeighborCovers(covers: readonly CoverArt[]): CoverArt[] {
-  const separatedCovers: CoverArt[] = [];
-  for (const cover of covers) {
-    separatedCovers.push(separateCover(cover, separatedCovers.slice(-NEIGHBOR_DISTANCE_ROWS)));
-  }
-  return separatedCovers;
 }

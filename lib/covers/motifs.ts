@@ -11,7 +11,7 @@ const COAST: PaletteList = ["day", "sunset", "summer", "dawn", "golden"];
 const SUNRISE: PaletteList = ["dawn", "golden", "sunset"];
 const CITY: PaletteList = ["day", "sunset", "night", "golden", "dawn", "spring"];
 const SKYLINE: PaletteList = ["night", "sunset", "dawn"];
-const TABLETOP: PaletteList = ["golden", "day", "sunset", "spring", "autumn", "dawn"];
+const TABLETOP: PaletteList = ["golden", "day", "sunset", "dawn", "spring", "summer"];
 
 /** The palettes that suit each motif. A landmark uses the first one. */
 export const MOTIF_PALETTES = {
@@ -26,6 +26,10 @@ export const MOTIF_PALETTES = {
   museum: HISTORIC,
   ceramics: TABLETOP,
   gallery: HISTORIC,
+  paintings: HISTORIC,
+  sculpture: HISTORIC,
+  relics: HISTORIC,
+  library: HISTORIC,
   science: SKYLINE,
   market: CITY,
   "market-arcade": CITY,
@@ -37,10 +41,16 @@ export const MOTIF_PALETTES = {
   stew: TABLETOP,
   grill: TABLETOP,
   seafood: ["day", "golden", "dawn", "summer"],
-  bakery: TABLETOP,
+  fish: TABLETOP,
+  dumplings: TABLETOP,
+  banchan: TABLETOP,
+  restaurant: CITY,
+  jars: HISTORIC,
+  bakery: ["spring", "sunset", "day", "dawn"],
   cafe: TABLETOP,
   "cafe-terrace": CITY,
   teahouse: TABLETOP,
+  "iced-drinks": TABLETOP,
   park: NATURE,
   picnic: NATURE,
   forest: EVERGREEN,
@@ -59,14 +69,18 @@ export const MOTIF_PALETTES = {
   hilltop: HISTORIC,
   waterfall: NATURE,
   viewpoint: CITY,
+  lookout: HISTORIC,
   "cable-car": ALPINE,
   "theme-park": CITY,
   entertainment: SKYLINE,
+  tickets: CITY,
   aquarium: ["summer", "night", "dawn"],
-  spa: ["winter", "dawn", "sunset", "autumn"],
+  spa: ["winter", "day", "sunset", "autumn"],
+  sauna: HISTORIC,
   airport: COAST,
   train: HISTORIC,
   coach: NATURE,
+  luggage: HISTORIC,
   gwanghwamun: ["sunset", "day", "autumn", "dawn"],
   "seoul-tower": SKYLINE,
   "lotte-tower": ["dawn", "night", "sunset"],

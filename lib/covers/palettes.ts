@@ -207,3 +207,16 @@ export const COVER_PALETTES = {
 } satisfies Record<string, CoverColors>;
 
 export type CoverPalette = keyof typeof COVER_PALETTES;
+
+/** Palettes of one hue look alike at thumbnail size. */
+export const PALETTE_HUES: Record<CoverPalette, "blue" | "lilac" | "coral" | "amber" | "navy"> = {
+  day: "blue",
+  spring: "blue",
+  summer: "blue",
+  dawn: "lilac",
+  winter: "lilac",
+  sunset: "coral",
+  golden: "amber",
+  autumn: "amber",
+  night: "navy",
+};

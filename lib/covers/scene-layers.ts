@@ -1,6 +1,6 @@
 import type { Layer } from "@/lib/covers/layers";
 import type { CoverMotif } from "@/lib/covers/motifs";
-import { drawBakery, drawCafe, drawTeahouse } from "@/lib/covers/scenes/cafes";
+import { drawBakery, drawCafe, drawIcedDrinks, drawTeahouse } from "@/lib/covers/scenes/cafes";
 import { drawChinatown, drawHwaseong, drawSongdo } from "@/lib/covers/scenes/capital-area";
 import {
   drawBeach,
@@ -10,8 +10,12 @@ import {
   drawLighthouse,
   drawSurf,
 } from "@/lib/covers/scenes/coast";
+import { drawJars, drawRestaurant, drawSauna } from "@/lib/covers/scenes/courtyards";
 import { drawExpoBridge, drawHanbitTower } from "@/lib/covers/scenes/daejeon";
 import {
+  drawBanchan,
+  drawDumplings,
+  drawFish,
   drawFood,
   drawGrill,
   drawNoodles,
@@ -37,16 +41,27 @@ import {
   drawEntertainment,
   drawSpa,
   drawThemePark,
+  drawTickets,
 } from "@/lib/covers/scenes/leisure";
 import {
   drawCableCar,
   drawHilltop,
+  drawLookout,
   drawMountain,
   drawTrail,
   drawViewpoint,
   drawWaterfall,
 } from "@/lib/covers/scenes/mountains";
-import { drawCeramics, drawGallery, drawMuseum, drawScience } from "@/lib/covers/scenes/museums";
+import {
+  drawCeramics,
+  drawGallery,
+  drawLibrary,
+  drawMuseum,
+  drawPaintings,
+  drawRelics,
+  drawScience,
+  drawSculpture,
+} from "@/lib/covers/scenes/museums";
 import {
   drawFlowerField,
   drawForest,
@@ -76,7 +91,7 @@ import {
   drawShopping,
   drawShoppingStreet,
 } from "@/lib/covers/scenes/streets";
-import { drawAirport, drawCoach, drawTrain } from "@/lib/covers/scenes/transport";
+import { drawAirport, drawCoach, drawLuggage, drawTrain } from "@/lib/covers/scenes/transport";
 
 const SCENES: Record<CoverMotif, () => Layer[]> = {
   palace: drawPalace,
@@ -90,6 +105,10 @@ const SCENES: Record<CoverMotif, () => Layer[]> = {
   museum: drawMuseum,
   ceramics: drawCeramics,
   gallery: drawGallery,
+  paintings: drawPaintings,
+  sculpture: drawSculpture,
+  relics: drawRelics,
+  library: drawLibrary,
   science: drawScience,
   market: drawMarket,
   "market-arcade": drawMarketArcade,
@@ -101,10 +120,16 @@ const SCENES: Record<CoverMotif, () => Layer[]> = {
   stew: drawStew,
   grill: drawGrill,
   seafood: drawSeafood,
+  fish: drawFish,
+  dumplings: drawDumplings,
+  banchan: drawBanchan,
+  restaurant: drawRestaurant,
+  jars: drawJars,
   bakery: drawBakery,
   cafe: drawCafe,
   "cafe-terrace": drawCafeTerrace,
   teahouse: drawTeahouse,
+  "iced-drinks": drawIcedDrinks,
   park: drawPark,
   picnic: drawPicnic,
   forest: drawForest,
@@ -123,14 +148,18 @@ const SCENES: Record<CoverMotif, () => Layer[]> = {
   hilltop: drawHilltop,
   waterfall: drawWaterfall,
   viewpoint: drawViewpoint,
+  lookout: drawLookout,
   "cable-car": drawCableCar,
   "theme-park": drawThemePark,
   entertainment: drawEntertainment,
+  tickets: drawTickets,
   aquarium: drawAquarium,
   spa: drawSpa,
+  sauna: drawSauna,
   airport: drawAirport,
   train: drawTrain,
   coach: drawCoach,
+  luggage: drawLuggage,
   gwanghwamun: drawGwanghwamun,
   "seoul-tower": drawSeoulTower,
   "lotte-tower": drawLotteTower,

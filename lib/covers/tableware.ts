@@ -1,11 +1,10 @@
 import { fillPaths, type Layer, tintPaths } from "@/lib/covers/layers";
 import type { CoverColorRole } from "@/lib/covers/palettes";
-import { drawBackdrop, drawBand } from "@/lib/covers/scenery";
+import { drawBand } from "@/lib/covers/scenery";
 import { drawCopies, drawEllipse } from "@/lib/covers/shapes";
 
 export function drawTable(): Layer[] {
   return [
-    ...drawBackdrop(66),
     fillPaths("wood", drawBand(122)),
     tintPaths(
       "ink",

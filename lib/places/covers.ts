@@ -1,4 +1,5 @@
-import { type CoverArt, getPlaceCover, separateNeighborCovers } from "@/lib/covers/cover-art";
+import type { CoverArt } from "@/lib/covers/cover-art";
+import { getNextCover } from "@/lib/covers/list-covers";
 import type { PlaceSummary } from "./types";
 
 export interface CoveredPlace<Place> {
@@ -10,6 +11,10 @@ export interface CoveredPlace<Place> {
 export function attachPlaceCovers<Place extends Pick<PlaceSummary, "id" | "category">>(
   places: Place[],
 ): CoveredPlace<Place>[] {
-  const covers = separateNeighborCovers(places.map(getPlaceCover));
-  return places.map((place, index) => ({ place, art: covers[index] ?? getPlaceCover(place) }));
+  const covers: CoverArt[] = [];
+  return places.map((place) => {
+    const art = getNextCover(place, covers);
+    covers.push(art);
+    return { place, art };
+  });
 }

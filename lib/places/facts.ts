@@ -1,10 +1,5 @@
 import type { TFunction } from "i18next";
-import type { PlaceDetail, PlaceSummary, ScheduleDay } from "./types";
-
-/** Returns the Korean name, or the category when the Korean name is already the title. */
-export function getPlaceCaption({ name, nameKo, category }: PlaceSummary, t: TFunction): string {
-  return name === nameKo ? t(`places.categories.${category}`) : nameKo;
-}
+import type { PlaceDetail, ScheduleDay } from "./types";
 
 /** Returns one line per opening interval of `day`. */
 export function describeDayHours(day: ScheduleDay | undefined, t: TFunction): string[] {

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { screen as routerScreen } from "expo-router/testing-library";
 import { RefreshControl } from "react-native";
 import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
 import { MARKET } from "@/dev/api/fixtures/places";
@@ -72,6 +73,15 @@ test("a suggestion in the empty state starts that search", async () => {
   await pressControl("Night views");
 
   expect(await getLastQuery(adapters)).toMatchObject({ q: "Night views" });
+});
+
+test("the map opens on the best match of a search", async () => {
+  await renderApp({ url: "/explore", routes: [replyWithPlaces([MARKET])] });
+  await enterText("Search or ask a question", "market");
+
+  await pressControl("Map");
+
+  expect(routerScreen.getPathnameWithParams()).toBe("/map?placeId=sample-market");
 });
 
 test("going offline shows the banner and the offline error", async () => {

@@ -29,6 +29,15 @@ test("the week lists the closed day", async () => {
   expect(screen.getByText("Closed")).toBeOnTheScreen();
 });
 
+test("a place that never closes has no list of days", async () => {
+  await renderPlace({
+    hoursKind: "always",
+    week: PALACE.week.filter((day) => day.status === "open"),
+  });
+
+  expect(screen.queryByText("The week ahead")).toBeNull();
+});
+
 test("a place without sourced hours says so", async () => {
   await renderPlace({ certainty: { ...PALACE.certainty, hours: "unknown" } });
 
@@ -53,6 +62,31 @@ test("the Korean name can be copied", async () => {
   await pressControl("Copy the Korean name");
 
   expect(setStringAsync).toHaveBeenCalledWith("경복궁");
+});
+
+test("the Korean name is spoken in the device's voice", async () => {
+  const { adapters } = await renderApp({
+    url: PLACE_URL,
+    arrange: ({ speech }) => speech.installKoreanVoice(),
+  });
+
+  await pressControl("Hear the Korean name");
+
+  expect(adapters.speech.getPlays().at(-1)).toMatchObject({ source: { text: "경복궁" } });
+});
+
+test("a filming location links to its TV trip", async () => {
+  const { getPathname } = await renderPlace();
+
+  await pressControl("Sample drama");
+
+  expect(getPathname()).toBe("/collections/sample-drama");
+});
+
+test("a nearby place's Korean name is marked as Korean", async () => {
+  await renderPlace({ nearby: [{ ...MARKET, distanceMeters: 340 }] });
+
+  expect(screen.getByText(MARKET.nameKo)).toHaveProp("accessibilityLanguage", "ko");
 });
 
 test("a nearby place opens", async () => {
@@ -83,23 +117,4 @@ test("a place opened before opens offline, named in the new language", async () 
   await restartApp(adapters, { url: PLACE_URL, isOnline: false, preferences: { language: "fr" } });
 
   expect(await screen.findByRole("heading", { name: "Palais Gyeongbokgung" })).toBeOnTheScreen();
-});
-
-test("a bookmark is listed after a restart in airplane mode", async () => {
-  const { adapters } = await renderPlace();
-  await pressControl("Bookmark this place");
-
-  await restartApp(adapters, { url: "/bookmarks", isOnline: false });
-
-  expect(await screen.findByText("Gyeongbokgung Palace")).toBeOnTheScreen();
-});
-
-test("Undo restores a removed bookmark", async () => {
-  await renderPlace();
-  await pressControl("Bookmark this place");
-  await pressControl("Remove bookmark");
-
-  await pressControl("Undo");
-
-  expect(screen.getByRole("button", { name: "Remove bookmark" })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { fillPaths, type Layer, strokePaths } from "@/lib/covers/layers";
-import { drawSteam } from "@/lib/covers/scenery";
+import { drawAwning, drawRoundWindow, drawTiledWall } from "@/lib/covers/interiors";
+import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
+import { drawBackdrop, drawSteam } from "@/lib/covers/scenery";
 import {
   drawCircle,
   drawCopies,
@@ -13,6 +14,7 @@ import { drawSideDishes, drawTable } from "@/lib/covers/tableware";
 
 export function drawCafe(): Layer[] {
   return [
+    ...drawBackdrop(66),
     ...drawTable(),
     ...drawSideDishes("blossom", "gold"),
     fillPaths("wall", drawEllipse(0, 141, 60, 10)),
@@ -32,6 +34,7 @@ export function drawCafe(): Layer[] {
 
 export function drawTeahouse(): Layer[] {
   return [
+    ...drawRoundWindow(),
     ...drawTable(),
     ...drawSideDishes("trim", "blossom"),
     strokePaths("ink", 4, "M-46 96c-10-54 62-54 52 0"),
@@ -61,6 +64,7 @@ export function drawTeahouse(): Layer[] {
 
 export function drawBakery(): Layer[] {
   return [
+    ...drawAwning(),
     ...drawTable(),
     ...drawSideDishes("gold", "blossom"),
     fillPaths("trim", drawRect(-60, 122, 120, 7, 3), "M-8 128H8q0 14 18 20h-52q18-6 18-20z"),
@@ -74,5 +78,22 @@ export function drawBakery(): Layer[] {
     ),
     fillPaths("accent", drawRow(-39, 23, 3, 72, "c-2-8 4-18 8-18s10 10 8 18q-8 5-16 0z")),
     strokePaths("glow", 1.3, drawRow(-31, 31, 3, 61, "h.1m-3 6h.1m6 0h.1")),
+  ];
+}
+
+export function drawIcedDrinks(): Layer[] {
+  return [
+    ...drawTiledWall(),
+    ...drawTable(),
+    ...drawSideDishes("gold", "blossom"),
+    strokePaths("accent", 4, "M-22 80l6-42 16-6"),
+    strokePaths("glow", 4, "M30 92l8-38"),
+    fillPaths("foam", "M-52 60h52l-6 88h-40z", "M8 78h46l-5 70h-36z"),
+    fillPaths("ink", "M-48 72h44l-2 32h-40z"),
+    fillPaths("wood", "M-46.4 98q10-6 20 0t20.8 0l-3.4 45h-34z"),
+    fillPaths("blossom", "M12 90h38l-4 53h-30z"),
+    tintPaths("foam", 0.55, drawCopies("-42,78 -24,82 -34,102 18,98 32,110", "l12-3 3 12-12 3z")),
+    fillPaths("gold", drawCircle(54, 78, 11)),
+    strokePaths("glow", 1.4, drawCircle(54, 78, 7.5), "M54 71v14M47 78h14"),
   ];
 }

@@ -1,17 +1,26 @@
+import {
+  drawAwning,
+  drawRoundWindow,
+  drawStringLights,
+  drawTiledWall,
+} from "@/lib/covers/interiors";
 import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
-import { drawSteam } from "@/lib/covers/scenery";
+import { drawBackdrop, drawBand, drawSea, drawSky, drawSteam } from "@/lib/covers/scenery";
 import {
   drawArch,
   drawCircle,
   drawCopies,
   drawEllipse,
   drawRect,
+  drawRing,
   drawRow,
+  formatPath,
 } from "@/lib/covers/shapes";
 import { drawSideDishes, drawTable } from "@/lib/covers/tableware";
 
 export function drawFood(): Layer[] {
   return [
+    ...drawBackdrop(66),
     ...drawTable(),
     ...drawSideDishes("accent", "trim"),
     fillPaths(
@@ -47,6 +56,7 @@ export function drawFood(): Layer[] {
 
 export function drawNoodles(): Layer[] {
   return [
+    ...drawTiledWall(),
     ...drawTable(),
     ...drawSideDishes("gold", "accent"),
     fillPaths(
@@ -77,6 +87,7 @@ export function drawNoodles(): Layer[] {
 
 export function drawStew(): Layer[] {
   return [
+    ...drawRoundWindow(),
     ...drawTable(),
     ...drawSideDishes("foam", "trim"),
     fillPaths("stone", drawRect(-50, 142, 100, 8, 4)),
@@ -116,6 +127,7 @@ export function drawStew(): Layer[] {
 export function drawGrill(): Layer[] {
   const meatPoints = "-44,94 -22,84 -14,104 8,92";
   return [
+    ...drawStringLights(),
     ...drawTable(),
     ...drawSideDishes("trim", "accent"),
     fillPaths("wall", "M-52 106H52l-10 42h-84z"),
@@ -150,6 +162,8 @@ export function drawGrill(): Layer[] {
 
 export function drawSeafood(): Layer[] {
   return [
+    ...drawSky(),
+    ...drawSea(78),
     ...drawTable(),
     ...drawSideDishes("gold", "trim"),
     fillPaths("foam", drawEllipse(0, 126, 72, 23)),
@@ -176,5 +190,71 @@ export function drawSeafood(): Layer[] {
     ),
     fillPaths("ink", drawCircle(-8, 83, 2.5), drawCircle(8, 83, 2.5)),
     fillPaths("gold", "M10 136l24-4a12 11 0 0 1-24 4z"),
+  ];
+}
+
+export function drawDumplings(): Layer[] {
+  const dumplingPoints = "-46,108 -18,104 10,108";
+  return [
+    ...drawAwning(),
+    ...drawTable(),
+    ...drawSideDishes("accent", "gold"),
+    fillPaths("gold", drawEllipse(0, 106, 58, 15), "M-58 106H58v30q-58 26-116 0z"),
+    fillPaths("trim", drawEllipse(0, 106, 52, 11)),
+    strokePaths("wood", 1.6, "M-58 116q58 26 116 0M-58 127q58 26 116 0"),
+    fillPaths(
+      "foam",
+      drawCopies(dumplingPoints, "c-4-14 8-20 14-26l1-5h6l1 5c6 6 18 12 14 26q-18 9-36 0z"),
+    ),
+    strokePaths("stone", 1.6, drawCopies(dumplingPoints, "m15-24l-7 13m10-13v15m3-15l7 13")),
+    drawSteam("-28,68 0,64 28,68"),
+  ];
+}
+
+function drawTablecloth(): Layer[] {
+  return [
+    fillPaths("farRidge", drawBand(0)),
+    tintPaths("foam", 0.28, drawRow(-170, 150, 9, 0, "h20v160h-20z")),
+    tintPaths("foam", 0.28, drawCopies("-172,10 -172,50 -172,90 -172,130", "h344v20h-344z")),
+  ];
+}
+
+export function drawBanchan(): Layer[] {
+  const drawPortions = (remainder: number): string =>
+    drawRing(0, 80, 46, 9, (x, y, index) => (index % 3 === remainder ? drawCircle(x, y, 9) : ""));
+  return [
+    ...drawTablecloth(),
+    fillPaths("ink", drawCircle(0, 80, 69)),
+    fillPaths("wood", drawCircle(0, 80, 65)),
+    fillPaths(
+      "wall",
+      drawRing(0, 80, 46, 9, (x, y) => drawCircle(x, y, 14)),
+    ),
+    fillPaths("accent", drawPortions(0)),
+    fillPaths("trim", drawPortions(1)),
+    fillPaths("gold", drawPortions(2)),
+    strokePaths(
+      "glow",
+      1.3,
+      drawRing(0, 80, 46, 9, (x, y) => formatPath`M${x - 4} ${y}l4-4m-1 8l5-5`),
+    ),
+    fillPaths("ink", drawCircle(0, 80, 26)),
+    fillPaths("foam", drawCircle(0, 80, 21)),
+    strokePaths("stone", 2, drawCopies("-11,74 -2,68 7,75 -6,83 5,87 -4,93", "l3-1.5")),
+    strokePaths("ink", 3, "M92 34v96M102 34v96M-96 60v70"),
+    fillPaths("ink", drawEllipse(-96, 48, 9, 14)),
+  ];
+}
+
+export function drawFish(): Layer[] {
+  return [
+    ...drawTablecloth(),
+    fillPaths("ink", drawRect(-74, 36, 148, 88, 18)),
+    fillPaths("trim", "M-60 108q4-24 40-16q-8 26-40 16z"),
+    fillPaths("water", "M-64 76C-42 46 4 48 38 72l26-18q-8 22 0 44L38 80C4 104-42 106-64 76z"),
+    fillPaths("foam", "M-64 76q50 12 102 2v2C4 104-42 106-64 76z", drawCircle(-48, 72, 4)),
+    strokePaths("ink", 2.2, "M-37 60q8 16 0 32", drawRow(-14, 16, 3, 64, "l-7 20"), "M-48 72h.1"),
+    fillPaths("gold", "M26 104l32-2a16 15 0 0 1-32 2z"),
+    strokePaths("accent", 3.5, "M-58 140H62M-58 148H62"),
   ];
 }

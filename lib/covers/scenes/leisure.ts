@@ -1,4 +1,5 @@
 import { drawCity } from "@/lib/covers/buildings";
+import { drawStringLights } from "@/lib/covers/interiors";
 import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
 import { drawBackdrop, drawBand, drawMeadow, drawPines, drawTrees } from "@/lib/covers/scenery";
 import {
@@ -129,5 +130,26 @@ export function drawSpa(): Layer[] {
     fillPaths("accent", "M24 119l20-4v22l-20 4z"),
     strokePaths("foam", 6, drawCopies("-24,90 0,84 24,90", "c-15-16 15-26 0-44")),
     fillPaths("rockShade", drawCopies("-92,154 64,156 -140,146 116,148", "q2-13 14-12t14 12z")),
+  ];
+}
+
+export function drawTickets(): Layer[] {
+  return [
+    ...drawStringLights(),
+    fillPaths("accent", "M-62 70l106-28 5 19a8 8 0 0 0 4 15l5 19-106 28-5-19a8 8 0 0 0-4-15z"),
+    fillPaths("gold", "M-50 80H62v21a8 8 0 0 0 0 16v21H-50v-21a8 8 0 0 0 0-16z"),
+    strokePaths(
+      "wall",
+      2,
+      drawRect(-36, 89, 62, 40, 4),
+      repeatShape(86, 128, 6, (y) => formatPath`M38 ${y}v4`),
+    ),
+    fillPaths(
+      "wall",
+      drawSparkle(-5, 109, 15),
+      drawSparkle(-104, 96, 12),
+      drawSparkle(112, 70, 10),
+      drawSparkle(128, 120, 7),
+    ),
   ];
 }

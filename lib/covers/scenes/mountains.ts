@@ -141,3 +141,21 @@ export function drawHilltop(): Layer[] {
     drawBirds("-46,40 -34,32"),
   ];
 }
+
+export function drawLookout(): Layer[] {
+  return [
+    ...drawBackdrop(74),
+    drawBirds("-62,48 -46,60"),
+    fillPaths("ground", "M-172 160v-14q100 4 132-14t80 0 132 12v16z"),
+    ...drawTrees([-64, 152, 0.9], [66, 154, 1], [-122, 156, 1.2], [128, 156, 1.1]),
+    strokePaths(
+      "ink",
+      3,
+      "M-24 136l9-62M24 136l-9-62M-22 122l40-26H-18l40 26zM-18 96l33-22M18 96l-33-22",
+    ),
+    fillPaths("glow", drawRect(-22, 44, 44, 28)),
+    strokePaths("wall", 2.5, "M-30 60h60", drawRow(-30, 30, 7, 60, "v12"), "M-22 44v16M22 44v16"),
+    fillPaths("ink", drawRect(-34, 71, 68, 5, 2)),
+    fillPaths("accent", "M-38 46L0 22l38 24z"),
+  ];
+}

@@ -1,3 +1,4 @@
+import { drawExhibitionRoom } from "@/lib/covers/interiors";
 import { fillPaths, type Layer, strokePaths, tintPaths } from "@/lib/covers/layers";
 import {
   drawBackdrop,
@@ -113,6 +114,84 @@ export function drawScience(): Layer[] {
       "glow",
       drawArch(0, 142, 16, 26),
       drawCopies("-36,118 -23,118 16,118 29,118", "h7v10h-7z"),
+    ),
+  ];
+}
+
+export function drawPaintings(): Layer[] {
+  return [
+    ...drawExhibitionRoom(),
+    fillPaths("gold", drawRect(-54, 26, 108, 76, 2)),
+    fillPaths("wall", drawRect(-140, 40, 44, 56), drawRect(96, 40, 44, 56)),
+    fillPaths("skyBottom", drawRect(-48, 32, 96, 64)),
+    fillPaths("accent", drawCircle(24, 52, 10), drawCircle(-118, 68, 14)),
+    fillPaths("water", "M-48 96V78l24-32 20 26 12-10 40 26v8z"),
+    fillPaths("trim", "M-48 96v-8q30-16 52-4t44-4v16z", "M102 88l16-38 16 38z"),
+    fillPaths("ink", drawRect(-38, 126, 76, 9, 3), drawCopies("-31,134 26,134", "h5v16h-5z")),
+  ];
+}
+
+export function drawSculpture(): Layer[] {
+  return [
+    ...drawForecourt(),
+    fillPaths("stone", drawRect(-42, 142, 84, 8, 1)),
+    fillPaths("wall", drawRect(-32, 122, 64, 20, 1)),
+    fillPaths("ink", "M-26 122L0 84l26 38z"),
+    fillPaths("accent", "M-50 62l96-18a49 42 0 0 1-96 18z"),
+    fillPaths("gold", drawCircle(-26, 40, 17)),
+    fillPaths("trim", "M10 51l-5-26 26-5 5 26z"),
+  ];
+}
+
+export function drawRelics(): Layer[] {
+  return [
+    ...drawExhibitionRoom(),
+    tintPaths(
+      "ink",
+      0.55,
+      drawRect(-54, 24, 108, 92, 3),
+      drawRect(-140, 56, 44, 60, 3),
+      drawRect(96, 56, 44, 60, 3),
+    ),
+    fillPaths("wall", drawRect(-58, 114, 116, 34, 2), drawCopies("-143,114 93,114", "h50v28h-50z")),
+    strokePaths(
+      "gold",
+      4.5,
+      "M0 100V40M-12 46v12h24V46M-14 68v12h28V68",
+      "M-26 100q-14-22-12-48M-33 84l-12-6M-37 68l10-8M26 100q14-22 12-48M33 84l12-6M37 68l-10-8",
+    ),
+    fillPaths(
+      "gold",
+      "M-32 96q32 6 64 0v12q-32 6-64 0z",
+      drawCircle(0, 37, 4.5),
+      drawCircle(118, 96, 15),
+    ),
+    fillPaths(
+      "trim",
+      drawRow(-25, 19, 5, 104, "a3 3 0 0 1 6 0a3 3 0 0 1-6 0z"),
+      "M-124 74h12v8c16 8 10 24 4 32h-20c-6-8-12-24 4-32z",
+    ),
+    fillPaths("stone", drawRect(-16, 125, 32, 9, 1)),
+  ];
+}
+
+export function drawLibrary(): Layer[] {
+  const drawBooks = (firstX: number, spine: string): string =>
+    drawRow(firstX, firstX + 322, 8, 50, spine) + drawRow(firstX - 20, firstX + 348, 9, 102, spine);
+  return [
+    fillPaths("nearRidge", drawBand(0)),
+    fillPaths("wall", drawBooks(-176, "v-36h9v36z")),
+    fillPaths("accent", drawBooks(-166, "v-30h11v30z")),
+    fillPaths("ink", drawBooks(-154, "v-38h8v38z")),
+    fillPaths("gold", drawBooks(-145, "v-27h9v27z")),
+    fillPaths("wood", drawBand(50, 5), drawBand(102)),
+    fillPaths("ink", "M-62 146l8-54H54l8 54z"),
+    fillPaths("foam", "M0 142q-26-10-56-2l7-56q28-8 49 4q21-12 49-4l7 56q-30-8-56 2z"),
+    strokePaths(
+      "stone",
+      2,
+      "M0 90v50",
+      drawCopies("-42,97 -43,108 -44,119 9,100 9,111 9,122", "q17-4 33 0"),
     ),
   ];
 }

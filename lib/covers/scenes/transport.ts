@@ -81,3 +81,19 @@ export function drawCoach(): Layer[] {
     fillPaths("gold", drawRect(59, 120, 7, 5, 2), drawRect(-66, 111, 86, 3)),
   ];
 }
+
+export function drawLuggage(): Layer[] {
+  return [
+    ...drawBackdrop(78),
+    fillPaths("stone", drawBand(130)),
+    ...drawTrees([-112, 136, 1.1], [116, 136, 1.2]),
+    strokePaths("ink", 3.5, "M-36 74V42h24v32M46 104V34M24 104q0-11 12-11t12 11"),
+    fillPaths("ink", drawCircle(-42, 148, 4.5), drawCircle(-6, 148, 4.5)),
+    fillPaths("accent", drawRect(-52, 70, 56, 76, 9)),
+    strokePaths("wall", 2, drawRow(-38, -10, 3, 84, "v48")),
+    fillPaths("gold", drawRect(8, 104, 56, 46, 7)),
+    fillPaths("wood", drawCopies("17,104 50,104", "h5v46h-5z")),
+    fillPaths("trim", "M22 40h42l10 11-10 11H22z"),
+    strokePaths("foam", 2.5, "M32 51h26m-6-5l6 5-6 5"),
+  ];
+}
