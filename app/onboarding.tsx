@@ -26,6 +26,7 @@ export default function OnboardingScreen() {
       <BottomBar>
         <Button
           variant="soft"
+          layoutClassName="flex-row"
           label={t("account.signIn.action")}
           onPress={() => openSignInPrompt(finishOnboarding)}
         />

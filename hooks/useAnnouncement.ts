@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
 /** Makes a screen reader say `message` whenever it changes. iOS has no live regions. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { Text } from "@/components/ui/text";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSessionStore } from "@/stores/session";
 import { openSignInPrompt } from "@/stores/sign-in-prompt";
 import { ConflictNotice } from "./conflict-notice";
@@ -13,10 +14,11 @@ import { SyncStatus } from "./sync-status";
 
 function GuestCard() {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   return (
     <Card className="gap-4">
       <View className="flex-row gap-3">
-        <IconBadge icon={CloudUpload} />
+        {!isSingleColumn && <IconBadge icon={CloudUpload} />}
         <View className="flex-1 gap-0.5">
           <Text variant="header">{t("account.guest.title")}</Text>
           <Text variant="caption" className="text-muted-foreground">
@@ -31,17 +33,23 @@ function GuestCard() {
 
 export function AccountCard() {
   const account = useSessionStore((state) => state.account);
+  const { isCompact } = useLayoutSize();
   if (!account) return <GuestCard />;
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
-        <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-primary">
-          <Text variant="section" allowFontScaling={false} className="text-primary-foreground">
-            {account.email.charAt(0).toUpperCase()}
-          </Text>
-        </View>
+        {!isCompact && (
+          <View
+            aria-hidden
+            className="h-12 w-12 items-center justify-center rounded-full bg-primary"
+          >
+            <Text variant="section" allowFontScaling={false} className="text-primary-foreground">
+              {account.email.charAt(0).toUpperCase()}
+            </Text>
+          </View>
+        )}
         <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="label" maxFontSizeMultiplier={1.5}>
             {account.email}
           </Text>
           <SyncStatus />

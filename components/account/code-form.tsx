@@ -48,7 +48,7 @@ export function CodeForm({ sentCode, onChangeEmail }: CodeFormProps) {
 
   return (
     <>
-      <Text className="text-muted-foreground">
+      <Text maxFontSizeMultiplier={1.5} className="text-muted-foreground">
         {t("account.signIn.codeSent", { email: sentCode.email })}
       </Text>
       <CodeInput code={code} hasError={fieldError !== undefined} onChange={updateCode} />

@@ -8,14 +8,16 @@ import { getRegionCover } from "@/lib/covers/cover-art";
 
 export function WelcomeHeader() {
   const { t } = useTranslation();
-  const { isCompact } = useLayoutSize();
+  const { isCompact, isSingleColumn } = useLayoutSize();
   return (
     <View className="gap-1 pt-2">
-      <View
-        className={mergeClasses("mb-3 overflow-hidden rounded-hero", isCompact ? "h-28" : "h-40")}
-      >
-        <Cover art={getRegionCover("seoul")} />
-      </View>
+      {!isSingleColumn && (
+        <View
+          className={mergeClasses("mb-3 overflow-hidden rounded-hero", isCompact ? "h-28" : "h-40")}
+        >
+          <Cover art={getRegionCover("seoul")} />
+        </View>
+      )}
       <Text role="heading" variant="title">
         {t("onboarding.title")}
       </Text>

@@ -3,14 +3,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export function OfflineBanner() {
   const { t } = useTranslation();
+  const message = t("common.offlineBanner");
+  useAnnouncement(message);
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
       className="flex-row items-center justify-center gap-2 bg-inverse px-4 py-2"
     >
       <Icon icon={WifiOff} color="inverseForeground" size={16} />
@@ -20,7 +22,7 @@ export function OfflineBanner() {
         maxFontSizeMultiplier={1.3}
         className="shrink text-inverse-foreground"
       >
-        {t("common.offlineBanner")}
+        {message}
       </Text>
     </View>
   );

@@ -1,7 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { StatePicture } from "@/components/covers/state-picture";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useThemeColors } from "@/hooks/useThemeColors";
+import { mergeClasses } from "@/lib/class-names";
 import { Button, type ButtonProps } from "./button";
 import { Text } from "./text";
 
@@ -19,13 +21,19 @@ interface EmptyStateProps {
 export function EmptyState({ picture, title, message, action, children }: EmptyStateProps) {
   const colors = useThemeColors();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isSingleColumn } = useLayoutSize();
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-6">
+    <View
+      className={mergeClasses(
+        "grow items-center justify-center gap-2 py-6",
+        isSingleColumn ? "px-2" : "px-6",
+      )}
+    >
       <StatePicture
         name={picture}
         color={colors.primary}
         softColor={colors.soft}
-        scale={isShortWindow ? 0.6 : 1}
+        scale={isShortWindow || isSingleColumn ? 0.6 : 1}
       />
       <Text role="heading" variant="section" className="mt-2 text-center">
         {title}

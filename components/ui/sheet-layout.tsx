@@ -44,7 +44,7 @@ export function SheetLayout({ title, onClose, footer, children }: SheetLayoutPro
       className="shrink grow overflow-hidden rounded-t-[24px]"
     >
       <View
-        className="absolute inset-x-0 top-0 z-10 bg-card py-2 pl-4 pr-2"
+        className="absolute inset-x-0 top-0 z-10 rounded-t-[24px] border-t border-border bg-card pb-2 pl-4 pr-2 pt-[7px]"
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
         <View className="h-1 w-10 self-center rounded-full bg-border" />

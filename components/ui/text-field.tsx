@@ -1,4 +1,5 @@
 import { type TextInputProps, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { mergeClasses } from "@/lib/class-names";
 import { Input } from "./input";
 import { Text } from "./text";
@@ -8,9 +9,10 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" className="text-danger">
+    <Text role="alert" variant="caption" className="text-danger">
       {message}
     </Text>
   );
@@ -33,7 +35,7 @@ export function TextField({ label, error, ...props }: TextFieldProps) {
           error ? "border-danger" : "border-border",
         )}
       >
-        <Input aria-label={label} {...props} />
+        <Input aria-label={label} accessibilityHint={error} {...props} />
       </View>
       <FieldError message={error} />
     </View>

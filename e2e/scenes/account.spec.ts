@@ -101,3 +101,29 @@ test("conflict", async ({ app, page }) => {
   await app.tap(app.t("account.conflict.acknowledge"));
   await expect(notice).toBeHidden();
 });
+
+test("appearance", async ({ app }) => {
+  await app.open("/profile");
+  await app.tap(app.t("profile.colorThemes.blossom"), "radio");
+  await app.getText(app.t("profile.about.subtitle")).scrollIntoViewIfNeeded();
+  await app.capture("profile-appearance");
+  await app.tap(new RegExp(`^${app.t("profile.about.title")}`));
+  await app.getText(/^Nadeuri [\d.]*$/).scrollIntoViewIfNeeded();
+  await app.capture("about-end");
+});
+
+test("offline banner", async ({ app, context }) => {
+  await app.open("/profile");
+  await expect(app.getText(app.t("account.guest.title"))).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.getText(app.t("common.offlineBanner"))).toBeVisible();
+  await app.capture("offline-banner");
+});
+
+test("crash", async ({ app, page }) => {
+  const json = { items: [], totalCount: 0, chips: [null] };
+  await page.route("**/places?*", (route) => route.fulfill({ json }));
+  await app.open("/explore");
+  await expect(app.getText(app.t("common.errors.unexpected.title"))).toBeVisible();
+  await app.capture("crash");
+});

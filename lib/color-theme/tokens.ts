@@ -53,7 +53,7 @@ const THEME_COLORS = {
       background: "#0a0f0e",
       card: "#151a19",
       muted: "#1e2423",
-      border: "#272d2c",
+      border: "#323a38",
     },
   },
   persimmon: {
@@ -65,7 +65,7 @@ const THEME_COLORS = {
       background: "#100c09",
       card: "#1b1714",
       muted: "#26211d",
-      border: "#302a25",
+      border: "#3d362f",
     },
   },
   blossom: {
@@ -77,7 +77,7 @@ const THEME_COLORS = {
       background: "#100a0d",
       card: "#1b1518",
       muted: "#261f23",
-      border: "#30272c",
+      border: "#3e3339",
     },
   },
   indigo: {
@@ -89,7 +89,7 @@ const THEME_COLORS = {
       background: "#0a0c12",
       card: "#15181f",
       muted: "#1e222b",
-      border: "#282c37",
+      border: "#343947",
     },
   },
 };
