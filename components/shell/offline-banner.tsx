@@ -13,15 +13,10 @@ export function OfflineBanner() {
     <View
       accessible
       role="alert"
-      className="flex-row items-center justify-center gap-2 bg-inverse px-4 py-2"
+      className="flex-row items-center justify-center gap-2 bg-warning-soft px-4 py-2"
     >
-      <Icon icon={WifiOff} color="inverseForeground" size={16} />
-      <Text
-        variant="caption"
-        weight="semibold"
-        maxFontSizeMultiplier={1.3}
-        className="shrink text-inverse-foreground"
-      >
+      <Icon icon={WifiOff} color="warning" size={16} />
+      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3} className="shrink">
         {message}
       </Text>
     </View>
