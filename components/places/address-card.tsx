@@ -7,6 +7,8 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { KoreanText, Text } from "@/components/ui/text";
 import { useCopyText } from "@/hooks/useCopyText";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { mergeClasses } from "@/lib/class-names";
 import type { PlaceDetail } from "@/lib/places/types";
 
 interface AddressCardProps {
@@ -17,8 +19,27 @@ export function AddressCard({ place: { id, address, addressKo } }: AddressCardPr
   const { t } = useTranslation();
   const router = useRouter();
   const copyText = useCopyText();
+  const { isSingleColumn } = useLayoutSize();
+  const addressLines = (
+    <View className={isSingleColumn ? "w-full" : "flex-1"}>
+      <Text variant="label" size={14} language={address === addressKo ? "ko" : undefined}>
+        {address}
+      </Text>
+      {address !== addressKo && (
+        <KoreanText variant="caption" className="text-muted-foreground">
+          {addressKo}
+        </KoreanText>
+      )}
+    </View>
+  );
   return (
-    <Card className="flex-row items-center gap-3 py-3 pl-3 pr-1">
+    <Card
+      className={mergeClasses(
+        "flex-row items-center gap-3 py-3 pl-3 pr-1",
+        isSingleColumn && "flex-wrap",
+      )}
+    >
+      {isSingleColumn && addressLines}
       <IconButton
         variant="soft"
         icon={MapPin}
@@ -26,16 +47,7 @@ export function AddressCard({ place: { id, address, addressKo } }: AddressCardPr
         label={t("places.showOnMap")}
         onPress={() => router.push({ pathname: "/map", params: { placeId: id } })}
       />
-      <View className="flex-1">
-        <Text variant="label" size={14} language={address === addressKo ? "ko" : undefined}>
-          {address}
-        </Text>
-        {address !== addressKo && (
-          <KoreanText variant="caption" className="text-muted-foreground">
-            {addressKo}
-          </KoreanText>
-        )}
-      </View>
+      {!isSingleColumn && addressLines}
       <IconButton
         icon={Copy}
         iconSize={18}

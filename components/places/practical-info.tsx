@@ -5,14 +5,9 @@ import DoorOpen from "lucide-react-native/icons/door-open";
 import Languages from "lucide-react-native/icons/languages";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useKoreaTime } from "@/hooks/useKoreaTime";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { mergeClasses } from "@/lib/class-names";
 import { describeClosedDays } from "@/lib/places/closures";
 import {
   describeBooking,
@@ -22,6 +17,7 @@ import {
   describeLastEntry,
 } from "@/lib/places/facts";
 import type { PlaceDetail } from "@/lib/places/types";
+import { Fact } from "./fact";
 
 interface PracticalInfoProps {
   place: PlaceDetail;
@@ -31,7 +27,6 @@ export function PracticalInfo({ place }: PracticalInfoProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { date } = useKoreaTime();
-  const { isSingleColumn } = useLayoutSize();
   const today = place.week.find((day) => day.date === date);
   const hoursLabel =
     place.certainty.hours === "typical"
@@ -55,27 +50,8 @@ export function PracticalInfo({ place }: PracticalInfoProps) {
   ];
   return (
     <Card className="flex-row flex-wrap px-1.5 py-2">
-      {facts.map(({ icon, label, value }) => (
-        <View
-          key={label}
-          accessible
-          className={mergeClasses(
-            "flex-row gap-2.5 py-2 pl-2",
-            isSingleColumn ? "w-full" : "w-1/2",
-          )}
-        >
-          <View className="pt-2">
-            <Icon icon={icon} color="primary" />
-          </View>
-          <View className="flex-1">
-            <Text size={12} className="text-muted-foreground">
-              {label}
-            </Text>
-            <Text variant="label" size={14}>
-              {value}
-            </Text>
-          </View>
-        </View>
+      {facts.map((fact) => (
+        <Fact key={fact.label} {...fact} />
       ))}
     </Card>
   );

@@ -38,14 +38,16 @@ export function WeekHours({ place }: WeekHoursProps) {
         {days.map((day) => {
           const variant = day.date === today ? "label" : "body";
           return (
-            <View key={day.date} accessible className="flex-row justify-between gap-3">
-              <Text variant={variant} size={14} className="shrink">
+            <View key={day.date} accessible className="flex-row flex-wrap justify-between gap-x-3">
+              <Text variant={variant} size={14}>
                 {formatDate(day.date, "weekdayDate")}
               </Text>
               <Text
                 variant={variant}
                 size={14}
-                className={day.status === "closed" ? "text-right text-warning" : "text-right"}
+                className={
+                  day.status === "closed" ? "ml-auto text-right text-warning" : "ml-auto text-right"
+                }
               >
                 {describeDayHours(day, t).join("\n")}
               </Text>

@@ -50,6 +50,8 @@ test("place", async ({ app, page }) => {
   await app.capture("place");
   await scrollToCenter(app.getText(app.t("places.facts.closedDays")));
   await app.capture("place-facts");
+  await scrollToCenter(page.getByRole("button", { name: app.t("places.showOnMap") }));
+  await app.capture("place-address");
   await scrollToCenter(app.getText(app.t("places.week.title")));
   await app.capture("place-hours");
   await app.getText(app.t("places.nearby")).scrollIntoViewIfNeeded();
