@@ -1,15 +1,17 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PlayButton } from "@/components/audio/play-button";
 import { VoiceLabel } from "@/components/audio/voice-label";
 import { SessionFrame } from "@/components/quiz/session-frame";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
+import { KoreanText, Text } from "@/components/ui/text";
 import { useAutoplay } from "@/hooks/useAutoplay";
 import { useContentText } from "@/hooks/useContentText";
 import type { SpokenItem, WordGroup } from "@/lib/learning/content";
 import { getLessonPath } from "@/lib/learning/course";
 import { StepBar } from "./step-bar";
-import { WordCard } from "./word-card";
 import { WordSign } from "./word-sign";
 import { WordSpelling } from "./word-spelling";
 
@@ -39,7 +41,20 @@ export function WordLesson({ group, word }: WordLessonProps) {
       <Card className="max-h-52 grow items-center justify-center border-soft bg-soft">
         <WordSign groupId={group.id} text={word.ko} />
       </Card>
-      <WordCard word={word} />
+      <Card className="flex-row items-center gap-3 py-3">
+        <View className="flex-1">
+          <Text variant="section">{getText(word.id, "translation")}</Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text language="en" className="text-muted-foreground">
+              {word.romanization}
+            </Text>
+            {word.pronounced !== word.ko && (
+              <KoreanText className="text-muted-foreground">{`[${word.pronounced}]`}</KoreanText>
+            )}
+          </View>
+        </View>
+        <PlayButton item={word} />
+      </Card>
       <Section title={t("hangul.words.letters")}>
         <WordSpelling text={word.ko} />
       </Section>

@@ -1,6 +1,7 @@
 import type { Letter, SpokenItem } from "@/lib/learning/content";
 import { shuffleItems } from "@/lib/learning/shuffle";
 import {
+  BLANK,
   type BuildQuestion,
   type ChoiceQuestion,
   createChoices,
@@ -121,7 +122,7 @@ function createCompleteWordQuestion(
   return {
     kind: "completeWord",
     item: occurrence.word,
-    prompt: replaceSyllable(occurrence, "＿"),
+    prompt: replaceSyllable(occurrence, BLANK),
     solution: createWordSolution(occurrence.word),
     choices: createChoices(
       composeSyllable(occurrence.parts),

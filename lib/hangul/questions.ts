@@ -5,6 +5,9 @@ import type { SyllableParts, SyllablePosition } from "./syllables";
 
 const CHOICE_COUNT = 4;
 
+/** Replaces the missing syllable in the prompt of a `completeWord` question. */
+export const BLANK = "_";
+
 export interface Solution {
   ko: string;
   romanization: string;
