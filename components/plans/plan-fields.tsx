@@ -11,6 +11,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { FieldError } from "@/components/ui/text-field";
 import { useKoreaTime } from "@/hooks/useKoreaTime";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSheet } from "@/hooks/useSheet";
 import { getRegionCover } from "@/lib/covers/cover-art";
 import { MAX_PLAN_DAYS, parseErrorCode } from "@/lib/plans/form";
@@ -28,6 +29,7 @@ function useErrorMessage(error: FormError | undefined): string | undefined {
 
 export function RegionField({ control }: FieldProps) {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   const sheet = useSheet();
   const { field, fieldState } = useController({ control, name: "region" });
   const error = useErrorMessage(fieldState.error);
@@ -39,7 +41,9 @@ export function RegionField({ control }: FieldProps) {
         className="flex-row items-center gap-3 p-2.5 pr-4"
         onPress={sheet.open}
       >
-        <PlaceImage art={getRegionCover(field.value)} className="h-14 w-20 rounded-xl" />
+        {!isSingleColumn && (
+          <PlaceImage art={getRegionCover(field.value)} className="h-14 w-20 rounded-xl" />
+        )}
         <View className="flex-1">
           <Text variant="caption" className="text-muted-foreground">
             {t("plans.form.where")}

@@ -75,7 +75,7 @@ export function PlanForm() {
       </ScreenScroll>
       <BottomBar className="flex-col">
         {hasRequestFailed && (
-          <Notice icon={CloudOff} message={t(`common.errors.${getErrorCause(error)}.message`)} />
+          <Notice icon={CloudOff} message={t(`common.errors.${getErrorCause(error)}.title`)} />
         )}
         <View className="flex-row gap-2">
           <Button

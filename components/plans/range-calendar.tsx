@@ -32,7 +32,12 @@ function MonthHeader({
         disabled={monthStart <= minDate}
         onPress={() => onChange(getMonthStart(monthStart, -1))}
       />
-      <Text aria-live="polite" variant="label" className="flex-1 text-center">
+      <Text
+        aria-live="polite"
+        variant="label"
+        maxFontSizeMultiplier={1.5}
+        className="flex-1 text-center"
+      >
         {formatDate(monthStart, "monthYear")}
       </Text>
       <IconButton
@@ -57,8 +62,14 @@ function MonthGrid({
     <>
       <View aria-hidden className="flex-row pb-1">
         {weeks[0]?.map((date) => (
-          <Text key={date} size={12} className="flex-1 text-center text-muted-foreground">
-            {formatDate(date, "weekdayNarrow")}
+          <Text
+            key={date}
+            size={12}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            className="flex-1 text-center text-muted-foreground"
+          >
+            {formatDate(date, "weekdayShort")}
           </Text>
         ))}
       </View>
@@ -120,7 +131,12 @@ export function RangeCalendar({
   return (
     <View className="gap-1">
       <View>
-        <Text aria-live="polite" variant="label" className="text-primary">
+        <Text
+          aria-live="polite"
+          variant="label"
+          maxFontSizeMultiplier={1.5}
+          className="text-primary"
+        >
           {`${formatDateRange(value, context)} · ${dayCount}`}
         </Text>
         {error ? (

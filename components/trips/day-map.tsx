@@ -8,13 +8,54 @@ import { TouchableCard } from "@/components/ui/card";
 import { Carousel } from "@/components/ui/carousel";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Text } from "@/components/ui/text";
+import { KoreanText, Text } from "@/components/ui/text";
 import { useDayTabBar } from "@/hooks/useDayTabBar";
 import { useSelectedDay } from "@/hooks/useSelectedDay";
 import { useTimeline } from "@/hooks/useTripDetails";
+import { MAX_PINNED_FONT_SCALE } from "@/lib/trips/font-scales";
+import type { TimedStop } from "@/lib/trips/timeline";
 import { getDay, type Trip } from "@/lib/trips/trip";
 import { formatVisitTimes, getTripTitle } from "@/lib/trips/wording";
 import { DayTabs } from "./day-tabs";
+
+interface MapStopCardProps {
+  timedStop: TimedStop;
+  stopNumber: number;
+  onPress: () => void;
+}
+
+function MapStopCard({ timedStop, stopNumber, onPress }: MapStopCardProps) {
+  const { name, nameKo } = timedStop.place;
+  return (
+    <TouchableCard
+      layoutClassName="grow"
+      className="max-w-64 flex-row items-center py-2 pl-0 pr-3"
+      onPress={onPress}
+    >
+      <StopPin number={stopNumber} label={null} />
+      <View className="shrink">
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {name}
+        </Text>
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          className="text-muted-foreground"
+        >
+          {formatVisitTimes(timedStop)}
+          {name !== nameKo && (
+            <KoreanText
+              variant="caption"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              className="text-muted-foreground"
+            >{` · ${nameKo}`}</KoreanText>
+          )}
+        </Text>
+      </View>
+    </TouchableCard>
+  );
+}
 
 interface DayMapProps {
   trip: Trip;
@@ -45,22 +86,12 @@ export function DayMap({ trip }: DayMapProps) {
           <BottomBar className="flex-col">
             <Carousel key={dayIndex} className="gap-2">
               {timeline.map((timedStop, index) => (
-                <TouchableCard
+                <MapStopCard
                   key={timedStop.stop.id}
-                  layoutClassName="grow"
-                  className="max-w-60 flex-row items-center py-2 pl-0 pr-3"
+                  timedStop={timedStop}
+                  stopNumber={index + 1}
                   onPress={() => openPlace(timedStop.place.id)}
-                >
-                  <StopPin number={index + 1} label={null} />
-                  <View className="shrink">
-                    <Text variant="label" numberOfLines={2}>
-                      {timedStop.place.name}
-                    </Text>
-                    <Text variant="caption" className="text-muted-foreground">
-                      {formatVisitTimes(timedStop)}
-                    </Text>
-                  </View>
-                </TouchableCard>
+                />
               ))}
             </Carousel>
           </BottomBar>

@@ -5,7 +5,9 @@ import { LocationOffer } from "@/components/plans/location-offer";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useKoreaTime } from "@/hooks/useKoreaTime";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useDraft } from "@/hooks/useTrips";
+import { localizeJourney } from "@/lib/trips/journey-localization";
 import { getDay, hasNote } from "@/lib/trips/trip";
 import { useTripDetailsStore } from "@/stores/trip-details";
 import type { DayProps } from "./day-props";
@@ -15,6 +17,7 @@ import { TravelRow } from "./travel-row";
 /** Shows today's route from the user's position, or offers to plan from that position. */
 export function DayStart({ trip, dayIndex, timeline: [firstStop] }: DayProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const draft = useDraft(trip.id);
   const journey = useTripDetailsStore(
     ({ startRoutes }) => firstStop && startRoutes[firstStop.stop.id],
@@ -37,7 +40,7 @@ export function DayStart({ trip, dayIndex, timeline: [firstStop] }: DayProps) {
           </Text>
         </View>
         <TimelineConnector>
-          <TravelRow journey={journey} destination={firstStop.place} />
+          <TravelRow journey={localizeJourney(journey, language)} destination={firstStop.place} />
         </TimelineConnector>
       </TimelineRow>
     </View>

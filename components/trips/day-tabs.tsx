@@ -9,6 +9,7 @@ import { useTimeline } from "@/hooks/useTripDetails";
 import { mergeClasses } from "@/lib/class-names";
 import { getDayOfMonth } from "@/lib/plans/calendar";
 import { TAB_BAR_PADDING, TAB_GAP } from "@/lib/trips/day-tab-layout";
+import { MAX_PINNED_FONT_SCALE } from "@/lib/trips/font-scales";
 import type { Trip, TripDay } from "@/lib/trips/trip";
 import { getDayLabel } from "@/lib/trips/wording";
 
@@ -54,11 +55,16 @@ function DayTab({ day, dayIndex, isSelected, isHighlighted, onSelect }: DayTabPr
             color={isHighlighted ? "primaryForeground" : "danger"}
           />
         )}
-        <Text variant="caption" weight="semibold" className={textClasses}>
+        <Text
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          variant="caption"
+          weight="semibold"
+          className={textClasses}
+        >
           {label}
         </Text>
       </View>
-      <Text size={12} className={textClasses}>
+      <Text maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} size={12} className={textClasses}>
         {t("trips.dayTabDate", {
           weekday: formatDate(day.date, "weekdayShort"),
           dayOfMonth: getDayOfMonth(day.date),
@@ -79,7 +85,11 @@ export function DayTabs({ trip, selectedDayIndex, tabBar, onSelect }: DayTabsPro
   const { t, formatDate } = useTextContext();
   if (trip.days.length === 1) {
     return (
-      <Text variant="caption" className="-mt-2 px-4 pb-2 text-center text-muted-foreground">
+      <Text
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        variant="caption"
+        className="-mt-2 px-4 pb-2 text-center text-muted-foreground"
+      >
         {formatDate(trip.startDate, "full")}
       </Text>
     );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { MAX_PINNED_FONT_SCALE } from "@/lib/trips/font-scales";
 
 interface DragPreviewProps {
   label: string;
@@ -20,6 +21,7 @@ export function DragPreview({ label, isCollapsed, children }: DragPreviewProps) 
         <View className="absolute -right-[58px] bottom-0 w-40 items-center">
           <View className="max-w-40 rounded-full bg-inverse px-3 py-2">
             <Text
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
               variant="caption"
               weight="semibold"
               numberOfLines={1}

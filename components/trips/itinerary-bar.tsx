@@ -7,6 +7,7 @@ import { useSaveDraft } from "@/hooks/useSaveDraft";
 import { useShareTrip } from "@/hooks/useShareTrip";
 import { useTextContext } from "@/hooks/useTextContext";
 import { useDraft } from "@/hooks/useTrips";
+import { MAX_PINNED_FONT_SCALE } from "@/lib/trips/font-scales";
 import { formatTravelTime } from "@/lib/trips/journeys";
 import { sumTravelTime } from "@/lib/trips/timeline";
 import type { DayProps } from "./day-props";
@@ -20,9 +21,15 @@ export function ItineraryBar({ trip, timeline }: Omit<DayProps, "dayIndex">) {
   return (
     <BottomBar className="items-center">
       <View className="flex-1">
-        <Text variant="label">{t("trips.stopCount", { count: timeline.length })}</Text>
+        <Text maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} variant="label">
+          {t("trips.stopCount", { count: timeline.length })}
+        </Text>
         {timeline.length > 1 && (
-          <Text variant="caption" className="text-muted-foreground">
+          <Text
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="caption"
+            className="text-muted-foreground"
+          >
             {t("trips.travel.total", {
               duration: formatTravelTime(sumTravelTime(timeline), context),
             })}

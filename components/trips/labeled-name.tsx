@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { KoreanText, Text } from "@/components/ui/text";
+import { MAX_PLACE_NAME_FONT_SCALE } from "@/lib/trips/font-scales";
 
 interface LabeledNameProps {
   label: string;
@@ -14,7 +15,7 @@ export function LabeledName({ label, name, nameKo }: LabeledNameProps) {
         {label}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <Text variant="label" className="shrink">
+        <Text variant="label" maxFontSizeMultiplier={MAX_PLACE_NAME_FONT_SCALE} className="shrink">
           {name}
         </Text>
         {name !== nameKo && (

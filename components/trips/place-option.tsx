@@ -11,6 +11,7 @@ import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { mergeClasses } from "@/lib/class-names";
 import type { CoveredPlace } from "@/lib/places/covers";
 import type { PlaceSummary } from "@/lib/places/types";
+import { MAX_PLACE_NAME_FONT_SCALE } from "@/lib/trips/font-scales";
 
 const SKELETON_ROW_KEYS = [1, 2, 3, 4];
 
@@ -31,7 +32,9 @@ export function PlaceOption({ place, art, icon, children, ...props }: PlaceOptio
         <PlaceImage art={art} photoUrl={place.coverPhotoUrl} className="h-16 w-16" />
       )}
       <View className="flex-1">
-        <Text variant="label">{place.name}</Text>
+        <Text variant="label" maxFontSizeMultiplier={MAX_PLACE_NAME_FONT_SCALE}>
+          {place.name}
+        </Text>
         <PlaceSubtitle place={place} hasCategory={!isCompact} numberOfLines={2} />
         {children}
       </View>

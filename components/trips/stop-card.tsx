@@ -13,6 +13,7 @@ import { mergeClasses } from "@/lib/class-names";
 import type { CoverArt } from "@/lib/covers/cover-art";
 import type { StopPhase } from "@/lib/trips/active-stop";
 import { formatClockTime } from "@/lib/trips/clock-time";
+import { MAX_PLACE_NAME_FONT_SCALE } from "@/lib/trips/font-scales";
 import type { TimedStop } from "@/lib/trips/timeline";
 import {
   describeConflict,
@@ -37,12 +38,13 @@ function StopImage({
   stopNumber,
   art,
 }: Pick<StopCardProps, "timedStop" | "stopNumber" | "art">) {
+  const { isCompact } = useLayoutSize();
   return (
     <View aria-hidden>
       <PlaceImage
         art={art}
         photoUrl={timedStop.place.coverPhotoUrl}
-        className="h-14 w-14 rounded-xl"
+        className={isCompact ? "h-12 w-12 rounded-xl" : "h-14 w-14 rounded-xl"}
       />
       <View className="absolute -left-1.5 -top-1.5 h-6 w-6 items-center justify-center rounded-full border-2 border-card bg-primary">
         <Text
@@ -108,7 +110,9 @@ export function StopCard({ timedStop, stopNumber, phase, art, onPress }: StopCar
             )}
             {phase && <PhaseBadge phase={phase} />}
           </View>
-          <Text variant="label">{place.name}</Text>
+          <Text variant="label" maxFontSizeMultiplier={MAX_PLACE_NAME_FONT_SCALE}>
+            {place.name}
+          </Text>
           <StopFacts timedStop={timedStop} />
         </View>
       </Touchable>

@@ -28,7 +28,7 @@ function TripCovers({ trip }: TripCardProps) {
     stops.map(({ id, placeId, place }) => ({ ...place, id: placeId, stopId: id })),
   );
   return (
-    <View className="h-28 flex-row gap-0.5">
+    <View className="h-32 flex-row gap-0.5">
       {covers.length === 0 && (
         <PlaceImage art={getRegionCover(trip.region)} className="flex-1 rounded-none" />
       )}

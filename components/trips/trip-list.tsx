@@ -2,13 +2,15 @@ import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { RefreshControl, View } from "react-native";
 import { ConflictNotice } from "@/components/account/conflict-notice";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useTripGroups } from "@/hooks/useTrips";
+import { requestSync } from "@/stores/sync-status";
 import { TripCard } from "./trip-card";
 
 const GROUP_NAMES = ["unsaved", "upcoming", "past"] as const;
@@ -17,6 +19,7 @@ export function TripList() {
   const { t } = useTranslation();
   const router = useRouter();
   const groups = useTripGroups();
+  const refreshControl = <RefreshControl {...usePullToRefresh(requestSync)} />;
   const rows = GROUP_NAMES.flatMap((groupName) =>
     groups[groupName].map((trip, index) => ({ trip, groupName, isFirst: index === 0 })),
   );
@@ -28,7 +31,7 @@ export function TripList() {
 
   if (rows.length === 0) {
     return (
-      <ScreenScroll>
+      <ScreenScroll refreshControl={refreshControl}>
         <EmptyState
           picture="trips"
           title={t("trips.list.emptyTitle")}
@@ -48,6 +51,7 @@ export function TripList() {
     <FlashList
       data={rows}
       keyExtractor={({ trip }) => trip.id}
+      refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View className="gap-4 px-4 pb-4 pt-2">

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { PlaceImage } from "@/components/places/place-image";
 import { Text } from "@/components/ui/text";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useTextContext } from "@/hooks/useTextContext";
 import { getRegionCover } from "@/lib/covers/cover-art";
 import { listStops, type Trip } from "@/lib/trips/trip";
@@ -26,9 +27,12 @@ export function TripHeading({ trip }: TripSummaryProps) {
 }
 
 export function TripSummary({ trip }: TripSummaryProps) {
+  const { isSingleColumn } = useLayoutSize();
   return (
     <View className="flex-row items-center gap-3">
-      <PlaceImage art={getRegionCover(trip.region)} className="h-12 w-12 rounded-xl" />
+      {!isSingleColumn && (
+        <PlaceImage art={getRegionCover(trip.region)} className="h-12 w-12 rounded-xl" />
+      )}
       <TripHeading trip={trip} />
     </View>
   );

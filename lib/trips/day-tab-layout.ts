@@ -1,3 +1,5 @@
+import { MAX_PINNED_FONT_SCALE } from "./font-scales";
+
 // Every length is in points.
 export const TAB_GAP = 8;
 export const TAB_BAR_PADDING = 16;
@@ -26,7 +28,7 @@ export interface TabHit {
 /** Tabs fill `barWidth` until they reach their minimum width, and then scroll. */
 export function getTabWidth(barWidth: number, tabCount: number, fontScale: number): number {
   const fittedWidth = (barWidth - 2 * TAB_BAR_PADDING + TAB_GAP) / tabCount - TAB_GAP;
-  return Math.max(MIN_TAB_WIDTH * fontScale, fittedWidth);
+  return Math.max(MIN_TAB_WIDTH * Math.min(fontScale, MAX_PINNED_FONT_SCALE), fittedWidth);
 }
 
 export function getCenteredScrollOffset(

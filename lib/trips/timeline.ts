@@ -3,6 +3,7 @@ import type { Language } from "@/lib/i18n/languages";
 import type { Coordinates } from "@/lib/platform/location";
 import { parseStartTime } from "./clock-time";
 import { getRouteKey, type Journey, type PlanPlace, type TripDetails } from "./details";
+import { localizeJourney } from "./journey-localization";
 import type { TripDay, TripStop } from "./trip";
 import { scheduleVisit, type Visit } from "./visit";
 
@@ -67,7 +68,7 @@ export function buildTimeline(day: TripDay, details: TripDetails, language: Lang
       departureMinutes: visit.arrivalMinutes + stop.visitMinutes,
       waitMinutes: visit.arrivalMinutes - reachedMinutes,
       hasUnknownHours: !schedule || schedule.status === "unknown",
-      routeToNext: nextStop ? findRoute(stop, nextStop, details) : null,
+      routeToNext: nextStop ? localizeJourney(findRoute(stop, nextStop, details), language) : null,
     };
     reachedMinutes = timedStop.departureMinutes + (timedStop.routeToNext?.durationMinutes ?? 0);
     return timedStop;

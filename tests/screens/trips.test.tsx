@@ -1,9 +1,11 @@
 import { act } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { RefreshControl } from "react-native";
 import { SIGNATURE_ROUTES } from "@/dev/api/fixtures/collections";
 import { PALACE, TOWER } from "@/dev/api/fixtures/places";
 import { createDateRange } from "@/lib/plans/date-range";
 import { changeDates } from "@/lib/trips/edit-days";
+import { updatePreferences } from "@/stores/preferences";
 import { replica } from "@/stores/sync-replica";
 import { useTripDraftStore } from "@/stores/trip-draft";
 import { saveTrip } from "@/stores/trips";
@@ -82,6 +84,18 @@ test("Save trip uploads a guest's draft after sign-in", async () => {
   expect(screen.queryByText("Save trip")).toBeNull();
 });
 
+test("pull to refresh downloads the account's changes", async () => {
+  const { adapters } = await renderSyncedTrip();
+  await advanceTime(SYNC_DURATION_MS);
+  const countDownloads = () => adapters.http.getRequests("get", "/sync/changes").length;
+  const initialCount = countDownloads();
+
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime(SYNC_DURATION_MS);
+
+  expect(countDownloads()).toBe(initialCount + 1);
+});
+
 test("opening a saved trip uploads nothing", async () => {
   const { adapters } = await renderSyncedTrip();
 
@@ -121,6 +135,15 @@ test("a saved trip follows a language change offline", async () => {
   });
 
   expect(screen.getByText("Palais Gyeongbokgung")).toBeOnTheScreen();
+});
+
+test("the line names of a saved trip follow a language change offline", async () => {
+  const { adapters, trip } = await renderSyncedTrip();
+  await restartApp(adapters, { url: `/trips/${trip.id}`, isOnline: false });
+
+  await act(async () => updatePreferences({ language: "fr" }));
+
+  expect(await screen.findByLabelText(/Ligne Exemple/)).toBeOnTheScreen();
 });
 
 test("an open trip that another device deletes becomes a message", async () => {
