@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { playHaptic } from "@/lib/haptics";
-import { projectToScreen, unprojectFromScreen } from "@/lib/map/projection";
+import { panIntoArea } from "@/lib/map/camera";
+import { getPinBox } from "@/lib/map/marker-layout";
 import type { Coordinates } from "@/lib/platform/location";
 import { updateMapPreferences } from "@/stores/map-preferences";
 import type { MapViewport } from "./useMapViewport";
@@ -28,10 +29,9 @@ export function useDroppedPin({ viewport, moveCamera }: MapViewport): DroppedPin
     sheet.open();
 
     const { width, height } = viewport.size;
-    const overflow = projectToScreen({ lat, lng }, viewport).y - height * VISIBLE_HEIGHT_RATIO;
-    if (overflow <= 0) return;
-    const center = unprojectFromScreen({ x: width / 2, y: height / 2 + overflow }, viewport);
-    moveCamera({ ...viewport.camera, ...center });
+    const area = { x: 0, y: 0, width, height: height * VISIBLE_HEIGHT_RATIO };
+    const camera = panIntoArea(getPinBox({ lat, lng }, viewport), area, viewport);
+    if (camera) moveCamera(camera);
   }
 
   return { position, sheet, dropPin, removePin: () => setPosition(null) };

@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { clampZoom, fitCamera, MAX_ZOOM } from "@/lib/map/camera";
 import { buildClusterIndex, type Cluster, listClusters } from "@/lib/map/clusters";
 import { isInViewport } from "@/lib/map/marker-layout";
@@ -7,12 +8,13 @@ import type { Size } from "@/lib/map/projection";
 import type { MapPlace } from "@/lib/map/types";
 import type { Category } from "@/lib/places/categories";
 import type { Region } from "@/lib/places/regions";
-import { useExploreFiltersStore } from "@/stores/explore-filters";
-import { usePreferencesStore } from "@/stores/preferences";
+import { useInitialRegion } from "./useInitialRegion";
 import { type MapViewport, useMapViewport } from "./useMapViewport";
 
 // When no place of the selected category is in view, the camera moves to this many nearest ones.
 const REVEALED_PLACE_COUNT = 3;
+// With the padding of fitCamera, this many points keep a pin below the filters.
+const FILTER_CLEARANCE = 16;
 
 interface PlacesMap extends MapViewport {
   clusters: Cluster[];
@@ -20,7 +22,7 @@ interface PlacesMap extends MapViewport {
   /** The region under the camera. */
   region: Region | null;
   category: Category | null;
-  selectedId: string | null;
+  selectedPlace: MapPlace | undefined;
   selectRegion: (region: Region) => void;
   selectCategory: (category: Category | null) => void;
   selectPlace: (placeId: string | null) => void;
@@ -32,25 +34,21 @@ function filterByCategory(places: MapPlace[], category: Category | null): MapPla
   return category ? places.filter((place) => place.category === category) : places;
 }
 
-/** Returns the region that Explore is filtered by, else that of Home. */
-export function useInitialRegion(): Region {
-  const homeRegion = usePreferencesStore((state) => state.region);
-  return useExploreFiltersStore((state) => state.region) ?? homeRegion;
-}
-
 export function usePlacesMap(
   allPlaces: MapPlace[],
   size: Size,
   initialPlaceId?: string,
 ): PlacesMap {
   const initialRegion = useInitialRegion();
+  const topClearance = useSafeAreaInsets().top + FILTER_CLEARANCE;
+  const fitSize = { width: size.width, height: size.height - 2 * topClearance };
   const initialPlace = allPlaces.find((place) => place.id === initialPlaceId);
   const [category, setCategory] = useState<Category | null>(null);
   const [selectedId, selectPlace] = useState(initialPlace?.id ?? null);
   const { viewport, moveCamera, canvasProps } = useMapViewport(size, () =>
     initialPlace
       ? fitCamera([initialPlace], size)
-      : getRegionCamera(allPlaces, initialRegion, size),
+      : getRegionCamera(allPlaces, initialRegion, fitSize),
   );
   const { camera } = viewport;
   const places = useMemo(() => filterByCategory(allPlaces, category), [allPlaces, category]);
@@ -63,7 +61,7 @@ export function usePlacesMap(
 
   function selectRegion(nextRegion: Region): void {
     selectPlace(null);
-    moveCamera(getRegionCamera(allPlaces, nextRegion, size));
+    moveCamera(getRegionCamera(allPlaces, nextRegion, fitSize));
   }
 
   function selectCategory(nextCategory: Category | null): void {
@@ -71,12 +69,12 @@ export function usePlacesMap(
     selectPlace(null);
     const matches = filterByCategory(allPlaces, nextCategory);
     if (matches.length > 0 && !matches.some((place) => isInViewport(place, viewport)))
-      moveCamera(fitCamera(findNearestPlaces(matches, camera, REVEALED_PLACE_COUNT), size));
+      moveCamera(fitCamera(findNearestPlaces(matches, camera, REVEALED_PLACE_COUNT), fitSize));
   }
 
   function expandCluster(cluster: Cluster): boolean {
     if (Math.round(camera.zoom) >= MAX_ZOOM) return false;
-    const target = fitCamera(cluster.places, size, MAX_ZOOM);
+    const target = fitCamera(cluster.places, fitSize, MAX_ZOOM);
     moveCamera({ ...target, zoom: clampZoom(Math.max(target.zoom, camera.zoom + 1)) });
     return listClusters(buildClusterIndex(cluster.places), { camera: target, size }).length > 1;
   }
@@ -89,7 +87,7 @@ export function usePlacesMap(
     hasPlaces: places.length > 0,
     region,
     category,
-    selectedId,
+    selectedPlace: places.find((place) => place.id === selectedId),
     selectRegion,
     selectCategory,
     selectPlace,

@@ -57,7 +57,9 @@ export function DirectionsButton({ destination, ...props }: DirectionsButtonProp
           <KoreanText variant="title" size={24}>
             {destination.nameKo}
           </KoreanText>
-          <KoreanText className="text-muted-foreground">{destination.addressKo}</KoreanText>
+          {destination.addressKo !== "" && (
+            <KoreanText className="text-muted-foreground">{destination.addressKo}</KoreanText>
+          )}
         </Card>
         <TaxiCardButton
           variant="primary"

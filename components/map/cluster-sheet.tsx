@@ -28,7 +28,8 @@ export function ClusterSheet({ places, onSelect, ...sheetProps }: ClusterSheetPr
             key={id}
             icon={CATEGORY_ICONS[category]}
             title={name}
-            subtitle={name === nameKo ? t(`places.categories.${category}`) : nameKo}
+            subtitle={name === nameKo ? undefined : nameKo}
+            subtitleLanguage="ko"
             onPress={() => selectPlace(id)}
           />
         ))}

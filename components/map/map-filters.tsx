@@ -29,7 +29,7 @@ export function MapFilters({
   const categorySheet = useSheet();
   const { isCompact } = useLayoutSize();
   return (
-    <MapOverlay className="flex-row flex-wrap gap-x-2">
+    <MapOverlay className="ml-[52px] flex-row flex-wrap gap-x-2">
       <Chip
         icon={isCompact ? undefined : MapPin}
         label={region ? t(`places.regions.${region}`) : t("places.region")}

@@ -22,7 +22,11 @@ export function MapHint({ hasPlaces }: MapHintProps) {
       style={{ pointerEvents: "none" }}
     >
       <Icon icon={hasPlaces ? Pointer : Info} color="inverseForeground" size={18} />
-      <Text variant="caption" className="shrink text-inverse-foreground">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        className="shrink text-inverse-foreground"
+      >
         {hasPlaces ? t("map.hint") : t("map.noPlaces")}
       </Text>
     </View>

@@ -6,8 +6,8 @@ import { SearchResults } from "@/components/explore/search-results";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { useInitialRegion } from "@/hooks/useInitialRegion";
 import { usePlaceSearch } from "@/hooks/usePlaceSearch";
-import { useInitialRegion } from "@/hooks/usePlacesMap";
 import type { PlaceFilters } from "@/lib/api/places";
 
 /** Replaces the map in a build that cannot show one. */

@@ -6,7 +6,8 @@ import { Icon } from "@/components/ui/icon";
 import { Text, type TextProps } from "@/components/ui/text";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { mergeClasses } from "@/lib/class-names";
-import { PIN_SIZE } from "@/lib/map/marker-layout";
+import { LABEL_FONT_SIZE, MAX_LABEL_LINE_COUNT } from "@/lib/map/label-size";
+import { getMarkerFrame, type MarkerLabel, PIN_SIZE } from "@/lib/map/marker-layout";
 import { CATEGORY_COLORS } from "@/lib/map/marker-palette";
 import type { Category } from "@/lib/places/categories";
 
@@ -14,18 +15,33 @@ const MAX_BADGE_COUNT = 99;
 
 // A marker is a bitmap of a fixed size, which scaled text would overflow.
 function MarkerText(props: TextProps) {
-  return <Text allowFontScaling={false} weight="semibold" size={11} {...props} />;
+  return <Text allowFontScaling={false} weight="semibold" size={LABEL_FONT_SIZE} {...props} />;
+}
+
+function LabelPointer({ isAbovePin }: Pick<MarkerLabel, "isAbovePin">) {
+  return (
+    <View
+      className={mergeClasses(
+        "absolute h-2 w-2 self-center border-border bg-card",
+        isAbovePin ? "-bottom-[5px] border-b border-r" : "-top-[5px] border-l border-t",
+      )}
+      style={{ transform: [{ rotate: "45deg" }] }}
+    />
+  );
 }
 
 interface LabeledPinProps {
-  label: string | null;
+  label: MarkerLabel | null;
   isSelected?: boolean;
   children: ReactNode;
 }
 
 function LabeledPin({ label, isSelected = false, children }: LabeledPinProps) {
   return (
-    <View className="items-center">
+    <View
+      className={mergeClasses("items-center", label?.isAbovePin && "flex-col-reverse")}
+      style={getMarkerFrame(label).size}
+    >
       <View className="items-center justify-center" style={{ width: PIN_SIZE, height: PIN_SIZE }}>
         {children}
       </View>
@@ -33,14 +49,15 @@ function LabeledPin({ label, isSelected = false, children }: LabeledPinProps) {
         <View
           className={mergeClasses(
             "max-w-full rounded-lg border px-1.5 py-0.5",
-            isSelected ? "border-inverse bg-inverse" : "-mt-1 border-border bg-card",
+            isSelected ? "border-inverse bg-inverse" : "border-border bg-card",
           )}
         >
+          {!isSelected && <LabelPointer isAbovePin={label.isAbovePin} />}
           <MarkerText
-            numberOfLines={2}
+            numberOfLines={MAX_LABEL_LINE_COUNT}
             className={mergeClasses("text-center", isSelected && "text-inverse-foreground")}
           >
-            {label}
+            {label.text}
           </MarkerText>
         </View>
       )}

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { Cluster } from "@/lib/map/clusters";
-import { getMarkerFrame, selectLabelIndexes } from "@/lib/map/marker-layout";
+import { getMarkerFrame, layOutLabels } from "@/lib/map/marker-layout";
 import type { Viewport } from "@/lib/map/projection";
 import type { Coordinates } from "@/lib/platform/location";
 import type { MapMarker } from "@/lib/platform/map";
@@ -11,7 +11,7 @@ const Z_INDEXES = { labeled: 1, bare: 2, selected: 3, droppedPin: 4 };
 
 interface PlaceMarkerOptions {
   viewport: Viewport;
-  selectedId: string | null;
+  selectedId: string | undefined;
   t: TFunction;
   onPress: (cluster: Cluster) => void;
 }
@@ -21,23 +21,23 @@ export function buildPlaceMarkers(
   { viewport, selectedId, t, onPress }: PlaceMarkerOptions,
 ): MapMarker[] {
   const leads = clusters.map(({ lead }) => lead);
-  const labelIndexes = selectLabelIndexes(leads, viewport);
+  const labels = layOutLabels(leads, viewport);
   return clusters.map((cluster, index) => {
     const { id, name, category } = cluster.lead;
     const otherCount = cluster.places.length - 1;
     const isSelected = id === selectedId;
-    const hasLabel = labelIndexes.has(index);
+    const label = isSelected ? { text: name } : (labels[index] ?? null);
     return {
-      key: [id, otherCount, hasLabel, isSelected].join("/"),
+      key: [id, otherCount, label?.text, label?.isAbovePin, isSelected].join("/"),
       position: cluster.lead,
       accessibilityLabel: otherCount > 0 ? t("map.cluster", { name, count: otherCount }) : name,
-      ...getMarkerFrame(hasLabel),
-      zIndex: isSelected ? Z_INDEXES.selected : Z_INDEXES[hasLabel ? "labeled" : "bare"],
+      ...getMarkerFrame(label),
+      zIndex: isSelected ? Z_INDEXES.selected : Z_INDEXES[label === null ? "bare" : "labeled"],
       content: (
         <PlacePin
           category={category}
           otherCount={otherCount}
-          label={hasLabel ? name : null}
+          label={label}
           isSelected={isSelected}
         />
       ),
@@ -55,7 +55,7 @@ export function buildDroppedPinMarker(
     key: "dropped-pin",
     position,
     accessibilityLabel: t("map.point.title"),
-    size: getMarkerFrame(false).size,
+    size: getMarkerFrame(null).size,
     anchorY: DROPPED_PIN_TIP_Y,
     zIndex: Z_INDEXES.droppedPin,
     content: <DroppedPin />,

@@ -1,15 +1,20 @@
+import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
 import { PlaceRow } from "@/components/places/place-row";
 import { Card } from "@/components/ui/card";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { IconButton } from "@/components/ui/icon-button";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { usePlace } from "@/hooks/usePlace";
 import { getPlaceCover } from "@/lib/covers/cover-art";
 import { DestinationActions } from "./destination-actions";
-import { MapOverlay } from "./map-overlay";
+
+const styles = StyleSheet.create({ preview: { flexShrink: 1, gap: 8, pointerEvents: "box-none" } });
 
 interface PlacePreviewProps {
   placeId: string;
@@ -43,8 +48,12 @@ function PreviewContent({ placeId }: Pick<PlacePreviewProps, "placeId">) {
 
 export function PlacePreview({ placeId, onClose }: PlacePreviewProps) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  // Offline, the map and its preview are mounted but hidden.
+  const isOnline = useIsOnline();
+  useHardwareBack(isFocused && isOnline, onClose);
   return (
-    <MapOverlay className="flex-1 gap-2">
+    <Animated.View entering={FadeInDown} style={styles.preview}>
       <IconButton
         variant="card"
         layoutClassName="self-end"
@@ -53,9 +62,13 @@ export function PlacePreview({ placeId, onClose }: PlacePreviewProps) {
         label={t("common.close")}
         onPress={onClose}
       />
-      <Card aria-live="polite" className="gap-3 p-3">
-        <PreviewContent placeId={placeId} />
+      <Card aria-live="polite" className="shrink overflow-hidden p-0">
+        <ScrollView alwaysBounceVertical={false} className="grow-0">
+          <View className="gap-3 p-3">
+            <PreviewContent placeId={placeId} />
+          </View>
+        </ScrollView>
       </Card>
-    </MapOverlay>
+    </Animated.View>
   );
 }

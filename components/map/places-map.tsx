@@ -2,11 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDroppedPin } from "@/hooks/useDroppedPin";
+import { useMarkerReveal } from "@/hooks/useMarkerReveal";
 import { usePlacesMap } from "@/hooks/usePlacesMap";
 import { useSheet } from "@/hooks/useSheet";
 import { useUserPosition } from "@/hooks/useUserPosition";
+import { playHaptic } from "@/lib/haptics";
 import { clampZoom, STREET_ZOOM } from "@/lib/map/camera";
 import type { Cluster } from "@/lib/map/clusters";
+import { getMarkerFrame } from "@/lib/map/marker-layout";
 import type { Size } from "@/lib/map/projection";
 import type { MapPlace } from "@/lib/map/types";
 import { ClusterSheet } from "./cluster-sheet";
@@ -20,6 +23,9 @@ import { buildDroppedPinMarker, buildPlaceMarkers } from "./place-markers";
 import { PlacePreview } from "./place-preview";
 import { PointSheet } from "./point-sheet";
 
+// The map provider's logo and legal link must stay visible.
+const ATTRIBUTION_HEIGHT = 36;
+
 interface PlacesMapProps {
   places: MapPlace[];
   size: Size;
@@ -30,9 +36,10 @@ export function PlacesMap({ places, size, initialPlaceId }: PlacesMapProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const map = usePlacesMap(places, size, initialPlaceId);
-  const { viewport, selectedId, moveCamera, selectPlace } = map;
+  const { viewport, selectedPlace, moveCamera, selectPlace } = map;
   const { camera } = viewport;
   const pin = useDroppedPin(map);
+  const handleUncoveredLayout = useMarkerReveal(map, selectedPlace);
   const clusterSheet = useSheet();
   const deniedSheet = useSheet();
   const [clusterPlaces, setClusterPlaces] = useState<MapPlace[]>([]);
@@ -47,6 +54,7 @@ export function PlacesMap({ places, size, initialPlaceId }: PlacesMapProps) {
   }
 
   function selectCluster(cluster: Cluster): void {
+    playHaptic("selection");
     clearSelection();
     setClusterPlaces(cluster.places);
     if (cluster.places.length === 1) selectPlace(cluster.lead.id);
@@ -55,7 +63,7 @@ export function PlacesMap({ places, size, initialPlaceId }: PlacesMapProps) {
 
   const markers = buildPlaceMarkers(map.clusters, {
     viewport,
-    selectedId,
+    selectedId: selectedPlace?.id,
     t,
     onPress: selectCluster,
   });
@@ -73,23 +81,28 @@ export function PlacesMap({ places, size, initialPlaceId }: PlacesMapProps) {
         }}
         {...map.canvasProps}
       />
-      <MapOverlay className="absolute left-16 right-3 mt-2" style={{ top: insets.top }}>
+      <MapOverlay
+        className="absolute inset-0 px-3"
+        style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + ATTRIBUTION_HEIGHT }}
+      >
         <MapFilters
           region={map.region}
           category={map.category}
           onSelectRegion={map.selectRegion}
           onSelectCategory={map.selectCategory}
         />
-      </MapOverlay>
-      {/* The bottom margin leaves the map provider's logo and legal link visible. */}
-      <MapOverlay
-        className="absolute left-3 right-3 mb-9 flex-row items-end justify-end gap-3"
-        style={{ bottom: insets.bottom }}
-      >
-        {selectedId ? (
-          <PlacePreview placeId={selectedId} onClose={clearSelection} />
+        <MapOverlay
+          testID="map-uncovered-area"
+          className="grow"
+          style={
+            selectedPlace && { minHeight: getMarkerFrame({ text: selectedPlace.name }).size.height }
+          }
+          onLayout={handleUncoveredLayout}
+        />
+        {selectedPlace ? (
+          <PlacePreview placeId={selectedPlace.id} onClose={clearSelection} />
         ) : (
-          <>
+          <MapOverlay className="flex-row items-end justify-end gap-3">
             <MapHint hasPlaces={map.hasPlaces} />
             <MapControls
               isLocating={user.isLocating}
@@ -99,7 +112,7 @@ export function PlacesMap({ places, size, initialPlaceId }: PlacesMapProps) {
               onLocate={user.locateUser}
               onIdentifyCenter={() => pin.dropPin(camera)}
             />
-          </>
+          </MapOverlay>
         )}
       </MapOverlay>
       <PointSheet position={pin.position} {...pin.sheet.props} />

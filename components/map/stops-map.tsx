@@ -13,9 +13,8 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useMapViewport } from "@/hooks/useMapViewport";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { fitCamera } from "@/lib/map/camera";
-import { getMarkerFrame, selectLabelIndexes } from "@/lib/map/marker-layout";
+import { getMarkerFrame, layOutLabels, type NamedPosition } from "@/lib/map/marker-layout";
 import type { Size } from "@/lib/map/projection";
-import type { Coordinates } from "@/lib/platform/location";
 import type { MapMarker } from "@/lib/platform/map";
 import { MapCanvas } from "./map-canvas";
 import { MapFrame } from "./map-frame";
@@ -23,9 +22,8 @@ import { StopPin } from "./marker-views";
 
 const LINE_WIDTH = 4;
 
-export interface MapStop extends Coordinates {
+interface MapStop extends NamedPosition {
   id: string;
-  name: string;
 }
 
 interface StopsMapProps {
@@ -37,15 +35,15 @@ function StopsCanvas({ stops, onSelectStop, size }: StopsMapProps & { size: Size
   const { t } = useTranslation();
   const colors = useThemeColors();
   const { viewport, canvasProps } = useMapViewport(size, () => fitCamera(stops, size));
-  const labelIndexes = selectLabelIndexes(stops, viewport);
+  const labels = layOutLabels(stops, viewport);
   const markers = stops.map((stop, index): MapMarker => {
     const number = index + 1;
-    const label = labelIndexes.has(index) ? stop.name : null;
+    const label = labels[index] ?? null;
     return {
-      key: [number, label].join("/"),
+      key: [number, label?.text, label?.isAbovePin].join("/"),
       position: stop,
       accessibilityLabel: t("map.stop", { number, name: stop.name }),
-      ...getMarkerFrame(label !== null),
+      ...getMarkerFrame(label),
       zIndex: label === null ? stops.length - index : 0,
       content: <StopPin number={number} label={label} />,
       onPress: onSelectStop && (() => onSelectStop(stop.id)),

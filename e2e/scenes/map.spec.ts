@@ -34,6 +34,25 @@ test("place preview and offline map", async ({ app, page, context }) => {
   await app.capture("map-offline");
 });
 
+test("preview of a place with a long name", async ({ app, page }) => {
+  await app.open("/map?placeId=mmca-seoul");
+  await expect(page.getByRole("button", { name: app.t("map.taxiCard") })).toBeVisible();
+  await app.capture("map-preview-long-name");
+});
+
+test("places at one position", async ({ app, page }) => {
+  await page.route("**/places/markers?*", async (route) => {
+    const { items } = await (await route.fetch()).json();
+    const [{ lat, lng }] = items;
+    const stackedItems = items.slice(0, 3).map((item) => ({ ...item, lat, lng, region: "seoul" }));
+    await route.fulfill({ json: { items: stackedItems, totalCount: stackedItems.length } });
+  });
+  await app.open("/map");
+  await app.getText("+2").click();
+  await expect(app.getText(app.t("map.placesHere"))).toBeVisible();
+  await app.capture("map-cluster-sheet");
+});
+
 for (const [name, { zoomOutCount = 1, ...position }] of Object.entries(POINTS)) {
   test(`long press: ${name}`, async ({ app, page }) => {
     await openMapAt(app, page, position);

@@ -1,10 +1,13 @@
 import type { Coordinates } from "@/lib/platform/location";
 import {
+  type Box,
   type Camera,
   projectToWorld,
   type Size,
   TILE_SIZE,
+  unprojectFromScreen,
   unprojectFromWorld,
+  type Viewport,
 } from "./projection";
 
 export const MIN_ZOOM = 5;
@@ -38,4 +41,14 @@ export function fitCamera(positions: Coordinates[], size: Size, maxZoom = STREET
     ...unprojectFromWorld({ x: horizontal.center, y: vertical.center }),
     zoom: clampZoom(Math.min(horizontal.zoom, vertical.zoom), maxZoom),
   };
+}
+
+/** Returns the shortest pan that puts `box` inside `area`, or null when it is inside already. */
+export function panIntoArea(box: Box, area: Box, viewport: Viewport): Camera | null {
+  const x = Math.max(area.x, Math.min(box.x, area.x + area.width - box.width));
+  const y = Math.max(area.y, Math.min(box.y, area.y + area.height - box.height));
+  if (x === box.x && y === box.y) return null;
+  const { width, height } = viewport.size;
+  const center = { x: width / 2 + box.x - x, y: height / 2 + box.y - y };
+  return { ...viewport.camera, ...unprojectFromScreen(center, viewport) };
 }

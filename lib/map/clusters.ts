@@ -55,9 +55,10 @@ function mergeOverlaps(clusters: Cluster[], viewport: Viewport): Cluster[] {
   for (const cluster of clusters) {
     const pin = getPinBox(cluster.lead, viewport);
     const target = merged.find(({ lead }, index) => {
-      const leadPin = getPinBox(lead, viewport);
-      const coversLabel = index < RESERVED_LABEL_COUNT && hasOverlap(getLabelBox(leadPin), pin);
-      return coversLabel || hasOverlap(leadPin, pin);
+      const coversLabel =
+        index < RESERVED_LABEL_COUNT &&
+        hasOverlap(getLabelBox(lead, { text: lead.name }, viewport), pin);
+      return coversLabel || hasOverlap(getPinBox(lead, viewport), pin);
     });
     if (target) target.places.push(...cluster.places);
     else merged.push(cluster);

@@ -1,30 +1,50 @@
 import type { Coordinates } from "@/lib/platform/location";
 import type { MapMarker } from "@/lib/platform/map";
-import { type Point, projectToScreen, type Size, type Viewport } from "./projection";
+import { estimateLabelSize } from "./label-size";
+import { type Box, projectToScreen, type Size, type Viewport } from "./projection";
 
 /** The side of a pin's touch target, in points. Its center is on the marker's position. */
 export const PIN_SIZE = 44;
-const LABEL_SIZE: Size = { width: 116, height: 40 };
 export const MAX_LABEL_COUNT = 12;
 // The boxes have transparent margins, so they can overlap by this many points unseen.
 const OVERLAP_TOLERANCE = 7;
 
-type Box = Point & Size;
+export interface NamedPosition extends Coordinates {
+  name: string;
+}
 
-export function getMarkerFrame(hasLabel: boolean): Pick<MapMarker, "size" | "anchorY"> {
-  const size = hasLabel
-    ? { width: LABEL_SIZE.width, height: PIN_SIZE + LABEL_SIZE.height }
-    : { width: PIN_SIZE, height: PIN_SIZE };
-  return { size, anchorY: PIN_SIZE / 2 };
+export interface MarkerLabel {
+  text: string;
+  isAbovePin?: boolean;
+}
+
+export function getMarkerFrame(label: MarkerLabel | null): Pick<MapMarker, "size" | "anchorY"> {
+  const { width, height } = label ? estimateLabelSize(label.text) : { width: 0, height: 0 };
+  return {
+    size: { width: Math.max(PIN_SIZE, width), height: PIN_SIZE + height },
+    anchorY: PIN_SIZE / 2 + (label?.isAbovePin ? height : 0),
+  };
+}
+
+/** Returns the box of the pin at `position` together with its `label`. */
+export function getMarkerBox(
+  position: Coordinates,
+  label: MarkerLabel | null,
+  viewport: Viewport,
+): Box {
+  const { x, y } = projectToScreen(position, viewport);
+  const { size, anchorY } = getMarkerFrame(label);
+  return { x: x - size.width / 2, y: y - anchorY, ...size };
 }
 
 export function getPinBox(position: Coordinates, viewport: Viewport): Box {
-  const { x, y } = projectToScreen(position, viewport);
-  return { x: x - PIN_SIZE / 2, y: y - PIN_SIZE / 2, width: PIN_SIZE, height: PIN_SIZE };
+  return getMarkerBox(position, null, viewport);
 }
 
-export function getLabelBox(pin: Box): Box {
-  return { x: pin.x + (PIN_SIZE - LABEL_SIZE.width) / 2, y: pin.y + PIN_SIZE, ...LABEL_SIZE };
+export function getLabelBox(position: Coordinates, label: MarkerLabel, viewport: Viewport): Box {
+  const marker = getMarkerBox(position, label, viewport);
+  const y = label.isAbovePin ? marker.y : marker.y + PIN_SIZE;
+  return { ...marker, y, height: marker.height - PIN_SIZE };
 }
 
 export function hasOverlap(first: Box, second: Box): boolean {
@@ -41,19 +61,30 @@ export function isInViewport(position: Coordinates, viewport: Viewport): boolean
   return x >= 0 && y >= 0 && x <= viewport.size.width && y <= viewport.size.height;
 }
 
-/** Returns the indexes of the `positions` whose label covers nothing. Earlier ones have priority. */
-export function selectLabelIndexes(positions: Coordinates[], viewport: Viewport): Set<number> {
-  const occupiedBoxes = positions.map((position) => getPinBox(position, viewport));
-  const indexes = new Set<number>();
-  for (const [index, position] of positions.entries()) {
-    if (indexes.size === MAX_LABEL_COUNT) break;
-    const label = getLabelBox(getPinBox(position, viewport));
-    const isUnclipped = label.x >= 0 && label.x + label.width <= viewport.size.width;
-    if (!isUnclipped || !isInViewport(position, viewport)) continue;
-    if (!occupiedBoxes.some((box) => hasOverlap(box, label))) {
-      occupiedBoxes.push(label);
-      indexes.add(index);
+function isClipped({ x, y, width, height }: Box, size: Size): boolean {
+  return Math.max(-x, -y, x + width - size.width, y + height - size.height) > OVERLAP_TOLERANCE;
+}
+
+/**
+ * Returns a label for each of `positions`: below its pin, else above it, or null where either
+ * would cover something. Earlier positions have priority.
+ */
+export function layOutLabels(
+  positions: NamedPosition[],
+  viewport: Viewport,
+): (MarkerLabel | null)[] {
+  const pinBoxes = positions.map((position) => getPinBox(position, viewport));
+  const labelBoxes: Box[] = [];
+  return positions.map((position) => {
+    if (labelBoxes.length === MAX_LABEL_COUNT || !isInViewport(position, viewport)) return null;
+    for (const isAbovePin of [false, true]) {
+      const label = { text: position.name, isAbovePin };
+      const box = getLabelBox(position, label, viewport);
+      const isCovering = [...pinBoxes, ...labelBoxes].some((other) => hasOverlap(other, box));
+      if (isCovering || isClipped(box, viewport.size)) continue;
+      labelBoxes.push(box);
+      return label;
     }
-  }
-  return indexes;
+    return null;
+  });
 }

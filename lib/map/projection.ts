@@ -15,6 +15,9 @@ export interface Size {
   height: number;
 }
 
+/** A rectangle on the screen, from its top left corner. */
+export type Box = Point & Size;
+
 export interface Camera extends Coordinates {
   zoom: number;
 }

@@ -1,9 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
 import { PALACE_POINT } from "@/dev/api/fixtures/geo";
 import { BEACH, MARKET, PALACE, TOWER } from "@/dev/api/fixtures/places";
+import { getMarkerBox } from "@/lib/map/marker-layout";
 import { updatePreferences } from "@/stores/preferences";
-import { layOutMap } from "@/tests/support/map";
+import { layOutMap, MAP_SIZE } from "@/tests/support/map";
 import { pressControl, renderApp } from "@/tests/support/render-app";
 
 const POSITION = { lat: 37.58, lng: 126.98 };
@@ -47,6 +49,29 @@ describe("markers", () => {
     expect(await screen.findByRole("button", { name: /예시해변/ })).toBeOnTheScreen();
   });
 
+  test("the selected marker and its label move above the preview", async () => {
+    const { getSurface } = await renderMap({ url: `/map?placeId=${BEACH.id}` });
+    const layout = { x: 12, y: 60, width: 366, height: 200 };
+
+    fireEvent(screen.getByTestId("map-uncovered-area"), "layout", { nativeEvent: { layout } });
+
+    const viewport = { camera: getSurface().initialCamera, size: MAP_SIZE };
+    const { y, height } = getMarkerBox(BEACH, { text: BEACH.name }, viewport);
+    expect(y + height).toBeCloseTo(layout.y + layout.height);
+  });
+
+  if (Platform.OS === "android")
+    test("the back button closes the preview", async () => {
+      const addListenerSpy = jest.spyOn(BackHandler, "addEventListener");
+      await renderMap();
+      await pressControl(PALACE.name);
+      await screen.findByRole("button", { name: "Directions" });
+
+      act(() => void addListenerSpy.mock.lastCall[1]());
+
+      expect(screen.queryByRole("button", { name: "Directions" })).toBeNull();
+    });
+
   test("a cluster zooms in on its places", async () => {
     const { getSurface } = await renderMap();
     act(() => getSurface().onCameraChange({ ...POSITION, zoom: 8 }));
@@ -83,6 +108,19 @@ describe("markers", () => {
     await pressControl("Beach", "radio");
 
     expect(screen.getByText(BEACH.name)).toBeOnTheScreen();
+  });
+
+  test("a language change renames the markers at once", async () => {
+    const route = defineRoute("get", "/places/markers", ({ query }) => ({
+      items: [{ ...PALACE, name: PALACE.names[query.get("lang")], popularity: 90 }],
+      totalCount: 1,
+    }));
+    await renderMap({ routes: [route] });
+
+    await act(async () => updatePreferences({ language: "fr" }));
+    await layOutMap();
+
+    expect(await screen.findByText(PALACE.names.fr)).toBeOnTheScreen();
   });
 
   test("a theme change gives every marker a new key", async () => {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { fitCamera, KOREA_CAMERA, STREET_ZOOM } from "@/lib/map/camera";
-import { isInViewport } from "@/lib/map/marker-layout";
+import { fitCamera, KOREA_CAMERA, panIntoArea, STREET_ZOOM } from "@/lib/map/camera";
+import { getPinBox, isInViewport } from "@/lib/map/marker-layout";
 import { projectToScreen, unprojectFromScreen } from "@/lib/map/projection";
 
 const SIZE = { width: 320, height: 200 };
@@ -36,4 +36,24 @@ test("unprojecting a projected position returns it", () => {
     });
   });
   fc.assert(property, SEEDED);
+});
+
+describe("panIntoArea", () => {
+  const viewport = { camera: { lat: 37.5, lng: 127, zoom: 12 }, size: SIZE };
+  const area = { x: 10, y: 10, width: 300, height: 100 };
+
+  test("a box outside the area ends at its nearest edges", () => {
+    const position = unprojectFromScreen({ x: 0, y: 190 }, viewport);
+
+    const camera = panIntoArea(getPinBox(position, viewport), area, viewport);
+
+    expect(getPinBox(position, { camera, size: SIZE })).toMatchObject({
+      x: expect.closeTo(10),
+      y: expect.closeTo(66),
+    });
+  });
+
+  test("a box inside the area needs no pan", () => {
+    expect(panIntoArea({ x: 50, y: 50, width: 44, height: 44 }, area, viewport)).toBeNull();
+  });
 });
