@@ -32,7 +32,7 @@ test("a visitor who has never reached the server pins a hotel and opens it from 
   await app.waitForControl(page.getByRole("textbox"));
   await page.getByRole("textbox", { name: "Address in Korean" }).fill("서울 중구 예시로 1");
   await app.tap("Save card");
-  await app.tap(/^Pin as My stay/);
+  await expect(app.getText("Unpin My stay")).toBeVisible();
 
   await page.goto("/");
   await app.tap(/^My stay/);

@@ -12,12 +12,14 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
 import help from "@/content/help/help.json";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSheet } from "@/hooks/useSheet";
 import { useDietStore } from "@/stores/diet";
 
 export default function DietCardScreen() {
   const { t } = useTranslation();
   const fullScreen = useSheet();
+  const { isCompact } = useLayoutSize();
   const hasSelection = useDietStore((state) => state.selectedIds.length > 0);
   return (
     <Screen>
@@ -43,7 +45,7 @@ export default function DietCardScreen() {
         />
       </BottomBar>
       <FullScreenCard label={t("help.diet.title")} {...fullScreen.props}>
-        <DietCardText size={28} />
+        <DietCardText size={isCompact ? 22 : 28} />
       </FullScreenCard>
     </Screen>
   );

@@ -2,34 +2,29 @@ import { useRouter } from "expo-router";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import { useTranslation } from "react-i18next";
 import { ConflictNotice } from "@/components/account/conflict-notice";
-import { CardFormSheet } from "@/components/taxi/card-form-sheet";
+import { NewCardSheet } from "@/components/taxi/new-card-sheet";
 import { MyStayCard, TaxiCardRow } from "@/components/taxi/taxi-card-row";
+import { TaxiGuides } from "@/components/taxi/taxi-guides";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSheet } from "@/hooks/useSheet";
-import type { CardFormValues } from "@/lib/taxi/card-form";
-import { EMPTY_DESTINATION } from "@/lib/taxi/taxi-card";
-import { buildTaxiCard, saveTaxiCard, useStayCard, useTaxiCardsStore } from "@/stores/taxi-cards";
+import { useStayCard, useTaxiCardsStore } from "@/stores/taxi-cards";
 
 export default function TaxiCardsScreen() {
   const { t } = useTranslation();
   const router = useRouter();
+  const isOnline = useIsOnline();
   const formSheet = useSheet();
   const stayCard = useStayCard();
   const cards = Object.values(useTaxiCardsStore((state) => state.cards));
   const otherCards = cards
     .filter((card) => card.id !== stayCard?.id)
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
-
-  function createCard(values: CardFormValues): void {
-    const card = buildTaxiCard({ ...EMPTY_DESTINATION, ...values });
-    saveTaxiCard(card);
-    router.push(`/taxi/${card.id}`);
-  }
 
   return (
     <Screen>
@@ -47,14 +42,17 @@ export default function TaxiCardsScreen() {
             message={t("taxi.emptyMessage")}
           />
         )}
+        <TaxiGuides />
       </ScreenScroll>
       <BottomBar>
-        <Button
-          variant="soft"
-          label={t("taxi.findPlace")}
-          layoutClassName="shrink grow"
-          onPress={() => router.dismissTo("/explore")}
-        />
+        {isOnline && (
+          <Button
+            variant="soft"
+            label={t("taxi.findPlace")}
+            layoutClassName="shrink grow"
+            onPress={() => router.dismissTo("/explore")}
+          />
+        )}
         <Button
           icon={ClipboardPaste}
           label={t("taxi.addAddress")}
@@ -62,12 +60,7 @@ export default function TaxiCardsScreen() {
           onPress={formSheet.open}
         />
       </BottomBar>
-      <CardFormSheet
-        title={t("taxi.newCard")}
-        values={EMPTY_DESTINATION}
-        onSubmit={createCard}
-        {...formSheet.props}
-      />
+      <NewCardSheet {...formSheet.props} />
     </Screen>
   );
 }

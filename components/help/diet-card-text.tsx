@@ -15,7 +15,7 @@ function CardLine({ line, size }: CardLineProps) {
   const isTranslated = useLanguage() !== "ko";
   return (
     <View className="gap-0.5">
-      <KoreanText weight="bold" size={size} maxFontSizeMultiplier={1.3} className="text-black">
+      <KoreanText weight="bold" size={size} className="text-black">
         {line.ko}
       </KoreanText>
       {isTranslated && (

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
 import { type Control, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
@@ -41,12 +42,15 @@ interface CardFormSheetProps {
   title: string;
   values: CardFormValues;
   onSubmit: (values: CardFormValues) => void;
+  /** Further controls, shown under the fields. */
+  children?: ReactNode;
 }
 
 /** Keeps what was typed when the sheet is closed without saving. */
 export function CardFormSheet({
   values: { addressKo, nameKo, dropOff },
   onSubmit,
+  children,
   ...sheetProps
 }: CardFormSheetProps) {
   const { t } = useTranslation();
@@ -68,7 +72,10 @@ export function CardFormSheet({
   });
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet
+      footer={<Button label={t("taxi.form.save")} layoutClassName="flex-1" onPress={submitForm} />}
+      {...sheetProps}
+    >
       <CardField control={form.control} name="addressKo" />
       {typedAddress.trim() === "" ? (
         <Button
@@ -85,7 +92,7 @@ export function CardFormSheet({
       )}
       <CardField control={form.control} name="nameKo" />
       <CardField control={form.control} name="dropOff" />
-      <Button label={t("taxi.form.save")} onPress={submitForm} />
+      {children}
     </Sheet>
   );
 }

@@ -5,11 +5,13 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TravelHelpRow } from "@/components/help/phone-numbers";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { FullScreenCard } from "@/components/ui/full-screen-card";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -55,7 +57,12 @@ export function TaxiCardPage({ initialCard }: TaxiCardPageProps) {
           <DriverText destination={card} layout="card" />
         </View>
         {!hasHangul(card.addressKo || card.nameKo) && (
-          <Notice tone="warning" icon={TriangleAlert} message={t("taxi.noHangul")} />
+          <>
+            <Notice tone="warning" icon={TriangleAlert} message={t("taxi.noHangul")} />
+            <ListGroup>
+              <TravelHelpRow />
+            </ListGroup>
+          </>
         )}
         {savedCard && (
           <View aria-live="polite" className="flex-row items-center justify-center gap-1.5">

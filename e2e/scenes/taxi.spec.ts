@@ -22,6 +22,9 @@ test("new taxi card", async ({ app, page }) => {
   await app.waitForControl(page.getByRole("textbox"));
   await page.getByRole("textbox").first().fill("161 Sajik-ro, Jongno-gu, Seoul");
   await app.capture("taxi-form");
+  await app.tap(app.t("taxi.form.save"));
+  await expect(app.getText(app.t("taxi.saved"))).toBeVisible();
+  await app.capture("taxi-card-no-hangul");
 });
 
 test("help", async ({ app }) => {

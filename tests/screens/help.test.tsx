@@ -45,3 +45,22 @@ test("a first-day guide opens offline", async () => {
 
   expect(await screen.findByText("Landing late")).toBeOnTheScreen();
 });
+
+test("an allergen's translation lists the examples of its Korean line", async () => {
+  await renderApp({ url: "/help/diet" });
+
+  await pressControl("Fish", "checkbox");
+
+  expect(screen.getByText(/anchovy broth, fish sauce and fish cake/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["guide-airport", "Taxi cards", "/taxi"],
+  ["guide-bus", "Stop alarm", "/alarm"],
+])("%s leads to %s", async (guideId, label, expectedPathname) => {
+  const { getPathname } = await renderApp({ url: `/help/guides/${guideId}` });
+
+  await pressControl(label);
+
+  expect(getPathname()).toBe(expectedPathname);
+});

@@ -74,6 +74,66 @@ test("a pasted address becomes a saved card offline", async () => {
   expect(screen.getByText("서울 중구 예시로 1")).toBeOnTheScreen();
 });
 
+describe("a pasted address", () => {
+  async function pasteAddress() {
+    await pressControl("Add an address");
+    await pressControl("Paste");
+  }
+
+  test("becomes My stay when there is none", async () => {
+    await renderApp({ url: "/taxi" });
+    await pasteAddress();
+
+    await pressControl("Save card");
+
+    expect(await screen.findByText("Unpin My stay")).toBeOnTheScreen();
+  });
+
+  test("is not pinned when the option is cleared", async () => {
+    await renderApp({ url: "/taxi" });
+    await pasteAddress();
+
+    await pressControl("Pin as My stay", "checkbox");
+    await pressControl("Save card");
+
+    expect(await screen.findByRole("button", { name: /^Pin as My stay/ })).toBeOnTheScreen();
+  });
+
+  test("does not replace My stay by default", async () => {
+    const { adapters } = await renderApp({ url: PLACE_CARD_URL });
+    await pressControl(/^Pin as My stay/);
+    await restartApp(adapters, { url: "/taxi" });
+
+    await pasteAddress();
+
+    expect(screen.getByRole("checkbox", { name: "Pin as My stay" })).not.toBeChecked();
+  });
+});
+
+test("a card without Hangul offers a call to the travel help line", async () => {
+  const { adapters } = await renderApp({ url: "/taxi/new?addressKo=161%20Sajik-ro" });
+
+  await pressControl(/^Call 1330/);
+
+  expect(adapters.links.openedUrls).toEqual(["tel:1330"]);
+});
+
+test("offline, the list does not offer the place search", async () => {
+  await renderApp({ url: "/taxi", isOnline: false });
+
+  await screen.findByRole("button", { name: "Add an address" });
+
+  expect(screen.queryByRole("button", { name: "Find a place" })).toBeNull();
+});
+
+test("the list opens the airport guide offline", async () => {
+  await renderApp({ url: "/taxi", isOnline: false });
+
+  await pressControl(/^From the airport/);
+
+  expect(await screen.findByText("Landing late")).toBeOnTheScreen();
+});
+
 test("an address without Hangul gets a warning", async () => {
   await renderApp({ url: "/taxi" });
   await pressControl("Add an address");

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
+import { GuideActionBar } from "@/components/help/guide-action-bar";
 import { PlaceImage } from "@/components/places/place-image";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
 import { Card } from "@/components/ui/card";
@@ -37,6 +38,7 @@ export default function GuideScreen() {
           </Card>
         ))}
       </ScreenScroll>
+      <GuideActionBar guideId={guide.id} />
     </Screen>
   );
 }
