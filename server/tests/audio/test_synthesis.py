@@ -7,7 +7,7 @@ from tests.learning.factories import THANKS_ID, add_phrases, get_shipped_clip, l
 
 @pytest.fixture
 def espeak_inputs(monkeypatch):
-    """Replaces espeak-ng, which the test suite does not require."""
+    """Replace espeak-ng, and collect the text that it is given."""
     inputs = []
 
     def run_fake_espeak(command, **options):

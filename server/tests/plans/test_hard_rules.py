@@ -45,7 +45,7 @@ def test_day_from_any_start_time_follows_hard_rules(validator, plan_request):
 
 
 @pytest.mark.parametrize("month", range(1, 13))
-def test_every_region_pace_budget_month_and_length_follows_hard_rules(validator, month):
+def test_plan_in_each_month_follows_hard_rules(validator, month):
     request = build_request(
         list(Region)[month % len(Region)],
         date(2027, month, 10),
