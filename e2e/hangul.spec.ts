@@ -1,7 +1,7 @@
 import { API_URL } from "./support/addresses";
 import { observeAudio } from "./support/audio";
 import { type AppDriver, expect, test } from "./support/fixtures";
-import { answerRieulQuestion } from "./support/hangul";
+import { answerRieulQuestions } from "./support/hangul";
 
 async function playFirstLetterAsGuest(app: AppDriver) {
   await app.tap("Continue as guest");
@@ -55,10 +55,7 @@ test("a passed quiz moves the hub to the next letter, also after a reload", asyn
 }) => {
   await app.open("/hangul/letters/letter-rieul");
   await app.tap("Take the quiz");
-  for (let index = 0; index < 6; index++) {
-    await answerRieulQuestion(app, page, index);
-    await app.tap("Continue");
-  }
+  await answerRieulQuestions(app, page, 6);
   await expect(app.getText("Perfect!")).toBeVisible();
 
   await page.goto("/learn");

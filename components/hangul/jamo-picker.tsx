@@ -45,7 +45,6 @@ function JamoTile({ jamo, status, isSelected, onPress }: JamoTileProps) {
         <KoreanText
           size={24}
           weight="semibold"
-          maxFontSizeMultiplier={1.5}
           className={status === "selected" ? "text-primary-foreground" : "text-foreground"}
         >
           {jamo}

@@ -35,7 +35,7 @@ function LetterTile({ letter }: LetterTileProps) {
       )}
       onPress={() => router.push(getLessonPath("letter", letter.id))}
     >
-      <KoreanText variant="title" maxFontSizeMultiplier={1.5} className={textClasses}>
+      <KoreanText variant="title" className={textClasses}>
         {letter.letter}
       </KoreanText>
       <Text size={12} weight="semibold" language="en" className={textClasses}>

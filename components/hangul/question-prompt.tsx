@@ -60,7 +60,7 @@ export function QuestionPrompt({ question }: QuestionPromptProps) {
   return (
     <Text
       {...PROMPT_TEXT_PROPS}
-      size={kind === "readLetter" ? 80 : PROMPT_TEXT_PROPS.size}
+      size={kind === "readLetter" ? 104 : PROMPT_TEXT_PROPS.size}
       language={kind === "findLetter" ? "en" : "ko"}
       className="text-center"
     >

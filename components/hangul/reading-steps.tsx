@@ -15,6 +15,11 @@ import { StepBar } from "./step-bar";
 import { SyllableBuilder } from "./syllable-builder";
 import { WordCard } from "./word-card";
 
+/** Prevents a line break inside a formula such as "ㅅ + ㅗ = 소". */
+function joinFormulas(text: string): string {
+  return text.replace(/ ([+=]) /g, "\u00a0$1\u00a0");
+}
+
 interface StepHeadingProps {
   title: string;
   body: string;
@@ -26,7 +31,7 @@ function StepHeading({ title, body }: StepHeadingProps) {
       <Text role="heading" variant="section" size={22}>
         {title}
       </Text>
-      <Text size={16}>{body}</Text>
+      <Text size={16}>{joinFormulas(body)}</Text>
     </View>
   );
 }

@@ -20,8 +20,10 @@ import { JamoPicker } from "./jamo-picker";
 import { SyllableBlock } from "./syllable-block";
 import { SyllableWord } from "./syllable-word";
 
-// A 44 pt tile, its gap and its share of the screen's gutters.
-const MIN_COLUMN_WIDTH_POINTS = 56;
+// A 44 pt tile and its 8 pt gap.
+const MIN_COLUMN_WIDTH_POINTS = 52;
+// The screen's two gutters, less the gap that the last column does not need.
+const GRID_MARGIN_POINTS = 24;
 
 export function SyllableBuilder() {
   const { t } = useTranslation();
@@ -67,7 +69,7 @@ export function SyllableBuilder() {
         position={position}
         options={["", ...jamos].filter((jamo) => canFillPosition(position, jamo))}
         value={parts[position]}
-        columnCount={Math.floor(width / MIN_COLUMN_WIDTH_POINTS)}
+        columnCount={Math.floor((width - GRID_MARGIN_POINTS) / MIN_COLUMN_WIDTH_POINTS)}
         onChange={(jamo) => setParts({ ...parts, [position]: jamo })}
       />
       <SyllableWord syllable={syllable} />

@@ -19,8 +19,8 @@ export function UnitCard({ unit }: UnitCardProps) {
   const completedCount = useProgressStore(({ progress }) => countCompleted(progress, letters));
   return (
     <Card className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="header" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text role="heading" variant="header" className="shrink">
           {getText(`unit-${unit.id}`, "title")}
         </Text>
         <Text variant="caption" weight="semibold" className="text-primary">

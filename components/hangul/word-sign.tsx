@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText } from "@/components/ui/text";
 
-const SIGN_TEXT_PROPS = { size: 34, weight: "bold", maxFontSizeMultiplier: 1.2 } as const;
+const SIGN_TEXT_PROPS = { size: 34, weight: "bold", maxFontSizeMultiplier: 1.1 } as const;
 
 interface SignProps {
   text: string;

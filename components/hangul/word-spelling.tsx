@@ -23,7 +23,7 @@ export function WordSpelling({ text }: WordSpellingProps) {
       {rows.map(({ index, syllable, syllableLetters }) => (
         <View key={index} className="flex-row gap-2">
           <View className="w-16 items-center justify-center rounded-button border border-border bg-card">
-            <KoreanText size={34} weight="bold" maxFontSizeMultiplier={1.4}>
+            <KoreanText size={34} weight="bold">
               {syllable}
             </KoreanText>
           </View>

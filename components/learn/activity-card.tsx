@@ -23,7 +23,7 @@ function HeatmapCell({ level }: HeatmapCellProps) {
     <View
       className={mergeClasses(
         "aspect-square w-full rounded",
-        level > 0 ? "bg-primary" : "bg-muted",
+        level > 0 ? "bg-primary" : "bg-border",
       )}
       style={{ opacity: level > 0 ? (level + 1) / (MAX_ACTIVITY_LEVEL + 1) : 1 }}
     />

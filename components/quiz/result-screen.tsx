@@ -78,12 +78,7 @@ export function ResultScreen({
             {isPassed && <Sparkles />}
             <ScoreRing score={score} size={136} />
           </View>
-          <Text
-            role="heading"
-            variant="title"
-            maxFontSizeMultiplier={1.5}
-            className="mt-3 text-center"
-          >
+          <Text role="heading" variant="title" className="mt-3 text-center">
             {gradeLabel}
           </Text>
           <Text className="text-center text-muted-foreground">{summary}</Text>

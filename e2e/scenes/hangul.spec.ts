@@ -2,7 +2,12 @@ import type { Page } from "@playwright/test";
 import letters from "../../content/lessons/letters.json";
 import { getKoreaTime } from "../../lib/dates/korea-time";
 import { expect, test } from "../support/fixtures";
-import { answerRieulQuestion, guessAnswer, traceStroke } from "../support/hangul";
+import {
+  answerRieulQuestion,
+  answerRieulQuestions,
+  guessAnswer,
+  traceStroke,
+} from "../support/hangul";
 
 const LETTER_PATH = "/hangul/letters/letter-rieul";
 const DAY_MS = 86_400_000;
@@ -41,6 +46,8 @@ test("first visit", async ({ app }) => {
   await app.open("/learn");
   await expect(app.getText(app.t("learn.start"))).toBeVisible();
   await app.capture("learn-empty");
+  await app.getText(app.t("learn.progress.title")).scrollIntoViewIfNeeded();
+  await app.capture("learn-signs");
 });
 
 test("hub and overview", async ({ app, page }) => {
@@ -90,6 +97,13 @@ test("letter with reduced motion, offline", async ({ app, page, context }) => {
   await app.capture("hangul-letter-still");
 });
 
+test("result with reduced motion", async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await app.open(`${LETTER_PATH}/quiz`);
+  await answerRieulQuestions(app, page, 6);
+  await app.capture("hangul-result-still");
+});
+
 test("letter quiz", async ({ app, page }) => {
   await app.open(`${LETTER_PATH}/quiz`);
   await expect(page.getByRole("radio")).toHaveCount(4);
@@ -134,10 +148,7 @@ test("word list", async ({ app }) => {
 
 test("syllable question", async ({ app, page }) => {
   await app.open(`${LETTER_PATH}/quiz`);
-  for (let index = 0; index < 5; index++) {
-    await answerRieulQuestion(app, page, index);
-    await app.tap(app.t("common.continue"));
-  }
+  await answerRieulQuestions(app, page, 5);
   await app.capture("hangul-quiz-build");
   await guessAnswer(app, page);
   await app.capture("hangul-quiz-build-guessed");

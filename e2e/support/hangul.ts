@@ -34,3 +34,11 @@ export async function answerRieulQuestion(app: AppDriver, page: Page, questionIn
   }
   await app.tap(app.t("hangul.quiz.check"));
 }
+
+/** Answers the first `questionCount` questions of the quiz on ㄹ, and continues after each. */
+export async function answerRieulQuestions(app: AppDriver, page: Page, questionCount: number) {
+  for (let index = 0; index < questionCount; index++) {
+    await answerRieulQuestion(app, page, index);
+    await app.tap(app.t("common.continue"));
+  }
+}
