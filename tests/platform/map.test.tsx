@@ -66,6 +66,12 @@ test("a marker is tracked only until its first layout has painted", () => {
   expect(getProps("Marker").tracksViewChanges).toBe(false);
 });
 
+test("a marker's label is on its content", () => {
+  render(buildSurface());
+
+  expect(screen.getByRole("button", { name: "Palace" }).type).toBe("View");
+});
+
 test("inserting a marker remounts the following one on Android only", () => {
   render(buildSurface());
   const mountedMarker = screen.getByLabelText("Palace");

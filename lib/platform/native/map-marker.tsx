@@ -26,7 +26,6 @@ export function NativeMarker({ marker }: NativeMarkerProps) {
   return (
     <Marker
       stopPropagation
-      accessibilityLabel={marker.accessibilityLabel}
       coordinate={convertToLatLng(marker.position)}
       // Google Maps reads anchor, and Apple Maps reads centerOffset.
       anchor={{ x: 0.5, y: anchorY / size.height }}
@@ -35,7 +34,15 @@ export function NativeMarker({ marker }: NativeMarkerProps) {
       tracksViewChanges={isTracked}
       onPress={marker.onPress}
     >
-      <View collapsable={false} style={size} onLayout={() => setHasLayout(true)}>
+      {/* iOS mounts only the children of a Marker, so a label on the Marker would be lost. */}
+      <View
+        accessible
+        role="button"
+        aria-label={marker.accessibilityLabel}
+        collapsable={false}
+        style={size}
+        onLayout={() => setHasLayout(true)}
+      >
         {marker.content}
       </View>
     </Marker>
