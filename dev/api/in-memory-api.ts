@@ -9,7 +9,7 @@ import {
 
 const routeFiles = require.context("./routes", false, /\.ts$/);
 
-export interface InMemoryApi extends HttpAdapter {
+interface InMemoryApi extends HttpAdapter {
   /** Answers with `route` in place of the default route for the same method and path. */
   overrideRoute(route: Route): void;
   /** Returns the requests received so far for `method` and the `path` template. */

@@ -1,6 +1,6 @@
 import type { LinksAdapter } from "@/lib/platform/links";
 
-export interface FakeLinks extends LinksAdapter {
+interface FakeLinks extends LinksAdapter {
   openedUrls: string[];
   sharedTexts: string[];
   settingsOpenCount: number;

@@ -1,6 +1,6 @@
 import type { Coordinates, LocationAdapter } from "@/lib/platform/location";
 
-export interface FakeLocation extends LocationAdapter {
+interface FakeLocation extends LocationAdapter {
   /** Grants the permission. A `position` of null simulates a device without a fix. */
   setPosition(position: Coordinates | null): void;
 }

@@ -2,7 +2,7 @@ import { createElement, useImperativeHandle } from "react";
 import { Pressable, View } from "react-native";
 import type { MapAdapter, MapSurfaceProps } from "@/lib/platform/map";
 
-export interface FakeMap extends MapAdapter {
+interface FakeMap extends MapAdapter {
   /** Returns the latest props of the surface, whose callbacks simulate gestures. */
   getSurfaceProps(): MapSurfaceProps;
 }

@@ -5,7 +5,7 @@ import type {
   NotificationsAdapter,
 } from "@/lib/platform/notifications";
 
-export interface FakeNotifications extends NotificationsAdapter {
+interface FakeNotifications extends NotificationsAdapter {
   access: NotificationAccess;
   /** What the user answers when `access` is undetermined. */
   promptAnswer: NotificationAccess;

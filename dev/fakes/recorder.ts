@@ -2,7 +2,7 @@ import type { RecorderAdapter } from "@/lib/platform/recorder";
 
 const SPEECH_LEVEL_DB = -20;
 
-export interface FakeRecorder extends RecorderAdapter {
+interface FakeRecorder extends RecorderAdapter {
   /** The user's answer to the prompt, or their later choice in Settings. */
   isPermissionGranted: boolean;
   permissionRequestCount: number;

@@ -7,7 +7,7 @@ import type {
 
 const FIX_ACCURACY_METERS = 20;
 
-export interface FakeRideTracking extends RideTrackingAdapter {
+interface FakeRideTracking extends RideTrackingAdapter {
   access: LocationAccess;
   /** What the user answers when `access` is undetermined. */
   promptAnswer: LocationAccess;

@@ -1,6 +1,6 @@
 import type { SecureStorageAdapter } from "@/lib/platform/secure-storage";
 
-export interface FakeSecureStorage extends SecureStorageAdapter {
+interface FakeSecureStorage extends SecureStorageAdapter {
   getValues(): string[];
 }
 

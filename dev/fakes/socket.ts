@@ -1,7 +1,7 @@
 import type { SocketAdapter } from "@/lib/platform/socket";
 
 /** The server's end of a connection. */
-export interface FakeConnection {
+interface FakeConnection {
   url: string;
   receivedMessages: string[];
   isClosed: boolean;
@@ -10,7 +10,7 @@ export interface FakeConnection {
   close(): void;
 }
 
-export interface FakeSocket extends SocketAdapter {
+interface FakeSocket extends SocketAdapter {
   connections: FakeConnection[];
 }
 

@@ -1,7 +1,7 @@
 import type { SpeechAdapter, Utterance } from "@/lib/platform/speech";
 import { createFakeSoundOutput, type FakeSoundOutput } from "./sound-output";
 
-export interface FakeSpeech extends SpeechAdapter, Omit<FakeSoundOutput<Utterance>, "play"> {
+interface FakeSpeech extends SpeechAdapter, Omit<FakeSoundOutput<Utterance>, "play"> {
   installKoreanVoice(): void;
 }
 

@@ -1,7 +1,7 @@
 import { getErrorStatus, isOfflineError, isServerError } from "./errors";
 
 /** Each cause has a title and a message under `common.errors`. */
-export type ErrorCause = "offline" | "notFound" | "rateLimited" | "server" | "unexpected";
+type ErrorCause = "offline" | "notFound" | "rateLimited" | "server" | "unexpected";
 
 export function getErrorCause(error: unknown): ErrorCause {
   if (isOfflineError(error)) return "offline";

@@ -7,7 +7,7 @@ type ListOperation = paths["/transit/routes"]["get"];
 type TransitRouteQuery = NonNullable<ListOperation["parameters"]["query"]>;
 
 export type TransitRouteFilters = Omit<TransitRouteQuery, "lang" | "limit" | "offset">;
-export type TransitRouteList = ListOperation["responses"][200]["content"]["application/json"];
+type TransitRouteList = ListOperation["responses"][200]["content"]["application/json"];
 
 export function fetchTransitRoutes(
   api: ApiClient,

@@ -7,12 +7,12 @@ export const ACCOUNT_TOPIC = "account";
 // A server that accepts sockets and closes them at once must not reset the backoff.
 const STABLE_CONNECTION_MS = 30_000;
 
-export interface Subscription {
+interface Subscription {
   token: string | null;
   topics: string[];
 }
 
-export interface LiveConnection {
+interface LiveConnection {
   /** Replaces the subscription, which is sent again after each reconnection. */
   setSubscription(subscription: Subscription): void;
   close(): void;
