@@ -1,6 +1,7 @@
 import { router, usePathname } from "expo-router";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { i18n } from "@/lib/i18n";
 import { selectRunningAlarm, useAlarmStore } from "@/stores/alarm";
 import { dispatchAlarmEvent, resumeAlarm } from "@/stores/alarm-controller";
 import { useAdapters } from "./useAdapters";
@@ -33,6 +34,11 @@ export function useAlarmLifecycle(): void {
       if (state === "active") resumeAlarm();
     });
     return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    i18n.on("languageChanged", resumeAlarm);
+    return () => i18n.off("languageChanged", resumeAlarm);
   }, []);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { type AlarmAdapters, canArmAlarm, getAlarmAccess } from "@/lib/alarm/access";
 import { deliverAlerts } from "@/lib/alarm/alert-delivery";
-import { getDestination, type Ride } from "@/lib/alarm/ride";
+import { getDestination, getRideKey, type Ride } from "@/lib/alarm/ride";
 import {
   createTracker,
   type TrackerEvent,
@@ -11,7 +11,7 @@ import {
 import { formatStopName } from "@/lib/alarm/wording";
 import { i18n } from "@/lib/i18n";
 import { type Alarm, addRecentRide, getRunningAlarm, useAlarmStore } from "./alarm";
-import { showToast } from "./toast";
+import { dismissToast, showToast } from "./toast";
 
 let connectedAdapters: AlarmAdapters | undefined;
 // An update makes several native calls; interleaved with a cancellation, it would schedule again.
@@ -53,6 +53,8 @@ export function connectAlarm(adapters: AlarmAdapters): void {
 /** Stores `alarm`, schedules its alerts and starts updates. Resolves to false when they cannot start. */
 async function runAlarm(alarm: Alarm): Promise<boolean> {
   await commitUpdate(alarm, { tracker: alarm.tracker, elapsedAlerts: [], triggeredAlerts: [] });
+  // A cancellation during that call has already stopped updates.
+  if (!getRunningAlarm()) return false;
   const stop = formatStopName(i18n.t, getDestination(alarm.ride));
   const notice = { title: i18n.t("alarm.title"), body: i18n.t("alarm.to", { stop }) };
   try {
@@ -64,16 +66,26 @@ async function runAlarm(alarm: Alarm): Promise<boolean> {
   }
 }
 
-/** Restores the tracking and notifications that the system drops when it stops the app. */
+/** Starts tracking and schedules the notifications again, in the current interface language. */
 export async function resumeAlarm(): Promise<void> {
   await dispatchAlarmEvent({ type: "tick" });
   const alarm = getRunningAlarm();
   if (alarm) await runAlarm(alarm);
 }
 
+/** Gives the running alarm and its notifications the names in `ride`, if it is the same ride. */
+export async function updateRideNames(ride: Ride): Promise<void> {
+  const alarm = getRunningAlarm();
+  if (!alarm || getRideKey(alarm.ride) !== getRideKey(ride)) return;
+  useAlarmStore.setState({ alarm: { ...alarm, ride } });
+  await resumeAlarm();
+}
+
 /** Replaces the running alarm. Resolves to false when a permission or tracking is unavailable. */
 export async function armAlarm(ride: Ride): Promise<boolean> {
   if (!canArmAlarm(await getAlarmAccess(getAdapters()))) return false;
+  // The Undo of an earlier alarm would replace this one.
+  dismissToast();
   const isRunning = await runAlarm({ id: randomUUID(), ride, tracker: createTracker(Date.now()) });
   if (isRunning) addRecentRide(ride);
   else await dispatchAlarmEvent({ type: "cancelled" });

@@ -18,7 +18,14 @@ const alarmDataSchema = z.object({
 export type Alarm = z.infer<typeof alarmSchema>;
 
 export const useAlarmStore = createPersistedStore(
-  { scope: "device", name: "alarm", version: 1, schema: alarmDataSchema },
+  {
+    scope: "device",
+    name: "alarm",
+    version: 2,
+    schema: alarmDataSchema,
+    // Version 2 adds only the optional progress.directionCheck and alertLog.wrongWay.
+    migrations: { 1: (data) => data },
+  },
   { alarm: null, recentRides: [], hasOpenedExactAlarmSettings: false },
 );
 

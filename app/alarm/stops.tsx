@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { StopPicker } from "@/components/alarm/stop-picker";
-import { RouteListSkeleton } from "@/components/transit/route-row";
+import { StopPickerSkeleton } from "@/components/alarm/stop-picker-skeleton";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -20,7 +20,7 @@ function RouteStops({ routeId }: { routeId: string }) {
   return (
     <Screen>
       <ScreenHeader title={query.data ? formatRouteName(t, query.data) : t("alarm.title")} />
-      <QueryBoundary query={query} skeleton={<RouteListSkeleton />}>
+      <QueryBoundary query={query} skeleton={<StopPickerSkeleton />}>
         {(route) => <StopPicker route={route} destinationPosition={position} />}
       </QueryBoundary>
     </Screen>

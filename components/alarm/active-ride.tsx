@@ -1,5 +1,6 @@
 import Clock from "lucide-react-native/icons/clock";
 import LocateOff from "lucide-react-native/icons/locate-off";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
@@ -9,7 +10,9 @@ import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
 import { useRideStatus } from "@/hooks/useRideStatus";
 import { useLocalizedRide } from "@/hooks/useTransitRoute";
+import type { Ride } from "@/lib/alarm/ride";
 import type { RideStatus } from "@/lib/alarm/ride-status";
+import { getWarningText } from "@/lib/alarm/wording";
 import { type Alarm, dismissEndedAlarm } from "@/stores/alarm";
 import { cancelAlarm, dispatchAlarmEvent } from "@/stores/alarm-controller";
 import { AccessNotices } from "./access-notices";
@@ -17,16 +20,18 @@ import { AlarmOptionsButton, ExactAlarmNotice } from "./alarm-options";
 import { RideHeading } from "./ride-heading";
 import { RideTimeline } from "./ride-timeline";
 
-function SignalNotice({ status, isLost }: { status: RideStatus; isLost: boolean }) {
+const WARNING_ICONS = { lost: LocateOff, wrongWay: Undo2 };
+
+function StatusNotice({ ride, status }: { ride: Ride; status: RideStatus }) {
   const { t } = useTranslation();
   const isWaiting = status.phase === "waiting";
-  if (isLost) {
-    const advice = isWaiting ? t("alarm.lost.waiting") : t("alarm.lost.riding");
+  if (status.warning) {
+    const { title, body } = getWarningText(t, ride, status.warning, !isWaiting);
     return (
-      <Notice tone="warning" icon={LocateOff} message={`${t("alarm.lost.title")}\n${advice}`} />
+      <Notice tone="warning" icon={WARNING_ICONS[status.warning]} message={`${title}\n${body}`} />
     );
   }
-  if (isWaiting) return <Notice message={t("alarm.ride.waiting")} />;
+  if (isWaiting) return <Notice message={t(`alarm.ride.waiting.${ride.mode}`)} />;
   return status.isEstimated ? <Notice icon={Clock} message={t("alarm.ride.estimated")} /> : null;
 }
 
@@ -76,7 +81,7 @@ export function ActiveRide({ alarm }: ActiveRideProps) {
       <ScreenScroll>
         <RideHeading ride={ride} status={status} />
         <AccessNotices hasPrompted />
-        <SignalNotice status={status} isLost={alarm.tracker.state === "lost"} />
+        <StatusNotice ride={ride} status={status} />
         {alarm.tracker.state !== "fired" && <ExactAlarmNotice />}
         <RideTimeline ride={ride} status={status} />
         {status.phase !== "arrived" && (

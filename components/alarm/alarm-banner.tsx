@@ -23,8 +23,7 @@ function BannerContent({ alarm }: { alarm: Alarm }) {
   const stop = getDestination(useLocalizedRide(alarm.ride)).name;
   const status = useRideStatus(alarm);
   const duration = useFormatters().formatDuration(status.remainingMinutes);
-  const warning =
-    alarm.tracker.state === "lost" ? t("alarm.lost.title") : getInstruction(t, status);
+  const warning = status.warning ? t(`alarm.${status.warning}.title`) : getInstruction(t, status);
   const detail =
     status.phase === "waiting" ? t("alarm.ride.notDeparted") : t("alarm.ride.about", { duration });
   return (

@@ -5,17 +5,17 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LineBadge } from "@/components/transit/line-badge";
+import { StopName } from "@/components/transit/stop-name";
+import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useStartAlarm } from "@/hooks/useStartAlarm";
 import { useLocalizedRide, useTransitRoute } from "@/hooks/useTransitRoute";
 import { getDestination, getRideKey, getStop, type Ride } from "@/lib/alarm/ride";
 import { findReturnRide } from "@/lib/alarm/ride-planning";
-import { formatStopName } from "@/lib/alarm/wording";
 import { addRecentRide, removeRecentRide, useAlarmStore } from "@/stores/alarm";
 import { showToast } from "@/stores/toast";
 
@@ -40,39 +40,50 @@ function RecentRideRow({ storedRide }: RecentRideRowProps) {
   }
 
   return (
-    <View className="flex-row items-center">
-      <Touchable
-        aria-label={t("alarm.recent.repeat", getEndNames(ride))}
-        disabled={isStarting}
-        layoutClassName="flex-1"
-        className="gap-1 py-3 pl-4 pr-2"
-        onPress={() => startAlarm(ride)}
-      >
-        <Text variant="label">{formatStopName(t, getDestination(ride))}</Text>
-        <View className="flex-row items-center gap-2">
-          <LineBadge label={ride.label} color={ride.color} />
-          <Text variant="caption" className="flex-1 text-muted-foreground">
-            {t("alarm.from", { stop: getStop(ride, 0).name })}
-          </Text>
+    <View className="gap-2 pb-3 pl-4">
+      <View className="flex-row items-start">
+        <View className="flex-1 gap-1 pt-3">
+          <View className="flex-row">
+            <StopName stop={getDestination(ride)} />
+          </View>
+          <View className="flex-row items-center gap-2">
+            <LineBadge label={ride.label} color={ride.color} />
+            <Text variant="caption" className="flex-1 text-muted-foreground">
+              {t("alarm.from", { stop: getStop(ride, 0).name })}
+            </Text>
+          </View>
         </View>
-      </Touchable>
-      {returnRide && (
         <IconButton
-          icon={ArrowUpDown}
+          icon={X}
           iconSize={18}
-          variant="soft"
-          label={t("alarm.recent.reverse", getEndNames(returnRide))}
-          disabled={isStarting}
-          onPress={() => startAlarm(returnRide)}
+          color="mutedForeground"
+          label={t("alarm.recent.remove", getEndNames(ride))}
+          onPress={removeRide}
         />
-      )}
-      <IconButton
-        icon={X}
-        iconSize={18}
-        color="mutedForeground"
-        label={t("alarm.recent.remove", getEndNames(ride))}
-        onPress={removeRide}
-      />
+      </View>
+      <View className="flex-row gap-2 pr-4">
+        <Button
+          size="small"
+          icon={BellRing}
+          layoutClassName="flex-1"
+          label={t("alarm.recent.repeatButton")}
+          aria-label={t("alarm.recent.repeat", getEndNames(ride))}
+          disabled={isStarting}
+          onPress={() => startAlarm(ride)}
+        />
+        {returnRide && (
+          <Button
+            variant="soft"
+            size="small"
+            icon={ArrowUpDown}
+            layoutClassName="flex-1"
+            label={t("alarm.recent.reverseButton")}
+            aria-label={t("alarm.recent.reverse", getEndNames(returnRide))}
+            disabled={isStarting}
+            onPress={() => startAlarm(returnRide)}
+          />
+        )}
+      </View>
     </View>
   );
 }

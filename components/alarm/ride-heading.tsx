@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { LineBadge } from "@/components/transit/line-badge";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { KoreanText, Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -24,6 +24,7 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
   const duration = useFormatters().formatDuration(status.remainingMinutes);
   const width = useWindowDimensions().width - HORIZONTAL_INSET;
   const { isCompact } = useLayoutSize();
+  const destination = getDestination(ride);
   const hasArrived = status.phase === "arrived";
   const headline = hasArrived
     ? t("alarm.ride.arrived")
@@ -36,11 +37,16 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
 
   return (
     <View className="items-center gap-1 py-1">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-2 self-stretch">
         <LineBadge label={ride.label} color={ride.color} />
-        <Text variant="caption" className="shrink text-muted-foreground">
-          {t("alarm.to", { stop: getDestination(ride).name })}
+        <Text variant="caption" className="shrink text-center text-muted-foreground">
+          {t("alarm.to", { stop: destination.name })}
         </Text>
+        {destination.nameKo !== destination.name && (
+          <KoreanText variant="caption" className="shrink text-center text-muted-foreground">
+            {destination.nameKo}
+          </KoreanText>
+        )}
       </View>
       <Text
         role="heading"

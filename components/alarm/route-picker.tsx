@@ -17,11 +17,15 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { type RouteArea, useRouteArea } from "@/hooks/useRouteArea";
+import { useSearchListRef } from "@/hooks/useSearchListRef";
 import { useSheet } from "@/hooks/useSheet";
 import { type TransitRouteSearch, useTransitRouteSearch } from "@/hooks/useTransitRouteSearch";
 import type { TransitMode } from "@/lib/alarm/ride";
+import type { Schemas } from "@/lib/api/types";
+import { useAlarmStore } from "@/stores/alarm";
 import { AlarmOptionsButton } from "./alarm-options";
 import { RecentRides } from "./recent-rides";
 
@@ -48,7 +52,7 @@ function AreaChips({ area }: { area: RouteArea }) {
   );
 }
 
-function SearchStatus({ search }: { search: TransitRouteSearch }) {
+function SearchStatus({ search, mode }: { search: TransitRouteSearch; mode: TransitMode }) {
   const { t } = useTranslation();
   if (search.isFetching) return <RouteListSkeleton />;
   if (search.error) return <ErrorState error={search.error} onRetry={search.refetch} />;
@@ -56,7 +60,7 @@ function SearchStatus({ search }: { search: TransitRouteSearch }) {
     <EmptyState
       picture="search"
       title={t("alarm.routes.emptyTitle")}
-      message={t("alarm.routes.emptyMessage")}
+      message={mode === "bus" ? t("alarm.routes.emptyBusMessage") : t("alarm.routes.emptyMessage")}
     />
   );
 }
@@ -64,34 +68,43 @@ function SearchStatus({ search }: { search: TransitRouteSearch }) {
 export function RoutePicker() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [mode, setMode] = useState<TransitMode>("subway");
+  const [mode, setMode] = useState<TransitMode>(
+    useAlarmStore.getState().recentRides[0]?.mode ?? "subway",
+  );
   const [query, setQuery] = useState("");
   const area = useRouteArea();
   const search = useTransitRouteSearch({ mode, q: query, ...area.filters });
+  const isTyping = useIsKeyboardVisible();
+  const listRef = useSearchListRef<Schemas["TransitRouteSummary"]>();
   const refreshProps = usePullToRefresh(search.refetch);
 
   const header = (
-    <View className="gap-4 px-4 pb-1 pt-2">
-      <RecentRides />
-      <Section title={t("alarm.routes.title")}>
-        <SegmentedControl
-          label={t("alarm.routes.mode")}
-          options={[
-            { value: "subway", label: t("alarm.modes.subway"), icon: TrainFront },
-            { value: "bus", label: t("alarm.modes.bus"), icon: Bus },
-          ]}
-          value={mode}
-          onChange={setMode}
-        />
-        <SearchField label={t(`alarm.routes.search.${mode}`)} value={query} onChange={setQuery} />
-        <AreaChips area={area} />
-      </Section>
+    <View className="gap-3 px-4 pb-1 pt-2">
+      {!isTyping && (
+        <View className="gap-4">
+          <RecentRides />
+          <Section title={t("alarm.routes.title")}>
+            <SegmentedControl
+              label={t("alarm.routes.mode")}
+              options={[
+                { value: "subway", label: t("alarm.modes.subway"), icon: TrainFront },
+                { value: "bus", label: t("alarm.modes.bus"), icon: Bus },
+              ]}
+              value={mode}
+              onChange={setMode}
+            />
+          </Section>
+        </View>
+      )}
+      <SearchField label={t(`alarm.routes.search.${mode}`)} value={query} onChange={setQuery} />
+      <AreaChips area={area} />
     </View>
   );
   return (
     <>
       <ScreenHeader title={t("alarm.title")} actions={<AlarmOptionsButton />} />
       <FlashList
+        ref={listRef}
         data={search.data ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -101,7 +114,7 @@ export function RoutePicker() {
           />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<SearchStatus search={search} />}
+        ListEmptyComponent={<SearchStatus search={search} mode={mode} />}
         refreshControl={<RefreshControl {...refreshProps} />}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

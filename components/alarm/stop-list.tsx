@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { RideSelection } from "@/hooks/useRideSelection";
+import { useSearchListRef } from "@/hooks/useSearchListRef";
 import { getDestination, type Stop } from "@/lib/alarm/ride";
 import {
   isSameStop,
@@ -54,6 +55,11 @@ function listOptionGroups(route: TransitRoute, origin: Stop | undefined): StopOp
   );
 }
 
+interface StopListRow extends StopOption {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 interface StopListProps {
   route: TransitRoute;
   selection: RideSelection;
@@ -64,6 +70,7 @@ interface StopListProps {
 
 export function StopList({ route, selection, query, header, onSelect }: StopListProps) {
   const { t } = useTranslation();
+  const listRef = useSearchListRef<StopListRow>();
   const origin = selection.activeField === "destination" ? selection.boarding : undefined;
   const selectedStop = selection[selection.activeField];
   const groups = useMemo(() => listOptionGroups(route, origin), [route, origin]);
@@ -88,6 +95,7 @@ export function StopList({ route, selection, query, header, onSelect }: StopList
     <FlashList
       // Remounting scrolls to the top when the list changes from boarding stops to destinations.
       key={selection.activeField}
+      ref={listRef}
       data={rows}
       keyExtractor={({ stop }) => stop.id}
       renderItem={({ item }) => (

@@ -8,6 +8,7 @@ import { Notice } from "@/components/ui/notice";
 import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { useRiderPosition } from "@/hooks/useRiderPosition";
 import { type RideSelection, type StopField, useRideSelection } from "@/hooks/useRideSelection";
 import type { Stop } from "@/lib/alarm/ride";
@@ -32,7 +33,7 @@ function StopFieldTab({ field, selection, onActivate }: StopFieldTabProps) {
       role="tab"
       aria-selected={isActive}
       className={mergeClasses(
-        "min-h-[52px] flex-row items-center gap-2 rounded-button border px-3.5 py-1",
+        "min-h-[52px] flex-row items-center gap-2 rounded-button border px-3.5 py-1.5",
         isActive ? "border-primary bg-soft" : "border-border bg-card",
       )}
       onPress={() => onActivate(field)}
@@ -58,6 +59,7 @@ interface StopPickerProps {
 export function StopPicker({ route, destinationPosition }: StopPickerProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
+  const isTyping = useIsKeyboardVisible();
   const { position, isLocating, locateUser } = useRiderPosition();
   const selection = useRideSelection(route, {
     boarding: position,
@@ -77,11 +79,13 @@ export function StopPicker({ route, destinationPosition }: StopPickerProps) {
 
   const header = (
     <View className="gap-3 px-4 py-2">
-      <View role="tablist" className="gap-2">
-        <StopFieldTab field="boarding" selection={selection} onActivate={activateField} />
-        <StopFieldTab field="destination" selection={selection} onActivate={activateField} />
-      </View>
-      {selection.boarding && selection.destination && !selection.ride && (
+      {!isTyping && (
+        <View role="tablist" className="gap-2">
+          <StopFieldTab field="boarding" selection={selection} onActivate={activateField} />
+          <StopFieldTab field="destination" selection={selection} onActivate={activateField} />
+        </View>
+      )}
+      {!isTyping && selection.boarding && selection.destination && !selection.ride && (
         <Notice tone="warning" message={t("alarm.stops.noRide")} />
       )}
       <SearchField
@@ -110,7 +114,7 @@ export function StopPicker({ route, destinationPosition }: StopPickerProps) {
         header={header}
         onSelect={selectStop}
       />
-      <StartAlarmBar selection={selection} />
+      {!isTyping && <StartAlarmBar selection={selection} />}
     </>
   );
 }

@@ -64,7 +64,7 @@ export function StopRow({
           hasTrackBelow={!isLast}
           isLarge={isSelected}
         />
-        <View className="flex-1 py-2">
+        <View className="flex-1 flex-row py-2">
           <StopName stop={stop} />
         </View>
         {ride && (

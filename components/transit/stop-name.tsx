@@ -6,7 +6,7 @@ interface StopNameProps {
   isMuted?: boolean;
 }
 
-/** A stop's name above its Korean name, which is what the signs show. */
+/** A stop's name above its Korean name, which is what the signs show. It fills a flex row. */
 export function StopName({ stop, isMuted = false }: StopNameProps) {
   return (
     <View className="min-w-0 shrink grow">

@@ -3,7 +3,8 @@ import { z } from "zod";
 import { getDestination, getStop, rebaseOffsets, type TimedStop } from "@/lib/alarm/ride";
 import type { Coordinates } from "@/lib/platform/location";
 import { readCsvFile, readInputFile } from "./input-files";
-import { MAX_STOP_COUNT, MIN_STOP_COUNT, type Trial } from "./scoring";
+import { listOppositeStops, MAX_STOP_COUNT, MIN_STOP_COUNT, type Trial } from "./scoring";
+import type { TimetableRule } from "./timetable-rules";
 
 const numberSchema = z
   .union([z.number(), z.string().min(1)])
@@ -36,8 +37,6 @@ export interface BusRun {
   reports: Report[];
   stops: RouteStop[];
 }
-
-export type TimetableRule = (segmentMeters: number) => number;
 
 export function readBusRuns(positionsPath: string, routePaths: string[]): BusRun[] {
   const routes = routePaths.flatMap(
@@ -98,7 +97,7 @@ function listVisitedStops(
 // The reports carry no accuracy.
 const REPORT_ACCURACY_METERS = 30;
 
-function createTrial(reports: Report[], stops: VisitedStop[]): Trial {
+function createTrial(reports: Report[], stops: VisitedStop[], oppositeStops: TimedStop[]): Trial {
   const startTime = getStop({ stops }, 0).unixTime;
   const endTime = getDestination({ stops }).unixTime;
   const fixes = reports
@@ -112,6 +111,7 @@ function createTrial(reports: Report[], stops: VisitedStop[]): Trial {
   return {
     ride: { mode: "bus", stops: rebaseOffsets(stops), fixes },
     arrivalSeconds: stops.map(({ unixTime }) => unixTime - startTime),
+    oppositeStops,
   };
 }
 
@@ -121,7 +121,8 @@ export function listBusTrials(run: BusRun, timetableRule: TimetableRule): Trial[
   const trials: Trial[] = [];
   for (let stopCount = MIN_STOP_COUNT; stopCount <= MAX_STOP_COUNT; stopCount += 1) {
     for (let index = 0; index + stopCount < stops.length; index += 1) {
-      trials.push(createTrial(run.reports, stops.slice(index, index + stopCount + 1)));
+      const rideStops = stops.slice(index, index + stopCount + 1);
+      trials.push(createTrial(run.reports, rideStops, listOppositeStops(stops, index, stopCount)));
     }
   }
   return trials;

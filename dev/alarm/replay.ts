@@ -33,17 +33,31 @@ function getBackupTimeMs(path: RidePath, tracker: Tracker): number {
   return getScheduledAlerts(path, tracker).find(({ kind }) => kind === "getOff")?.atMs ?? Infinity;
 }
 
+function listEvents(fixes: RecordedRide["fixes"]): TimedEvent[] {
+  const fixEvents = fixes.map(({ elapsedSeconds, ...position }): TimedEvent => {
+    const timestampMs = elapsedSeconds * 1000;
+    return [timestampMs, { type: "fixes", fixes: [{ ...position, timestampMs }] }];
+  });
+  return [[0, { type: "boarded" }], ...fixEvents];
+}
+
+/** Returns the second of the wrong-way warning of a ride that departs at second 0. */
+export function findWrongWaySeconds({ mode, stops, fixes }: RecordedRide): number | null {
+  const path = { mode, stops: rebaseOffsets(stops) };
+  let tracker = createTracker(0);
+  for (const [atMs, event] of listEvents(fixes)) {
+    tracker = updateTracker(path, tracker, event, atMs).tracker;
+    if (tracker.alertLog.wrongWay !== undefined) return atMs / 1000;
+  }
+  return null;
+}
+
 /** Returns the second of the first get-off alert of a ride that departs at second 0. */
 export function replayRide({ mode, stops, fixes }: RecordedRide): number | null {
   const path = { mode, stops: rebaseOffsets(stops) };
   let nowMs = 0;
   let tracker = createTracker(nowMs);
-  const fixEvents = fixes.map(({ elapsedSeconds, ...position }): TimedEvent => {
-    const timestampMs = elapsedSeconds * 1000;
-    return [timestampMs, { type: "fixes", fixes: [{ ...position, timestampMs }] }];
-  });
-  const events: TimedEvent[] = [[0, { type: "boarded" }], ...fixEvents];
-  for (const [atMs, event] of events) {
+  for (const [atMs, event] of listEvents(fixes)) {
     nowMs = Math.max(nowMs, atMs);
     if (getBackupTimeMs(path, tracker) <= nowMs) break;
     tracker = updateTracker(path, tracker, event, nowMs).tracker;

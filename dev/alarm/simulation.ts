@@ -6,7 +6,7 @@ import { getStopIndex } from "@/lib/alarm/thresholds";
 import type { Coordinates } from "@/lib/platform/location";
 import type { RecordedRide } from "./replay";
 import { getPositionAtOffset } from "./ride-motion";
-import { MAX_STOP_COUNT, MIN_STOP_COUNT, type Trial } from "./scoring";
+import { listOppositeStops, MAX_STOP_COUNT, MIN_STOP_COUNT, type Trial } from "./scoring";
 
 const FIX_INTERVAL_SECONDS = 10;
 const NOISE_METERS = 30;
@@ -43,18 +43,22 @@ function getVehiclePosition(path: RidePath, timetableSeconds: number): Coordinat
   return getPositionAtOffset(path, startSeconds + fraction * segmentSeconds);
 }
 
-function drawPath(random: Random, lines: RidePath[]): RidePath {
+function drawPath(random: Random, lines: RidePath[]): RidePath & Pick<Trial, "oppositeStops"> {
   const stopCount = drawInteger(random, MIN_STOP_COUNT, MAX_STOP_COUNT);
   const candidates = lines.filter(({ stops }) => stops.length > stopCount);
   const line = candidates[drawInteger(random, 0, candidates.length - 1)];
   if (!line) throw new Error(`No line is long enough for stopCount=${stopCount}`);
   const index = drawInteger(random, 0, line.stops.length - 1 - stopCount);
-  return { mode: line.mode, stops: rebaseOffsets(line.stops.slice(index, index + stopCount + 1)) };
+  return {
+    mode: line.mode,
+    stops: rebaseOffsets(line.stops.slice(index, index + stopCount + 1)),
+    oppositeStops: listOppositeStops(line.stops, index, stopCount),
+  };
 }
 
 /** Simulates a ride on one of `lines` on which each fix is lost with probability `dropRate`. */
 export function simulateRide(random: Random, lines: RidePath[], dropRate: number): Trial {
-  const path = drawPath(random, lines);
+  const { oppositeStops, ...path } = drawPath(random, lines);
   const timeFactor = 1 + (2 * random() - 1) * MAX_TIME_ERROR;
   const durationSeconds = getDurationSeconds(path) * timeFactor;
   const fixes: RecordedRide["fixes"] = [];
@@ -68,5 +72,5 @@ export function simulateRide(random: Random, lines: RidePath[], dropRate: number
     fixes.push({ ...position, elapsedSeconds, accuracyMeters: NOISE_METERS });
   }
   const arrivalSeconds = path.stops.map(({ offsetSeconds }) => offsetSeconds * timeFactor);
-  return { ride: { ...path, fixes }, arrivalSeconds };
+  return { ride: { ...path, fixes }, arrivalSeconds, oppositeStops };
 }

@@ -1,6 +1,15 @@
 import { CHUNGJEONGNO, CITY_HALL, EWHA, LINE_2_URL, selectDestination } from "../support/alarm";
 import { expect, test } from "../support/fixtures";
 
+const SERVER_ERROR = { status: 500, json: { code: "internal_error", message: "" } };
+
+async function startRide(app, page) {
+  await app.open(LINE_2_URL);
+  await page.addStyleTag({ content: "#ride-simulator { display: none }" });
+  await selectDestination(app, page);
+  await app.tap(app.t("alarm.start"));
+}
+
 test.describe("with permissions", () => {
   test.use({ permissions: ["geolocation", "notifications"], geolocation: CITY_HALL });
 
@@ -26,10 +35,7 @@ test.describe("with permissions", () => {
   });
 
   test("riding", async ({ app, page, context }) => {
-    await app.open(LINE_2_URL);
-    await page.addStyleTag({ content: "#ride-simulator { display: none }" });
-    await selectDestination(app, page);
-    await app.tap(app.t("alarm.start"));
+    await startRide(app, page);
     await expect(app.getText(app.t("alarm.ride.onBoard"))).toBeVisible();
     await app.capture("alarm-waiting");
     await context.setGeolocation(CHUNGJEONGNO);
@@ -49,12 +55,43 @@ test.describe("with permissions", () => {
     await app.capture("alarm-options");
   });
 
+  test("going the wrong way", async ({ app, page, context }) => {
+    await startRide(app, page);
+    await app.tap(app.t("alarm.ride.onBoard"));
+    for (const eastDegrees of [0.01, 0.02]) {
+      await context.setGeolocation({ ...CITY_HALL, longitude: CITY_HALL.longitude + eastDegrees });
+    }
+    await expect(app.getText(app.t("alarm.ride.onBoard"))).toBeVisible();
+    await app.capture("alarm-wrong-way");
+  });
+
+  test("loading and errors", async ({ app, page }) => {
+    await page.route("**/transit/routes?*", () => {});
+    await app.open("/alarm");
+    await expect(page.getByRole("progressbar")).toBeVisible();
+    await app.capture("alarm-lines-loading");
+
+    await page.route("**/transit/routes/*", () => {});
+    await page.goto(LINE_2_URL);
+    await expect(page.getByRole("progressbar")).toBeVisible();
+    await app.capture("alarm-stops-loading");
+    await page.route("**/transit/routes/*", (route) => route.fulfill(SERVER_ERROR));
+    await page.reload();
+    await expect(app.getText(app.t("common.errors.server.title"))).toBeVisible();
+    await app.capture("alarm-stops-error");
+
+    await page.unroute("**/transit/routes/*");
+    await app.tap(app.t("common.retry"));
+    await page
+      .getByRole("searchbox", { name: app.t("alarm.stops.search.destination") })
+      .fill("zzz");
+    await expect(app.getText(app.t("alarm.stops.emptyTitle"))).toBeVisible();
+    await app.capture("alarm-no-stops");
+  });
+
   test("without a signal", async ({ app, page }) => {
     await page.clock.install();
-    await app.open(LINE_2_URL);
-    await page.addStyleTag({ content: "#ride-simulator { display: none }" });
-    await selectDestination(app, page);
-    await app.tap(app.t("alarm.start"));
+    await startRide(app, page);
     await app.tap(app.t("alarm.ride.onBoard"));
     await page.clock.fastForward("02:05");
     await expect(app.getText(app.t("alarm.timeline.tags.estimated"))).toBeVisible();

@@ -1,8 +1,9 @@
+import { isWrongWay } from "./direction-check";
 import type { Progress } from "./progress";
 import { getDurationSeconds, getStop, type RidePath } from "./ride";
 import { getApproachOffset, getNextStopOffset, getTriggerOffset } from "./thresholds";
 
-export const ALERT_KINDS = ["lost", "getOff", "nextStop"] as const;
+export const ALERT_KINDS = ["lost", "wrongWay", "getOff", "nextStop"] as const;
 export const LOST_TIMEOUT_MS = 120_000;
 // Congestion can clear at any moment, so a slow pace counts only down to this value.
 const MIN_BUS_PACE = 0.75;
@@ -48,6 +49,9 @@ export function planAlerts(path: RidePath, progress: Progress, alertLog: AlertLo
       isEstimated: true,
     });
   }
+  if (isWrongWay(progress.directionCheck)) {
+    alerts.push({ kind: "wrongWay", atMs: progress.confirmedAtMs, isEstimated: false });
+  }
   if (progress.hasDeparted) {
     alerts.push(
       createOffsetAlert("getOff", progress, getTriggerDelaySeconds(path, progress)),
@@ -66,7 +70,8 @@ export function removeEarlyAlerts(
   progress: Progress,
   alertLog: AlertLog,
 ): AlertLog {
-  const { lost, getOff } = alertLog;
-  if (progress.offsetSeconds < getApproachOffset(path)) return { lost };
-  return progress.offsetSeconds < getStop(path, -2).offsetSeconds ? { lost, getOff } : alertLog;
+  const { getOff, nextStop: _nextStop, ...warnings } = alertLog;
+  if (!progress.hasDeparted || progress.offsetSeconds < getApproachOffset(path)) return warnings;
+  const isBeforeLastSegment = progress.offsetSeconds < getStop(path, -2).offsetSeconds;
+  return isBeforeLastSegment ? { ...warnings, getOff } : alertLog;
 }

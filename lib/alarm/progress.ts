@@ -1,5 +1,7 @@
 import { z } from "zod";
 import type { Fix } from "@/lib/platform/ride-tracking";
+import { directionCheckSchema, isWrongWay, updateDirectionCheck } from "./direction-check";
+import { classifyMovement } from "./movement";
 import { findPathMatches, MIN_CORRIDOR_METERS, type PathMatch } from "./path-matching";
 import type { RidePath } from "./ride";
 import { getStopIndex } from "./thresholds";
@@ -13,10 +15,6 @@ const TIME_COST_METERS_PER_SECOND = 1;
 const MAX_PACE = 3;
 const JUMP_TOLERANCE_SECONDS = 60;
 const PACE_WINDOW_SECONDS = 180;
-const MIN_DEPARTURE_METERS = 100;
-// Faster than a rider who walks along the route to the stop.
-const MIN_DEPARTURE_METERS_PER_SECOND = 3;
-const DEPARTURE_WINDOW_MS = 60_000;
 
 export const progressSchema = z.object({
   hasDeparted: z.boolean(),
@@ -31,6 +29,7 @@ export const progressSchema = z.object({
   unconfirmedJump: z.object({ offsetSeconds: z.number(), atMs: z.number() }).nullable(),
   /** The position from which movement is measured before departure. */
   departureBaseline: z.object({ pathMeters: z.number(), atMs: z.number() }).nullable(),
+  directionCheck: directionCheckSchema.optional(),
 });
 
 export type Progress = z.infer<typeof progressSchema>;
@@ -86,16 +85,18 @@ function trackBeforeDeparture(path: RidePath, progress: Progress, fix: Fix): Pro
 
   const position = { pathMeters: match.pathMeters, atMs };
   const baseline = progress.departureBaseline ?? position;
-  const movedMeters = match.pathMeters - baseline.pathMeters;
-  const elapsedMs = atMs - baseline.atMs;
-  const isMoving =
-    movedMeters >= MIN_DEPARTURE_METERS + 2 * fix.accuracyMeters &&
-    movedMeters >= (elapsedMs / 1000) * MIN_DEPARTURE_METERS_PER_SECOND;
+  const movement = classifyMovement(
+    { meters: baseline.pathMeters, atMs: baseline.atMs },
+    { meters: match.pathMeters, atMs },
+    fix.accuracyMeters,
+  );
   const hasReachedLaterStop =
     getStopIndex(path, match.offsetSeconds) > 0 && match.errorMeters <= MIN_CORRIDOR_METERS;
-  if (isMoving || hasReachedLaterStop) return confirmOffset(progress, match.offsetSeconds, atMs);
+  if (movement === "forward" || hasReachedLaterStop) {
+    return confirmOffset(progress, match.offsetSeconds, atMs);
+  }
 
-  const isBaselineValid = movedMeters >= 0 && elapsedMs <= DEPARTURE_WINDOW_MS;
+  const isBaselineValid = movement === "undetermined" && match.pathMeters >= baseline.pathMeters;
   return { ...waiting, departureBaseline: isBaselineValid ? baseline : position };
 }
 
@@ -132,6 +133,17 @@ function trackAfterDeparture(path: RidePath, progress: Progress, fix: Fix): Prog
   return jump ? trackJump(path, progress, jump, fix) : progress;
 }
 
+/** Returns a rider who moves the wrong way to waiting, which stops the timetable's estimate. */
+function trackDirection(path: RidePath, progress: Progress, fix: Fix): Progress {
+  if (getStopIndex(path, progress.offsetSeconds) > 0) {
+    return { ...progress, directionCheck: undefined };
+  }
+  const directionCheck = updateDirectionCheck(path, progress.directionCheck, fix);
+  if (!isWrongWay(directionCheck)) return { ...progress, directionCheck };
+  const { lastCoordinates } = progress;
+  return { ...createProgress(fix.timestampMs), lastCoordinates, directionCheck };
+}
+
 /** Moves `progress` along `path` by one fix. Inaccurate, stale and repeated fixes change nothing. */
 export function applyFix(path: RidePath, progress: Progress, fix: Fix): Progress {
   const { lat, lng, accuracyMeters, timestampMs } = fix;
@@ -141,5 +153,6 @@ export function applyFix(path: RidePath, progress: Progress, fix: Fix): Progress
   if (isRepeated || !isAccurate || timestampMs < progress.confirmedAtMs) return progress;
 
   const track = progress.hasDeparted ? trackAfterDeparture : trackBeforeDeparture;
-  return track(path, { ...progress, lastCoordinates: { lat, lng } }, fix);
+  const tracked = track(path, { ...progress, lastCoordinates: { lat, lng } }, fix);
+  return trackDirection(path, tracked, fix);
 }

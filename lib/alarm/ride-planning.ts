@@ -144,11 +144,14 @@ export function findReturnRide(route: TransitRoute | undefined, ride: Ride): Rid
   return options.sort((first, second) => first.seconds - second.seconds)[0]?.returnRide;
 }
 
-/** Takes the names from `route`, because a stored ride can be in an earlier interface language. */
+/** Takes the names from `route`. Returns `ride` itself when it already has them. */
 export function localizeRide(route: TransitRoute, ride: Ride): Ride {
   const names = new Map(
     route.patterns.flatMap(({ stops }) => stops.map(({ id, name }) => [id, name] as const)),
   );
   const stops = ride.stops.map((stop) => ({ ...stop, name: names.get(stop.id) ?? stop.name }));
-  return { ...ride, label: route.label, stops };
+  const isUnchanged =
+    ride.label === route.label &&
+    stops.every(({ name }, index) => name === getStop(ride, index).name);
+  return isUnchanged ? ride : { ...ride, label: route.label, stops };
 }

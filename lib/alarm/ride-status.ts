@@ -1,3 +1,4 @@
+import { isWrongWay } from "./direction-check";
 import { getDurationSeconds, type RidePath } from "./ride";
 import { getNextStopOffset, getStopIndex } from "./thresholds";
 import { estimateOffset, isPositionEstimated, type Tracker } from "./tracker";
@@ -11,6 +12,7 @@ export interface RideStatus {
   remainingStopCount: number;
   remainingMinutes: number;
   isEstimated: boolean;
+  warning: "wrongWay" | "lost" | null;
 }
 
 function getPhase(path: RidePath, tracker: Tracker, offsetSeconds: number): RideStatus["phase"] {
@@ -19,6 +21,11 @@ function getPhase(path: RidePath, tracker: Tracker, offsetSeconds: number): Ride
   if (tracker.state === "approaching") return "approaching";
   if (tracker.state !== "fired") return "riding";
   return offsetSeconds >= getNextStopOffset(path) ? "nextStop" : "getReady";
+}
+
+function getWarning({ progress, state }: Tracker): RideStatus["warning"] {
+  if (isWrongWay(progress.directionCheck)) return "wrongWay";
+  return state === "lost" ? "lost" : null;
 }
 
 /** True while the alarm runs, and for a short time after arrival. */
@@ -45,5 +52,6 @@ export function getRideStatus(path: RidePath, tracker: Tracker, nowMs: number): 
     remainingStopCount: lastIndex - stopIndex,
     remainingMinutes: convertToMinutes(getDurationSeconds(path) - offsetSeconds),
     isEstimated: phase !== "arrived" && isPositionEstimated(tracker.progress, nowMs),
+    warning: getWarning(tracker),
   };
 }

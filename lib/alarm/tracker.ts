@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Fix } from "@/lib/platform/ride-tracking";
 import { ALERT_KINDS, type Alert, LOST_TIMEOUT_MS, planAlerts, removeEarlyAlerts } from "./alerts";
+import { createDirectionCheck } from "./direction-check";
 import { applyFix, confirmOffset, createProgress, type Progress, progressSchema } from "./progress";
 import { getDurationSeconds, getStop, type RidePath } from "./ride";
 import { getApproachOffset } from "./thresholds";
@@ -89,11 +90,15 @@ function applyEvent(
         .map((fix) => ({ ...fix, timestampMs: Math.min(fix.timestampMs, nowMs) }))
         .reduce((current, fix) => applyFix(path, current, fix), progress);
     case "boarded":
-      return confirmOffset(progress, progress.offsetSeconds, nowMs);
+      return {
+        ...confirmOffset(progress, progress.offsetSeconds, nowMs),
+        directionCheck: createDirectionCheck(nowMs),
+      };
     case "stopSelected":
       return {
         ...confirmOffset(progress, getStop(path, event.stopIndex).offsetSeconds, nowMs),
         hasDeparted: progress.hasDeparted || event.stopIndex > 0,
+        directionCheck: event.stopIndex === 0 ? createDirectionCheck(nowMs) : undefined,
       };
     default:
       return progress;

@@ -17,9 +17,10 @@ export function formatStopName(t: TFunction, { name, nameKo }: Stop): string {
   return name === nameKo ? name : t("alarm.stopWithKorean", { name, nameKo });
 }
 
+/** The server names a rail line in the interface language, and a bus by its number only. */
 export function formatRouteName(
   t: TFunction,
-  { mode, name }: Schemas["TransitRouteBadge"],
+  { mode, name }: Pick<Schemas["TransitRouteBadge"], "mode" | "name">,
 ): string {
   return mode === "bus" ? t("alarm.routes.busName", { name }) : name;
 }
@@ -44,12 +45,25 @@ export function getInstruction(
   return hasFired ? t(`alarm.phases.${phase}`) : undefined;
 }
 
+export function getWarningText(
+  t: TFunction,
+  ride: Ride,
+  warning: NonNullable<RideStatus["warning"]>,
+  hasDeparted: boolean,
+): Pick<LocalNotification, "title" | "body"> {
+  if (warning === "wrongWay") {
+    const stop = formatStopName(t, getStop(ride, 1));
+    return { title: t("alarm.wrongWay.title"), body: t("alarm.wrongWay.advice", { stop }) };
+  }
+  const body = hasDeparted ? t("alarm.lost.riding") : t("alarm.lost.waiting");
+  return { title: t("alarm.lost.title"), body };
+}
+
 function getAlertText(t: TFunction, ride: Ride, progress: Progress, { kind, isEstimated }: Alert) {
   const stop = formatStopName(t, getDestination(ride));
   const count = ride.stops.length - 1 - getStopIndex(ride, progress.offsetSeconds);
-  if (kind === "lost") {
-    const body = progress.hasDeparted ? t("alarm.lost.riding") : t("alarm.lost.waiting");
-    return { title: t("alarm.lost.title"), body };
+  if (kind === "lost" || kind === "wrongWay") {
+    return getWarningText(t, ride, kind, progress.hasDeparted);
   }
   if (isEstimated) {
     const title = kind === "getOff" ? t("alarm.phases.getReady") : t("alarm.alerts.probablyNext");

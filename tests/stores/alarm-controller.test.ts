@@ -4,7 +4,7 @@ import { createFakeRideTracking } from "@/dev/fakes/ride-tracking";
 import { createFakeStorage } from "@/dev/fakes/storage";
 import { initializeI18n } from "@/lib/i18n";
 import { getRunningAlarm } from "@/stores/alarm";
-import { armAlarm, connectAlarm, dispatchAlarmEvent } from "@/stores/alarm-controller";
+import { armAlarm, connectAlarm, dispatchAlarmEvent, resumeAlarm } from "@/stores/alarm-controller";
 import { hydrateStores } from "@/stores/persistence";
 import { useToastStore } from "@/stores/toast";
 import { RIDE } from "@/tests/support/alarm";
@@ -88,6 +88,20 @@ test("cancelling during an update leaves nothing scheduled and stops tracking", 
 
   expect(await notifications.getScheduledIds()).toEqual([]);
   expect(rideTracking.isTracking).toBe(false);
+});
+
+test("cancelling while the alarm resumes does not start tracking", async () => {
+  const { notifications, rideTracking } = await startRide();
+  let cancellation = Promise.resolve();
+  jest.spyOn(notifications, "schedule").mockImplementationOnce(async () => {
+    cancellation = dispatchAlarmEvent({ type: "cancelled" });
+  });
+  const startUpdates = jest.spyOn(rideTracking, "startUpdates");
+
+  await resumeAlarm();
+  await cancellation;
+
+  expect(startUpdates).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
-import { LINE_2 } from "@/dev/api/fixtures/transit";
+import { KOREAN_LINE_2, LINE_2 } from "@/dev/api/fixtures/transit";
 
 export const routes = [
   defineRoute("get", "/transit/routes", ({ query }) => {
@@ -13,9 +13,9 @@ export const routes = [
     return { items, totalCount: items.length };
   }),
 
-  defineRoute("get", "/transit/routes/{route_id}", ({ pathParams }) =>
-    pathParams.route_id === LINE_2.id
-      ? LINE_2
-      : createErrorResponse(404, "transit_route_not_found"),
-  ),
+  defineRoute("get", "/transit/routes/{route_id}", ({ pathParams, query }) => {
+    if (pathParams.route_id !== LINE_2.id)
+      return createErrorResponse(404, "transit_route_not_found");
+    return query.get("lang") === "ko" ? KOREAN_LINE_2 : LINE_2;
+  }),
 ];

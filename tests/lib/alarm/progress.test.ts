@@ -104,9 +104,9 @@ test("two fixes correct a wrongly selected stop", () => {
 
 test("fixes away from the route do not count as a signal", () => {
   const ride = boardVehicle(PATH);
-  ride.sendFix(60, createPoint(-600));
+  ride.sendFix(60, createPoint(500, 600));
 
-  expect(ride.sendFix(120, createPoint(-1200))).toBe("lost");
+  expect(ride.sendFix(120, createPoint(1000, 900))).toBe("lost");
 });
 
 test("two stops at the same coordinates are tracked", () => {

@@ -127,8 +127,11 @@ test("without the route, only a subway ride is reversed", () => {
   expect(findReturnRide(undefined, { ...RIDE, mode: "bus" })).toBeUndefined();
 });
 
-test("a position far from the line selects no boarding stop", () => {
+test("a position near the line selects the nearest stop", () => {
   expect(findNearestStop(BRANCHED, createPoint(1900, 300)).name).toBe("C");
+});
+
+test("a position far from the line selects no boarding stop", () => {
   expect(findNearestStop(BRANCHED, createPoint(9000))).toBeUndefined();
 });
 
