@@ -1,9 +1,7 @@
-import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { CourseProgressCard } from "@/components/learn/course-progress";
-import { ACTIVITY_ICONS } from "@/components/practice/activity-icons";
+import { ActivityCard } from "@/components/practice/activity-card";
 import { ReviewCard } from "@/components/practice/review-card";
-import { ListGroup, ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
@@ -12,24 +10,15 @@ import { ACTIVITY_IDS } from "@/lib/practice/activities";
 
 export default function PracticeScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Screen>
       <ScreenHeader title={t("learn.areas.practice.title")} />
       <ScreenScroll>
         <ReviewCard />
         <Section title={t("practice.activitiesTitle")}>
-          <ListGroup>
-            {ACTIVITY_IDS.map((id) => (
-              <ListRow
-                key={id}
-                icon={ACTIVITY_ICONS[id]}
-                title={t(`practice.activities.${id}.title`)}
-                subtitle={t(`practice.activities.${id}.summary`)}
-                onPress={() => router.push(`/practice/${id}`)}
-              />
-            ))}
-          </ListGroup>
+          {ACTIVITY_IDS.map((id) => (
+            <ActivityCard key={id} activityId={id} />
+          ))}
         </Section>
         <CourseProgressCard track="phrases" />
       </ScreenScroll>

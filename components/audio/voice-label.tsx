@@ -20,7 +20,7 @@ export function VoiceLabel({ item, className }: VoiceLabelProps) {
   return (
     <View className={mergeClasses("flex-row items-center gap-1.5", className)}>
       <Icon icon={credit ? MicVocal : Bot} color="mutedForeground" size={14} />
-      <Text variant="caption" className="shrink text-muted-foreground">
+      <Text variant="caption" maxFontSizeMultiplier={1.5} className="shrink text-muted-foreground">
         {credit
           ? t("audio.recordedBy", { speaker: credit.speaker, license: credit.license })
           : t("audio.syntheticVoice")}

@@ -7,7 +7,26 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { usePlaybackProgress } from "@/hooks/usePlaybackProgress";
 import type { ColorToken } from "@/lib/color-theme/tokens";
+import type { WaveformSection } from "@/lib/recording/levels";
 import { Waveform } from "./waveform";
+
+interface ClipWaveformProps {
+  soundId: string;
+  waveform: WaveformSection;
+  color: ColorToken;
+}
+
+function ClipWaveform({
+  soundId,
+  waveform: { peaks, startFraction, endFraction },
+  color,
+}: ClipWaveformProps) {
+  const progress = usePlaybackProgress(soundId);
+  const playedFraction = (progress - startFraction) / (endFraction - startFraction);
+  return (
+    <Waveform amplitudes={peaks} color={color} playedFraction={progress > 0 ? playedFraction : 1} />
+  );
+}
 
 interface ClipRowProps {
   soundId: string;
@@ -15,7 +34,7 @@ interface ClipRowProps {
   caption?: ReactNode;
   playLabel: string;
   /** Null for the device's voice, which is not a clip. */
-  peaks: number[] | null;
+  waveform: WaveformSection | null;
   color: ColorToken;
   isPlaying: boolean;
   disabled?: boolean;
@@ -27,14 +46,13 @@ export function ClipRow({
   title,
   caption,
   playLabel,
-  peaks,
+  waveform,
   color,
   isPlaying,
   disabled,
   onToggle,
 }: ClipRowProps) {
   const { t } = useTranslation();
-  const playedFraction = usePlaybackProgress(soundId);
   return (
     <View className="flex-row items-center gap-3">
       <IconButton
@@ -54,7 +72,7 @@ export function ClipRow({
           </Text>
           {caption}
         </View>
-        {peaks && <Waveform amplitudes={peaks} color={color} playedFraction={playedFraction} />}
+        {waveform && <ClipWaveform soundId={soundId} waveform={waveform} color={color} />}
       </View>
     </View>
   );

@@ -9,10 +9,13 @@ import type { ScoredRecorder } from "@/hooks/useScoredRecorder";
 import { useSpokenAudio } from "@/hooks/useSpokenAudio";
 import { useVoice } from "@/hooks/useVoice";
 import type { Phrase } from "@/lib/learning/content";
+import { WAVEFORM_BAR_COUNT } from "@/lib/recording/levels";
 import { ClipRow } from "./clip-row";
 import { ScoreSummary } from "./score-summary";
 
 const ATTEMPT_SOUND_ID = "attempt";
+const FULL_DURATION = { startFraction: 0, endFraction: 1 };
+const FLAT_WAVEFORM = { peaks: Array<number>(WAVEFORM_BAR_COUNT).fill(0), ...FULL_DURATION };
 
 interface ComparisonCardProps {
   phrase: Phrase;
@@ -44,31 +47,30 @@ export function ComparisonCard({ phrase, player, recorder }: ComparisonCardProps
         title={t("phrases.clips.original")}
         caption={<VoiceLabel item={phrase} className="shrink" />}
         playLabel={t("phrases.clips.playOriginal")}
-        peaks={peaks}
+        waveform={peaks && { peaks, ...FULL_DURATION }}
         color="mutedForeground"
         isPlaying={isOriginalPlaying}
         disabled={phase !== "idle"}
         onToggle={isOriginalPlaying ? player.pausePlayback : player.togglePlayback}
       />
+      <ClipRow
+        soundId={ATTEMPT_SOUND_ID}
+        title={t("phrases.clips.attempt")}
+        playLabel={t("phrases.clips.playAttempt")}
+        waveform={recording?.waveform ?? FLAT_WAVEFORM}
+        color="primary"
+        isPlaying={isAttemptPlaying}
+        disabled={!recording}
+        onToggle={isAttemptPlaying ? stopPlayback : playAttempt}
+      />
       {recording ? (
-        <>
-          <ClipRow
-            soundId={ATTEMPT_SOUND_ID}
-            title={t("phrases.clips.attempt")}
-            playLabel={t("phrases.clips.playAttempt")}
-            peaks={recording.peaks}
-            color="primary"
-            isPlaying={isAttemptPlaying}
-            onToggle={isAttemptPlaying ? stopPlayback : playAttempt}
-          />
-          <Button
-            variant="soft"
-            size="small"
-            icon={Ear}
-            label={t("phrases.clips.playBoth")}
-            onPress={playBoth}
-          />
-        </>
+        <Button
+          variant="soft"
+          size="small"
+          icon={Ear}
+          label={t("phrases.clips.playBoth")}
+          onPress={playBoth}
+        />
       ) : (
         <Text variant="caption" className="text-muted-foreground">
           {phase === "recording" ? t("phrases.recording.speakNow") : t("phrases.recording.hint")}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { FittedKoreanText } from "@/components/ui/fitted-korean-text";
 import { KoreanText, Text } from "@/components/ui/text";
 import { useContentText } from "@/hooks/useContentText";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { Phrase } from "@/lib/learning/content";
 import { Romanization } from "./romanization";
 
@@ -16,11 +17,12 @@ interface PhraseHeadingProps {
 export function PhraseHeading({ phrase }: PhraseHeadingProps) {
   const { t } = useTranslation();
   const getText = useContentText("phrases");
+  const { isCompact } = useLayoutSize();
   return (
-    <View className="gap-1">
+    <View className={isCompact ? "gap-0.5" : "gap-1 py-2"}>
       <FittedKoreanText
         text={phrase.ko}
-        maxSize={38}
+        maxSize={isCompact ? 32 : 38}
         lineCount={2}
         horizontalInset={HORIZONTAL_INSET}
         className="text-center"

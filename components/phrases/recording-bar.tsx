@@ -1,7 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Mic from "lucide-react-native/icons/mic";
-import MicOff from "lucide-react-native/icons/mic-off";
-import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,44 +19,52 @@ interface RecorderProps {
   retryMessage?: string;
 }
 
-interface RetryNoticeProps {
+interface MessageProps {
   message: string;
 }
 
-function RetryNotice({ message }: RetryNoticeProps) {
+function RetryNotice({ message }: MessageProps) {
   useAnnouncement(message);
   return <Notice tone="warning" icon={CircleAlert} message={message} />;
 }
 
-function RecorderStatus({ recorder, retryMessage }: RecorderProps) {
-  const { t } = useTranslation();
-  const { links } = useAdapters();
-  if (recorder.phase === "recording") return <LevelMeter />;
-  if (recorder.isDenied) {
-    return (
-      <Notice icon={MicOff} message={t("phrases.recording.denied")}>
-        <Button size="small" label={t("common.openSettings")} onPress={links.openSettings} />
-      </Notice>
-    );
-  }
-  const message = recorder.rejection ? t(`phrases.rejections.${recorder.rejection}`) : retryMessage;
-  if (message) return <RetryNotice message={message} />;
-  if (recorder.recording && !recorder.isScoring) return null;
+function StatusCaption({ message }: MessageProps) {
   return (
     <Text size={12} maxFontSizeMultiplier={1.4} className="text-center text-muted-foreground">
-      {recorder.isScoring ? t("phrases.recording.scoring") : t("phrases.recording.privacy")}
+      {message}
     </Text>
   );
 }
 
+function RecorderStatus({ recorder, retryMessage }: RecorderProps) {
+  const { t } = useTranslation();
+  if (recorder.phase === "recording") return <LevelMeter />;
+  if (recorder.isDenied) return <StatusCaption message={t("phrases.recording.denied")} />;
+  const message = recorder.rejection ? t(`phrases.rejections.${recorder.rejection}`) : retryMessage;
+  if (message) return <RetryNotice message={message} />;
+  if (recorder.isScoring) return <StatusCaption message={t("phrases.recording.scoring")} />;
+  return recorder.recording ? null : <StatusCaption message={t("phrases.recording.privacy")} />;
+}
+
 function RecordButton({ recorder, retryMessage }: RecorderProps) {
   const { t } = useTranslation();
+  const { links } = useAdapters();
+  if (recorder.isDenied) {
+    return (
+      <Button
+        label={t("common.openSettings")}
+        layoutClassName="flex-1"
+        onPress={links.openSettings}
+      />
+    );
+  }
   if (recorder.phase === "recording") {
     return (
       <Button
         variant="danger"
-        icon={Square}
-        label={t("phrases.recording.stop")}
+        icon={CircleStop}
+        label={t("audio.stop")}
+        aria-label={t("phrases.recording.stop")}
         layoutClassName="flex-1"
         onPress={recorder.stopRecording}
       />
@@ -70,8 +77,8 @@ function RecordButton({ recorder, retryMessage }: RecorderProps) {
       haptic="impact"
       icon={Mic}
       label={hasAttempt ? t("learn.result.retry") : t("phrases.recording.start")}
-      disabled={recorder.isDenied}
-      isLoading={recorder.phase === "starting" || recorder.isScoring}
+      disabled={recorder.isScoring}
+      isLoading={recorder.phase === "starting"}
       layoutClassName="flex-1"
       onPress={recorder.startRecording}
     />

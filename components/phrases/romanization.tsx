@@ -7,6 +7,9 @@ import { mergeClasses } from "@/lib/class-names";
 import type { SpokenItem } from "@/lib/learning/content";
 import { updatePhrasePreferences, usePhrasePreferencesStore } from "@/stores/phrase-preferences";
 
+// Above this scale a long romanized word is wider than a card on a small phone.
+const MAX_FONT_SCALE = 1.6;
+
 interface RomanizationProps extends Pick<TextProps, "size" | "className"> {
   item: SpokenItem;
 }
@@ -20,6 +23,7 @@ export function Romanization({ item, size, className }: RomanizationProps) {
       variant="caption"
       language="en"
       size={size}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses("text-muted-foreground", className)}
     >
       {item.romanization}

@@ -35,7 +35,9 @@ function ScoreResult({ phraseId, score, referenceKind }: ScoreResultProps) {
   }, [score]);
 
   return (
-    <View className={mergeClasses("items-center gap-4", isSingleColumn ? "flex-col" : "flex-row")}>
+    <View
+      className={mergeClasses("gap-4", isSingleColumn ? "items-start" : "flex-row items-center")}
+    >
       <ScoreRing score={score} size={84} />
       <View className={isSingleColumn ? "gap-0.5 self-stretch" : "flex-1 gap-0.5"}>
         <Text variant="section">{t(`phrases.score.grades.${getMatchGrade(score)}`)}</Text>

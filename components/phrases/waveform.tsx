@@ -9,11 +9,11 @@ interface WaveformProps {
   /** From 0 to 1. */
   amplitudes: number[];
   color: ColorToken;
-  /** While above 0, the bars after this fraction are dimmed. */
+  /** The bars after this fraction are dimmed. */
   playedFraction?: number;
 }
 
-export function Waveform({ amplitudes, color, playedFraction = 0 }: WaveformProps) {
+export function Waveform({ amplitudes, color, playedFraction = 1 }: WaveformProps) {
   const backgroundColor = useThemeColors()[color];
   const bars = amplitudes.map((amplitude, index) => ({
     fraction: index / amplitudes.length,
@@ -34,7 +34,7 @@ export function Waveform({ amplitudes, color, playedFraction = 0 }: WaveformProp
             height,
             borderRadius: 2,
             backgroundColor,
-            opacity: playedFraction > 0 && fraction > playedFraction ? 0.3 : 1,
+            opacity: fraction > playedFraction ? 0.3 : 1,
           }}
         />
       ))}

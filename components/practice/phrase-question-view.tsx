@@ -1,6 +1,7 @@
 import Snail from "lucide-react-native/icons/snail";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { PlayButton } from "@/components/audio/play-button";
 import { VoiceLabel } from "@/components/audio/voice-label";
 import { ChoiceList } from "@/components/quiz/choice-list";
@@ -38,7 +39,7 @@ function ListeningPrompt({ phrase }: ListeningPromptProps) {
   const { playItem } = useSpokenAudio();
   useAutoplay(phrase);
   return (
-    <>
+    <View className="flex-row items-center gap-3">
       <PlayButton item={phrase} size="large" variant="primary" label={t("audio.listen")} />
       <IconButton
         variant="card"
@@ -47,7 +48,7 @@ function ListeningPrompt({ phrase }: ListeningPromptProps) {
         label={t("practice.listenSlowly")}
         onPress={() => playItem(phrase, { rate: SLOW_RATE })}
       />
-    </>
+    </View>
   );
 }
 
@@ -74,20 +75,20 @@ function SentenceAnswer({
   question: { phrase, tiles },
   onAnswer,
 }: QuestionProps<SentenceQuestion>) {
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isCorrect, setIsCorrect] = useState<boolean>();
 
   function submitSentence(selectedTiles: WordTile[]): void {
-    const isCorrect = matchesPhrase(selectedTiles, phrase);
-    playHaptic(isCorrect ? "success" : "error");
-    setIsSubmitted(true);
-    onAnswer(isCorrect);
+    const isMatch = matchesPhrase(selectedTiles, phrase);
+    playHaptic(isMatch ? "success" : "error");
+    setIsCorrect(isMatch);
+    onAnswer(isMatch);
   }
 
   return (
     <SentenceBuilder
       tiles={tiles}
       minTileCount={tiles.length}
-      isLocked={isSubmitted}
+      isCorrect={isCorrect}
       onSubmit={submitSentence}
     />
   );
@@ -110,7 +111,7 @@ export function PhraseQuestionView({ question, onAnswer }: QuestionProps<PhraseQ
       <Text role="heading" variant="section" className="text-center">
         {t(`practice.instructions.${kind}`)}
       </Text>
-      <Card className="max-h-60 grow flex-row items-center justify-center gap-3 border-soft bg-soft py-2">
+      <Card className="max-h-60 grow items-center justify-center gap-1 border-soft bg-soft py-2">
         {kind === "listening" ? (
           <ListeningPrompt phrase={phrase} />
         ) : (
@@ -118,13 +119,16 @@ export function PhraseQuestionView({ question, onAnswer }: QuestionProps<PhraseQ
             size={20}
             weight="semibold"
             maxFontSizeMultiplier={1.2}
-            className="shrink py-2 text-center"
+            className="py-2 text-center"
           >
             {translation}
           </Text>
         )}
         {kind === "sentence" && (
-          <PlayButton item={phrase} variant="primary" label={t("audio.listen")} />
+          <View className="flex-row items-center gap-3 pb-1">
+            <PlayButton item={phrase} variant="primary" label={t("audio.listen")} />
+            <VoiceLabel item={phrase} className="shrink" />
+          </View>
         )}
       </Card>
       {question.kind === "sentence" ? (
@@ -132,7 +136,7 @@ export function PhraseQuestionView({ question, onAnswer }: QuestionProps<PhraseQ
       ) : (
         <ChoiceAnswer question={question} onAnswer={handleAnswer} />
       )}
-      <VoiceLabel item={phrase} className="justify-center" />
+      {kind !== "sentence" && <VoiceLabel item={phrase} className="justify-center" />}
     </>
   );
 }

@@ -24,8 +24,9 @@ function SolutionBar({ question, ...props }: SolutionBarProps) {
   const { phrase } = question;
   return (
     <AnswerBar
-      message={`${phrase.ko}\n${getText(phrase.id, "translation")}`}
-      trailing={<PlayButton item={phrase} />}
+      koreanText={phrase.ko}
+      message={getText(phrase.id, "translation")}
+      trailing={<PlayButton item={phrase} variant="card" />}
       {...props}
     />
   );

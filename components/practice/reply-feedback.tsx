@@ -32,7 +32,7 @@ export function ReplyFeedback({ answer: { reply }, replies, onContinue }: ReplyF
     <AnswerBar
       isCorrect={reply?.isCorrect ?? false}
       message={getMessage()}
-      trailing={reply?.isCorrect && <PlayButton item={reply.phrase} />}
+      trailing={reply?.isCorrect && <PlayButton item={reply.phrase} variant="card" />}
       continueLabel={reply?.isCorrect ? undefined : t("learn.result.retry")}
       onContinue={onContinue}
     />

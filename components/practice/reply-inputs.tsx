@@ -48,7 +48,7 @@ export function ReplyBuilder({ replies, answer, onAnswer }: ReplyInputProps) {
     <SentenceBuilder
       tiles={tiles}
       minTileCount={1}
-      isLocked={answer !== undefined}
+      isCorrect={answer && (answer.reply?.isCorrect ?? false)}
       onSubmit={submitSentence}
     />
   );

@@ -15,11 +15,11 @@ export function ReviewCard() {
   const router = useRouter();
   const { backgroundColor, color, colorToken } = useHeroColors();
   const dueCount = useDueItems().length;
-  const { isSingleColumn } = useLayoutSize();
+  const { isCompact } = useLayoutSize();
   return (
     <Touchable onPress={() => router.push("/practice/review")}>
       <View className="flex-row items-center gap-3.5 rounded-hero p-4" style={{ backgroundColor }}>
-        {!isSingleColumn && (
+        {!isCompact && (
           <View className="h-16 w-16 items-center justify-center rounded-button bg-card">
             <Icon icon={CalendarCheck} color="primary" size={32} />
           </View>

@@ -1,13 +1,8 @@
-import Target from "lucide-react-native/icons/target";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { VoiceLabel } from "@/components/audio/voice-label";
 import { RecordingBar } from "@/components/phrases/recording-bar";
 import { SessionFrame } from "@/components/quiz/session-frame";
-import { Icon } from "@/components/ui/icon";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { Text } from "@/components/ui/text";
 import { useAutoplay } from "@/hooks/useAutoplay";
 import { useContentText } from "@/hooks/useContentText";
 import { useLearningContent } from "@/hooks/useLearningContent";
@@ -26,12 +21,14 @@ import {
 } from "@/lib/practice/role-play";
 import { ReplyFeedback } from "./reply-feedback";
 import { ReplyBuilder, ReplyPicker, SpokenReplyOptions } from "./reply-inputs";
-import { SpeechBubble } from "./speech-bubble";
+import { TurnPrompt } from "./turn-prompt";
 
 interface RolePlayTurnProps {
   dialogue: Dialogue;
   turn: DialogueTurn;
   turnIndex: number;
+  /** Undefined in the first turn. */
+  previousReply: Reply | undefined;
   mode: ReplyMode;
   onChangeMode: (mode: ReplyMode) => void;
   onComplete: (completedTurn: CompletedTurn) => void;
@@ -42,6 +39,7 @@ export function RolePlayTurn({
   dialogue,
   turn,
   turnIndex,
+  previousReply,
   mode,
   onChangeMode,
   onComplete,
@@ -89,23 +87,12 @@ export function RolePlayTurn({
         )
       }
     >
-      {turnIndex === 0 && (
-        <Text className="text-muted-foreground">{getText(dialogue.id, "setting")}</Text>
-      )}
-      <View className="gap-1.5">
-        <SpeechBubble
-          item={turn.line}
-          partnerName={getText(dialogue.id, "partner")}
-          canPlay={isRecorderIdle}
-        />
-        <VoiceLabel item={turn.line} />
-      </View>
-      <View className="flex-row items-center gap-2.5">
-        <Icon icon={Target} color="primary" />
-        <Text role="heading" variant="header" className="flex-1">
-          {getText(turn.id, "goal")}
-        </Text>
-      </View>
+      <TurnPrompt
+        dialogue={dialogue}
+        turn={turn}
+        previousReply={previousReply}
+        canPlay={isRecorderIdle}
+      />
       <SegmentedControl
         label={t("practice.rolePlay.modeLabel")}
         options={REPLY_MODES.map((value) => ({

@@ -51,6 +51,7 @@ export function RolePlay(props: RolePlayProps) {
         dialogue={dialogue}
         turn={currentTurn}
         turnIndex={completedTurns.length}
+        previousReply={lastTurn?.reply}
         mode={mode}
         onChangeMode={setMode}
         onComplete={completeTurn}

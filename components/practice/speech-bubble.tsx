@@ -4,6 +4,7 @@ import { PlayButton } from "@/components/audio/play-button";
 import { PhraseText } from "@/components/phrases/phrase-text";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { mergeClasses } from "@/lib/class-names";
 import type { SpokenItem } from "@/lib/learning/content";
 
@@ -18,12 +19,14 @@ interface SpeechBubbleProps {
 
 export function SpeechBubble({ item, partnerName, canPlay = true }: SpeechBubbleProps) {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   const isLearner = partnerName === undefined;
   return (
     <Card
       className={mergeClasses(
         "flex-row items-center gap-2 py-3 pr-3",
-        isLearner ? "ml-6 border-soft bg-soft" : "mr-6",
+        isLearner && "border-soft bg-soft",
+        !isSingleColumn && (isLearner ? "ml-6" : "mr-6"),
       )}
       style={{
         [isLearner ? "borderBottomRightRadius" : "borderBottomLeftRadius"]: TAIL_RADIUS_POINTS,

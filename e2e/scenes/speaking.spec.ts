@@ -74,9 +74,16 @@ test("recording and score", async ({ app, page, context }) => {
   await recordPhrase(app, page, PHRASE_ID);
   await expect(app.getText(app.t("phrases.score.offline"))).toBeVisible();
   await app.capture("phrases-offline");
+  await context.setOffline(false);
   await recordForDuration(app, page, 300);
   await expect(app.getText(app.t("phrases.rejections.tooShort"))).toBeVisible();
   await app.capture("phrases-too-short");
+});
+
+test("long phrase", async ({ app }) => {
+  await app.open("/phrases/directions/directions-bus-or-subway");
+  await expect(app.getText(app.t("phrases.clips.original"))).toBeVisible();
+  await app.capture("phrases-long");
 });
 
 test("microphone denied", async ({ app, context }) => {
@@ -123,12 +130,15 @@ test("sentence builder", async ({ app, page }) => {
   await app.tap("안");
   await app.tap("맵게");
   await app.capture("practice-sentences");
+  for (const name of ["해", "주세요", app.t("hangul.quiz.check")]) await app.tap(name);
+  await app.capture("practice-sentences-correct");
 });
 
 test("shadowing", async ({ app }) => {
   await app.open("/practice/shadowing/taxis");
-  await app.tap(app.t("phrases.seconds", { seconds: 8 }), "radio");
+  await expect(app.getText(app.t("practice.shadowing.phases.paused"))).toBeVisible();
   await app.capture("practice-shadowing");
+  await app.tap(app.t("phrases.seconds", { seconds: 8 }), "radio");
   await app.tap(app.t("practice.shadowing.play"));
   await app.getText(app.t("practice.shadowing.phases.gap")).scrollIntoViewIfNeeded();
   await app.capture("practice-shadowing-gap");

@@ -1,13 +1,12 @@
 import type { ActiveRecording, RecordedFile, RecorderAdapter } from "@/lib/platform/recorder";
-import { calculatePeaks } from "./levels";
+import { calculateSpeechWaveform, type WaveformSection } from "./levels";
 
 // Leaves a margin below MAX_RECORDING_MS for timer delay and the encoder's padding.
 export const AUTO_STOP_MS = 9_000;
 const METER_INTERVAL_MS = 50;
 
 export interface Recording extends RecordedFile {
-  /** The waveform's amplitudes, from 0 to 1. */
-  peaks: number[];
+  waveform: WaveformSection;
 }
 
 export interface MeterReading {
@@ -48,5 +47,8 @@ export async function captureRecording(
     (await activeRecording.stopRecording()).deleteFile();
     throw error;
   });
-  return { ...(await activeRecording.stopRecording()), peaks: calculatePeaks(levelsDb) };
+  return {
+    ...(await activeRecording.stopRecording()),
+    waveform: calculateSpeechWaveform(levelsDb),
+  };
 }

@@ -1,6 +1,11 @@
 import fc from "fast-check";
 import { AUTO_STOP_MS, captureRecording } from "@/lib/recording/capture";
-import { calculatePeaks, getMeterBars, WAVEFORM_BAR_COUNT } from "@/lib/recording/levels";
+import {
+  calculatePeaks,
+  calculateSpeechWaveform,
+  getMeterBars,
+  WAVEFORM_BAR_COUNT,
+} from "@/lib/recording/levels";
 import { getDurationRejection } from "@/lib/recording/rejections";
 
 jest.useFakeTimers();
@@ -60,6 +65,14 @@ test("peaks are relative to the loudest level", () => {
 
 test("a quiet room is not scaled up to a full waveform", () => {
   expect(Math.max(...calculatePeaks([-60, -62]))).toBeLessThan(0.1);
+});
+
+test("the waveform of a recording omits the silence around the speech", () => {
+  const silence = Array(8).fill(-60);
+
+  const waveform = calculateSpeechWaveform([...silence, -10, -60, -60, -20, ...silence]);
+
+  expect(waveform).toMatchObject({ startFraction: 0.3, endFraction: 0.7 });
 });
 
 test("the meter ends with the latest level", () => {
