@@ -15,12 +15,14 @@ _TERMS: dict[str, str] = _VOCABULARY["terms"]
 _SUFFIXES: dict[str, str] = _VOCABULARY["suffixes"]
 _PREFIXES: dict[str, str] = _VOCABULARY["prefixes"]
 _COUNTERS: dict[str, str] = _VOCABULARY["counters"]
+_ROUTE_WORDS: dict[str, str] = _VOCABULARY["route_words"]
 _SUFFIX_LENGTHS = sorted({len(suffix) for suffix in _SUFFIXES}, reverse=True)
 
 _HANGUL_WORD = re.compile("[가-힣]+")
 _TERM = re.compile(f"({'|'.join(sorted(_TERMS, key=len, reverse=True))})")
 # A city name keeps a following 시, 역 or 대, which would otherwise join the next word.
 _PREFIX = re.compile(f"({'|'.join(_PREFIXES)})(?![시역대]).{{{MIN_STEM_LENGTH}}}")
+_LEADING_NAME = re.compile(f"({'|'.join(_VOCABULARY['leading_names'])}).")
 _COUNTED_TERM = re.compile(rf"(\d+(?:[.,~·]\d+)*) ?({'|'.join(_COUNTERS)})")
 # Korean names omit the spaces that a Latin spelling needs to be readable.
 _SEPARATOR = re.compile(r"(?<=[가-힣)])\s*[.·,/]\s*|\s*[.·,/]\s*(?=[가-힣])")
@@ -31,7 +33,8 @@ _NUMBER_SUFFIX = re.compile(r" (?<=\d )(Ga|Dong|Ri|Cha)\b")
 
 @lru_cache(maxsize=2_000)
 def romanize_name(name: str) -> str:
-    return _normalize_punctuation(romanize(_insert_spaces(name)))
+    text = _HANGUL_WORD.sub(lambda word: _ROUTE_WORDS.get(word[0], word[0]), _insert_spaces(name))
+    return _normalize_punctuation(romanize(text))
 
 
 @lru_cache(maxsize=20_000)
@@ -59,6 +62,8 @@ def _translate_counted_term(match: re.Match[str]) -> str:
 def _translate_word(word: str) -> str:
     parts = filter(None, _TERM.split(word))
     text = " ".join(_TERMS.get(part) or _translate_affixes(part) for part in parts)
+    if (match := _LEADING_NAME.match(word)) and text.startswith(_SUFFIXES[match[1]]):
+        text = text.replace(_SUFFIXES[match[1]], match[1], 1)
     # A term such as `-gu Office` needs a name before it.
     return word if text.startswith("-") else text.replace(" -", "-")
 

@@ -23,7 +23,7 @@ def localize_name(name_ko: str, names: Mapping[str, str], language: Language) ->
 
 
 def localize_route_number(number: str, language: Language) -> str:
-    """A number's prefix, as in 마을1, is read from the bus and so is never translated."""
+    """A number's prefix, as in 마을1, is read from the bus and so is romanized."""
     return number if language is Language.KO else romanize_name(number)
 
 
