@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { Text } from "@/components/ui/text";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useLocalDay } from "@/hooks/useLocalDay";
 import { useStreak } from "@/hooks/useStreak";
 import { usePracticeDatesStore } from "@/stores/practice-dates";
@@ -18,6 +19,7 @@ interface StreakSummaryProps {
 export function StreakSummary({ caption, children }: StreakSummaryProps) {
   const { t } = useTranslation();
   const { currentDayCount } = useStreak();
+  const { isSingleColumn } = useLayoutSize();
   const { date } = useLocalDay();
   const todayStatus = usePracticeDatesStore(({ practiceDates }) =>
     practiceDates[date] ? "done" : "pending",
@@ -25,7 +27,7 @@ export function StreakSummary({ caption, children }: StreakSummaryProps) {
   const hasStreak = currentDayCount > 0;
   return (
     <View className="flex-row items-center gap-3">
-      <IconBadge icon={Flame} />
+      {!isSingleColumn && <IconBadge icon={Flame} />}
       <View className="flex-1">
         <Text variant="label">
           {hasStreak
