@@ -31,7 +31,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, actions, color = "foreground" }: ScreenHeaderProps) {
   const colors = useThemeColors();
   return (
-    <View className="min-h-14 flex-row items-center gap-1 px-1.5">
+    <View className="min-h-14 flex-row items-center gap-1 px-1.5 py-1">
       <BackButton color={color} />
       <Text
         role={title ? "heading" : undefined}
