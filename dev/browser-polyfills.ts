@@ -6,9 +6,9 @@ import { installWordBreakPolyfill } from "./word-break-polyfill";
 
 /** A browser scrolls a clipping view to reveal a focused control, which a phone never does. */
 function resetClippedScroll({ target }: Event): void {
-  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === "hidden") {
-    target.scrollTop = 0;
-  }
+  // Any assignment to scrollTop cancels a smooth horizontal scroll.
+  if (!(target instanceof HTMLElement) || target.scrollTop === 0) return;
+  if (getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0;
 }
 
 if (IS_BROWSER) {
