@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { useBookmarkedPlaces } from "@/hooks/useBookmarkedPlaces";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
@@ -19,15 +20,17 @@ export default function BookmarksScreen() {
     <Screen>
       <ScreenHeader title={t("places.bookmarks.title")} />
       {bookmarkCount === 0 ? (
-        <EmptyState
-          picture="bookmarks"
-          title={t("places.bookmarks.emptyTitle")}
-          message={t("places.bookmarks.emptyMessage")}
-          action={{
-            label: t("places.bookmarks.explore"),
-            onPress: () => router.dismissTo("/explore"),
-          }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            picture="bookmarks"
+            title={t("places.bookmarks.emptyTitle")}
+            message={t("places.bookmarks.emptyMessage")}
+            action={{
+              label: t("places.bookmarks.explore"),
+              onPress: () => router.dismissTo("/explore"),
+            }}
+          />
+        </ScreenScroll>
       ) : (
         <PlaceList
           places={places}

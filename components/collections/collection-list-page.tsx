@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Section } from "@/components/ui/section";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { CollectionPreview } from "@/lib/collections/previews";
@@ -21,12 +22,17 @@ function NoCollections() {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <EmptyState
-      picture="search"
-      title={t("collections.emptyTitle")}
-      message={t("collections.emptyMessage")}
-      action={{ label: t("places.bookmarks.explore"), onPress: () => router.dismissTo("/explore") }}
-    />
+    <ScreenScroll>
+      <EmptyState
+        picture="search"
+        title={t("collections.emptyTitle")}
+        message={t("collections.emptyMessage")}
+        action={{
+          label: t("places.bookmarks.explore"),
+          onPress: () => router.dismissTo("/explore"),
+        }}
+      />
+    </ScreenScroll>
   );
 }
 

@@ -5,7 +5,7 @@ import { Carousel } from "@/components/ui/carousel";
 import { Section } from "@/components/ui/section";
 import { useRouteGroups, useThemeGroups } from "@/hooks/useCollections";
 import {
-  buildRoutePreview,
+  buildRoutePreviews,
   buildThemePreview,
   type CollectionPreview,
 } from "@/lib/collections/previews";
@@ -74,7 +74,7 @@ export function SignatureRoutes() {
     <CollectionCarousel
       title={t("collections.routes")}
       listHref="/routes"
-      previews={routes.map((route) => buildRoutePreview(route, t))}
+      previews={buildRoutePreviews(routes, t)}
     />
   );
 }

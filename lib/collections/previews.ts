@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import { type CoverArt, getCollectionCover } from "@/lib/covers/cover-art";
+import { separateHues } from "@/lib/covers/list-covers";
 import { getThemeCover } from "./covers";
 import type { SignatureRoute, Theme } from "./types";
 
@@ -37,4 +38,8 @@ export function buildRoutePreview(route: SignatureRoute, t: TFunction): Collecti
     }),
     guide: route.guide,
   };
+}
+
+export function buildRoutePreviews(routes: SignatureRoute[], t: TFunction): CollectionPreview[] {
+  return separateHues(routes.map((route) => buildRoutePreview(route, t)));
 }

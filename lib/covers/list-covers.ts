@@ -49,3 +49,13 @@ export function getNextCover(place: CoverPlace, earlierCovers: CoverArt[]): Cove
   const cover = selectDistinctMotif(place, visibleCovers);
   return { ...cover, palette: selectDistinctPalette(cover, visibleCovers) };
 }
+
+/** Recolors each item whose cover has the hue of the cover before it. */
+export function separateHues<Item extends { art: CoverArt }>(items: Item[]): Item[] {
+  const covers: CoverArt[] = [];
+  return items.map((item) => {
+    const art = { ...item.art, palette: selectDistinctPalette(item.art, covers.slice(-1)) };
+    covers.push(art);
+    return { ...item, art };
+  });
+}
