@@ -24,9 +24,9 @@ test.each([
 });
 
 test.each([
-  [338, "340 m"],
-  [998, "1.0 km"],
-  [23_400, "23 km"],
+  [338, "340\u00a0m"],
+  [998, "1.0\u00a0km"],
+  [23_400, "23\u00a0km"],
 ])("%d meters read as %s", (meters, expected) => {
   expect(getFormatters("en").formatDistance(meters)).toBe(expected);
 });
