@@ -20,16 +20,14 @@ import { AlarmOptionsButton, ExactAlarmNotice } from "./alarm-options";
 import { RideHeading } from "./ride-heading";
 import { RideTimeline } from "./ride-timeline";
 
-const WARNING_ICONS = { lost: LocateOff, wrongWay: Undo2 };
-
 function StatusNotice({ ride, status }: { ride: Ride; status: RideStatus }) {
   const { t } = useTranslation();
   const isWaiting = status.phase === "waiting";
   if (status.warning) {
     const { title, body } = getWarningText(t, ride, status.warning, !isWaiting);
-    return (
-      <Notice tone="warning" icon={WARNING_ICONS[status.warning]} message={`${title}\n${body}`} />
-    );
+    // RideHeading shows the title of the wrong-way warning.
+    if (status.warning === "wrongWay") return <Notice icon={Undo2} message={body} />;
+    return <Notice tone="warning" icon={LocateOff} message={`${title}\n${body}`} />;
   }
   if (isWaiting) return <Notice message={t(`alarm.ride.waiting.${ride.mode}`)} />;
   return status.isEstimated ? <Notice icon={Clock} message={t("alarm.ride.estimated")} /> : null;

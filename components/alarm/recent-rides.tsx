@@ -61,11 +61,11 @@ function RecentRideRow({ storedRide }: RecentRideRowProps) {
           onPress={removeRide}
         />
       </View>
-      <View className="flex-row gap-2 pr-4">
+      <View className="flex-row flex-wrap gap-2 pr-4">
         <Button
           size="small"
           icon={BellRing}
-          layoutClassName="flex-1"
+          layoutClassName="min-w-[45%] grow"
           label={t("alarm.recent.repeatButton")}
           aria-label={t("alarm.recent.repeat", getEndNames(ride))}
           disabled={isStarting}
@@ -76,7 +76,7 @@ function RecentRideRow({ storedRide }: RecentRideRowProps) {
             variant="soft"
             size="small"
             icon={ArrowUpDown}
-            layoutClassName="flex-1"
+            layoutClassName="min-w-[45%] grow"
             label={t("alarm.recent.reverseButton")}
             aria-label={t("alarm.recent.reverse", getEndNames(returnRide))}
             disabled={isStarting}

@@ -37,7 +37,9 @@ export function RideSummary({ ride }: RideSummaryProps) {
             hasTrackBelow={index === 0}
             isLarge={index !== 0}
           />
-          <StopName stop={getStop(ride, index)} />
+          <View className="flex-1 flex-row py-2">
+            <StopName stop={getStop(ride, index)} />
+          </View>
         </View>
       ))}
     </Card>

@@ -44,7 +44,7 @@ function TimelineStop({ ride, status, index }: TimelineStopProps) {
   const content = (
     <>
       <TrackMarker
-        color={isPassed ? colors.border : ride.color}
+        color={isPassed ? colors.mutedForeground : ride.color}
         hasTrackAbove={index > 0}
         hasTrackBelow={!isDestination}
         isLarge={isDestination}

@@ -12,6 +12,9 @@ import { useStartAlarm } from "@/hooks/useStartAlarm";
 import { getRideKey } from "@/lib/alarm/ride";
 import { formatDirection, formatRideLength } from "@/lib/alarm/wording";
 
+// The bar does not scroll, so larger text would cover the list of stops.
+const MAX_FONT_SCALE = 1.3;
+
 interface StartAlarmBarProps {
   selection: RideSelection;
 }
@@ -27,8 +30,15 @@ export function StartAlarmBar({ selection: { ride, rides, selectRide } }: StartA
       {ride && (
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            <Text variant="label">{formatRideLength(t, formatters, ride)}</Text>
-            <Text variant="caption" numberOfLines={2} className="text-muted-foreground">
+            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatRideLength(t, formatters, ride)}
+            </Text>
+            <Text
+              variant="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="text-muted-foreground"
+            >
               {formatDirection(t, ride)}
             </Text>
           </View>

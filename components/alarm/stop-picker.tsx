@@ -9,6 +9,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useRiderPosition } from "@/hooks/useRiderPosition";
 import { type RideSelection, type StopField, useRideSelection } from "@/hooks/useRideSelection";
 import type { Stop } from "@/lib/alarm/ride";
@@ -26,6 +27,7 @@ interface StopFieldTabProps {
 
 function StopFieldTab({ field, selection, onActivate }: StopFieldTabProps) {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   const stop = selection[field];
   const isActive = selection.activeField === field;
   return (
@@ -33,12 +35,17 @@ function StopFieldTab({ field, selection, onActivate }: StopFieldTabProps) {
       role="tab"
       aria-selected={isActive}
       className={mergeClasses(
-        "min-h-[52px] flex-row items-center gap-2 rounded-button border px-3.5 py-1.5",
+        "min-h-[52px] flex-row items-center gap-x-2 rounded-button border px-3.5 py-1.5",
+        isSingleColumn && "flex-wrap",
         isActive ? "border-primary bg-soft" : "border-border bg-card",
       )}
       onPress={() => onActivate(field)}
     >
-      <Text size={12} weight="semibold" className="min-w-[28%] text-primary">
+      <Text
+        size={12}
+        weight="semibold"
+        className={mergeClasses("text-primary", isSingleColumn ? "w-full" : "min-w-[28%]")}
+      >
         {t(`alarm.stops.fields.${field}`)}
       </Text>
       {stop ? (

@@ -5,6 +5,7 @@ import { StopName } from "@/components/transit/stop-name";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { Ride, Stop } from "@/lib/alarm/ride";
 import { formatDirection } from "@/lib/alarm/wording";
 import { mergeClasses } from "@/lib/class-names";
@@ -36,6 +37,7 @@ export function StopRow({
   onPress,
 }: StopRowProps) {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   return (
     <View className="px-4">
       {hasHeading && ride && (
@@ -64,14 +66,25 @@ export function StopRow({
           hasTrackBelow={!isLast}
           isLarge={isSelected}
         />
-        <View className="flex-1 flex-row py-2">
+        <View
+          className={mergeClasses(
+            "flex-1 flex-row items-center gap-x-3 py-2",
+            isSingleColumn && "flex-wrap",
+          )}
+        >
           <StopName stop={stop} />
+          {ride && (
+            <Text
+              variant="caption"
+              className={mergeClasses(
+                "text-muted-foreground",
+                isSingleColumn ? "w-full" : "shrink-0",
+              )}
+            >
+              {t("alarm.stopCount", { count: ride.stops.length - 1 })}
+            </Text>
+          )}
         </View>
-        {ride && (
-          <Text variant="caption" className="max-w-[30%] text-right text-muted-foreground">
-            {t("alarm.stopCount", { count: ride.stops.length - 1 })}
-          </Text>
-        )}
         {isSelected && <Icon icon={Check} color="primary" size={18} />}
       </Touchable>
     </View>

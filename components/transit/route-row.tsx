@@ -35,7 +35,7 @@ export function RouteRow({ route, onPress }: RouteRowProps) {
         ) : null}
         {nearestStopName && typeof distanceMeters === "number" ? (
           <Text variant="caption" className="text-primary">
-            {`${nearestStopName} · ${formatDistance(distanceMeters)}`}
+            {`${formatDistance(distanceMeters)} · ${nearestStopName}`}
           </Text>
         ) : null}
       </View>

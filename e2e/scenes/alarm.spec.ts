@@ -58,10 +58,12 @@ test.describe("with permissions", () => {
   test("going the wrong way", async ({ app, page, context }) => {
     await startRide(app, page);
     await app.tap(app.t("alarm.ride.onBoard"));
-    for (const eastDegrees of [0.01, 0.02]) {
-      await context.setGeolocation({ ...CITY_HALL, longitude: CITY_HALL.longitude + eastDegrees });
-    }
-    await expect(app.getText(app.t("alarm.ride.onBoard"))).toBeVisible();
+    let { longitude } = CITY_HALL;
+    await expect(async () => {
+      longitude += 0.01;
+      await context.setGeolocation({ ...CITY_HALL, longitude });
+      await expect(app.getText(app.t("alarm.wrongWay.title"))).toBeVisible({ timeout: 500 });
+    }).toPass();
     await app.capture("alarm-wrong-way");
   });
 

@@ -35,11 +35,12 @@ export function formatRideLength(t: TFunction, formatters: Formatters, ride: Rid
   return `${t("alarm.stopCount", { count: ride.stops.length - 1 })} · ${duration}`;
 }
 
-/** Tells the rider what to do once the alarm has fired. */
+/** Returns the message that needs the rider to act now, if there is one. */
 export function getInstruction(
   t: TFunction,
-  { phase, isEstimated }: RideStatus,
+  { phase, isEstimated, warning }: RideStatus,
 ): string | undefined {
+  if (warning === "wrongWay") return t("alarm.wrongWay.title");
   if (phase === "nextStop" && isEstimated) return t("alarm.alerts.probablyNext");
   const hasFired = phase === "getReady" || phase === "nextStop" || phase === "arrived";
   return hasFired ? t(`alarm.phases.${phase}`) : undefined;
