@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { playHaptic } from "@/lib/haptics";
 import { panIntoArea } from "@/lib/map/camera";
 import { getPinBox } from "@/lib/map/marker-layout";
@@ -7,8 +8,8 @@ import { updateMapPreferences } from "@/stores/map-preferences";
 import type { MapViewport } from "./useMapViewport";
 import { type SheetState, useSheet } from "./useSheet";
 
-// The sheet covers the map below this share of its height.
-const VISIBLE_HEIGHT_RATIO = 0.35;
+// The height of the sheet for a catalog place, which has the most rows.
+const SHEET_HEIGHT = 430;
 
 interface DroppedPin {
   position: Coordinates | null;
@@ -21,6 +22,7 @@ interface DroppedPin {
 export function useDroppedPin({ viewport, moveCamera }: MapViewport): DroppedPin {
   const [position, setPosition] = useState<Coordinates | null>(null);
   const sheet = useSheet();
+  const insets = useSafeAreaInsets();
 
   function dropPin({ lat, lng }: Coordinates): void {
     playHaptic("selection");
@@ -29,7 +31,8 @@ export function useDroppedPin({ viewport, moveCamera }: MapViewport): DroppedPin
     sheet.open();
 
     const { width, height } = viewport.size;
-    const area = { x: 0, y: 0, width, height: height * VISIBLE_HEIGHT_RATIO };
+    const uncoveredHeight = height - SHEET_HEIGHT - insets.top - insets.bottom;
+    const area = { x: 0, y: insets.top, width, height: uncoveredHeight };
     const camera = panIntoArea(getPinBox({ lat, lng }, viewport), area, viewport);
     if (camera) moveCamera(camera);
   }

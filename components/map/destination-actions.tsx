@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { DirectionsButton } from "@/components/directions/directions-button";
 import { TaxiCardButton } from "@/components/directions/taxi-card-button";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -9,17 +8,18 @@ interface DestinationActionsProps {
   onNavigate?: () => void;
 }
 
+/** Two buttons that share their parent's row. */
 export function DestinationActions({ destination, onNavigate }: DestinationActionsProps) {
   const size = useLayoutSize().isCompact ? "small" : "regular";
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <DirectionsButton size={size} destination={destination} layoutClassName="grow" />
+    <>
+      <DirectionsButton size={size} destination={destination} layoutClassName="shrink grow" />
       <TaxiCardButton
         size={size}
         destination={destination}
         onNavigate={onNavigate}
-        layoutClassName="grow"
+        layoutClassName="shrink grow"
       />
-    </View>
+    </>
   );
 }

@@ -27,7 +27,9 @@ function PreviewContent({ placeId }: Pick<PlacePreviewProps, "placeId">) {
     return (
       <>
         <PlaceRow place={place} art={getPlaceCover(place)} />
-        <DestinationActions destination={{ ...place, placeId }} />
+        <View className="flex-row flex-wrap gap-2">
+          <DestinationActions destination={{ ...place, placeId }} />
+        </View>
       </>
     );
   }

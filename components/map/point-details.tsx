@@ -8,10 +8,9 @@ import { View } from "react-native";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListGroup, ListRow } from "@/components/ui/list-row";
 import { KoreanText, Text } from "@/components/ui/text";
-import { buildPointDestination } from "@/lib/directions/destination";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import type { Destination } from "@/lib/directions/destination";
 import type { GeoPoint } from "@/lib/map/types";
-import type { Coordinates } from "@/lib/platform/location";
-import { DestinationActions } from "./destination-actions";
 
 interface TranslatedRowProps {
   icon: LucideIcon;
@@ -21,9 +20,10 @@ interface TranslatedRowProps {
 }
 
 function TranslatedRow({ icon, label, text, textKo }: TranslatedRowProps) {
+  const { isSingleColumn } = useLayoutSize();
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
-      <IconBadge icon={icon} />
+      {!isSingleColumn && <IconBadge icon={icon} />}
       <View className="flex-1">
         <Text variant="caption" className="text-muted-foreground">
           {label}
@@ -45,16 +45,15 @@ function TranslatedRow({ icon, label, text, textKo }: TranslatedRowProps) {
 
 interface PointDetailsProps {
   point: GeoPoint;
-  position: Coordinates;
+  destination: Destination;
   onNavigate: () => void;
 }
 
-export function PointDetails({ point, position, onNavigate }: PointDetailsProps) {
+export function PointDetails({ point, destination, onNavigate }: PointDetailsProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { name, address, placeId } = point;
   const isNearLandmark = point.isNear && point.kind !== "neighborhood";
-  const destination = buildPointDestination(point, position, t("map.point.near", { name }));
 
   function openPlace(): void {
     onNavigate();
@@ -64,7 +63,7 @@ export function PointDetails({ point, position, onNavigate }: PointDetailsProps)
   return (
     <>
       {point.nameKo !== name && (
-        <KoreanText selectable size={17} className="-mt-3 text-muted-foreground">
+        <KoreanText selectable size={17} className="-mt-1 text-muted-foreground">
           {destination.nameKo}
         </KoreanText>
       )}
@@ -87,7 +86,6 @@ export function PointDetails({ point, position, onNavigate }: PointDetailsProps)
           <ListRow icon={Info} title={t("map.point.viewPlace")} onPress={openPlace} />
         )}
       </ListGroup>
-      <DestinationActions destination={destination} onNavigate={onNavigate} />
     </>
   );
 }

@@ -8,8 +8,10 @@ import { Sheet } from "@/components/ui/sheet";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useGeoPoint } from "@/hooks/useGeoPoint";
+import { buildPointDestination, type Destination } from "@/lib/directions/destination";
 import type { GeoPoint } from "@/lib/map/types";
 import type { Coordinates } from "@/lib/platform/location";
+import { DestinationActions } from "./destination-actions";
 import { PointDetails } from "./point-details";
 
 interface PointSheetProps {
@@ -18,17 +20,18 @@ interface PointSheetProps {
   position: Coordinates | null;
 }
 
-interface PointContentProps extends Omit<PointSheetProps, "isOpen"> {
+interface PointContentProps extends Pick<PointSheetProps, "onClose"> {
   query: UseQueryResult<GeoPoint>;
+  destination: Destination | null;
 }
 
-function PointContent({ query, position, onClose }: PointContentProps) {
+function PointContent({ query, destination, onClose }: PointContentProps) {
   const { t } = useTranslation();
   const { data: point, error, isFetching, refetch } = query;
   if (point?.kind === "sea") return <Notice icon={Sailboat} message={t("map.point.sea")} />;
   if (point?.kind === "abroad") return <Notice icon={Globe} message={t("map.point.abroad")} />;
-  if (point && position)
-    return <PointDetails point={point} position={position} onNavigate={onClose} />;
+  if (point && destination)
+    return <PointDetails point={point} destination={destination} onNavigate={onClose} />;
   if (error && !isFetching) return <ErrorNotice error={error} onRetry={refetch} />;
   return (
     <SkeletonGroup className="gap-3">
@@ -44,6 +47,11 @@ export function PointSheet({ position, ...sheetProps }: PointSheetProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const query = useGeoPoint(position);
+  const point = query.data;
+  const destination =
+    point && position && point.kind !== "sea" && point.kind !== "abroad"
+      ? buildPointDestination(point, position, t("map.point.near", { name: point.name }))
+      : null;
 
   function formatTitle({ name, isNear, distanceMeters }: GeoPoint): string {
     if (!isNear) return name;
@@ -51,8 +59,16 @@ export function PointSheet({ position, ...sheetProps }: PointSheetProps) {
   }
 
   return (
-    <Sheet title={query.data ? formatTitle(query.data) : t("map.point.title")} {...sheetProps}>
-      <PointContent query={query} position={position} onClose={sheetProps.onClose} />
+    <Sheet
+      title={point ? formatTitle(point) : t("map.point.title")}
+      footer={
+        destination && (
+          <DestinationActions destination={destination} onNavigate={sheetProps.onClose} />
+        )
+      }
+      {...sheetProps}
+    >
+      <PointContent query={query} destination={destination} onClose={sheetProps.onClose} />
     </Sheet>
   );
 }

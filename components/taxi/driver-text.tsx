@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { FittedKoreanText } from "@/components/ui/fitted-korean-text";
 import { FULL_SCREEN_INSET } from "@/components/ui/full-screen-card";
-import { KoreanText, Text } from "@/components/ui/text";
+import { Text, type TextProps } from "@/components/ui/text";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { DRIVER_TEXT, getDestinationName, type TaxiDestination } from "@/lib/taxi/taxi-card";
@@ -41,6 +41,11 @@ function DashedRule() {
   );
 }
 
+// Larger captions would push the address off the screen.
+function CaptionText(props: TextProps) {
+  return <Text maxFontSizeMultiplier={1.4} className="text-taxi-foreground" {...props} />;
+}
+
 interface DriverTextProps {
   destination: TaxiDestination;
   layout: keyof typeof LAYOUTS;
@@ -68,29 +73,23 @@ export function DriverText({ destination, layout }: DriverTextProps) {
           {...textProps}
           lineCount={1}
         />
-        {isTranslated && (
-          <Text variant="caption" className="text-taxi-foreground">
-            {t("taxi.request")}
-          </Text>
-        )}
+        {isTranslated && <CaptionText variant="caption">{t("taxi.request")}</CaptionText>}
       </View>
       {destination.nameKo !== "" && (
         <View>
           <FittedKoreanText text={destination.nameKo} maxSize={nameSize * scale} {...textProps} />
-          {passengerName !== destination.nameKo && (
-            <Text className="text-taxi-foreground">{passengerName}</Text>
-          )}
+          {passengerName !== destination.nameKo && <CaptionText>{passengerName}</CaptionText>}
         </View>
       )}
       {details.length > 0 && <DashedRule />}
       {details.map(({ labelKo, label, text }) => (
         <View key={labelKo}>
-          <Text variant="caption" className="text-taxi-foreground">
-            <KoreanText variant="caption" className="text-taxi-foreground">
+          <CaptionText variant="caption">
+            <CaptionText variant="caption" language="ko">
               {labelKo}
-            </KoreanText>
+            </CaptionText>
             {isTranslated && ` · ${label}`}
-          </Text>
+          </CaptionText>
           <FittedKoreanText
             text={text}
             maxSize={detailSize * scale}

@@ -76,7 +76,13 @@ export function TaxiCardPage({ initialCard }: TaxiCardPageProps) {
       </ScreenScroll>
       <BottomBar>
         {savedCard ? (
-          <Button variant="soft" icon={Trash2} label={t("common.delete")} onPress={deleteCard} />
+          <Button
+            variant="soft"
+            icon={Trash2}
+            className="min-w-16"
+            label={t("common.delete")}
+            onPress={deleteCard}
+          />
         ) : (
           <Button
             variant="soft"

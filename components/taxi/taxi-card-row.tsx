@@ -9,6 +9,7 @@ import { TouchableCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { KoreanText, Text } from "@/components/ui/text";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { getDestinationName, type TaxiCard } from "@/lib/taxi/taxi-card";
 import { useStayCard } from "@/stores/taxi-cards";
 
@@ -20,6 +21,7 @@ interface TaxiCardRowProps {
 export function TaxiCardRow({ card, isStay = false }: TaxiCardRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isSingleColumn } = useLayoutSize();
   const name = getDestinationName(card, useLanguage());
   const koreanLine = [card.nameKo, card.addressKo]
     .filter((text) => text !== "" && text !== name)
@@ -29,9 +31,11 @@ export function TaxiCardRow({ card, isStay = false }: TaxiCardRowProps) {
       className="flex-row items-center gap-3 py-3"
       onPress={() => router.push(`/taxi/${card.id}`)}
     >
-      <View className="h-11 w-11 items-center justify-center rounded-full bg-taxi">
-        <Icon icon={isStay ? BedDouble : CarTaxiFront} color="taxiForeground" />
-      </View>
+      {!isSingleColumn && (
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-taxi">
+          <Icon icon={isStay ? BedDouble : CarTaxiFront} color="taxiForeground" />
+        </View>
+      )}
       <View className="flex-1">
         {isStay && (
           <Text variant="caption" weight="semibold" className="text-primary">
@@ -48,7 +52,7 @@ export function TaxiCardRow({ card, isStay = false }: TaxiCardRowProps) {
         )}
         <ConflictLabel collection="taxiCards" recordId={card.id} />
       </View>
-      <Icon icon={ChevronRight} color="mutedForeground" size={18} />
+      {!isSingleColumn && <Icon icon={ChevronRight} color="mutedForeground" size={18} />}
     </TouchableCard>
   );
 }

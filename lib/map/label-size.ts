@@ -5,9 +5,9 @@ export const MAX_LABEL_LINE_COUNT = 4;
 // The line height of Thai and Nepali, which are the tallest scripts.
 const LINE_HEIGHT = 18;
 const PADDING: Size = { width: 14, height: 6 };
-const PREFERRED_LINE_WIDTH = 130;
-// A line exceeds PREFERRED_LINE_WIDTH, up to this width, to keep a long word whole.
 const MAX_LINE_WIDTH = 150;
+// A label takes the narrowest width at which its words stay whole on two lines.
+const NARROW_LINE_WIDTHS = [108, 128];
 
 function estimateCharacterEms(character: string): number {
   if (/[ .,'’ijlI]/.test(character)) return 0.3;
@@ -33,13 +33,14 @@ function countLines(words: string[], lineWidth: number): number {
 
 /** Returns a size that holds `label`. A marker's frame is fixed before its text is laid out. */
 export function estimateLabelSize(label: string): Size {
-  const words = label.split(" ");
-  const lineWidth = Math.min(
-    Math.max(PREFERRED_LINE_WIDTH, ...words.map(estimateTextWidth)),
-    // The extra em allows for a system font that is wider than the estimate.
-    estimateTextWidth(label) + LABEL_FONT_SIZE,
-    MAX_LINE_WIDTH,
-  );
+  const words = label.replaceAll("-", "- ").split(" ");
+  const longestWordWidth = Math.max(...words.map(estimateTextWidth));
+  const wrapWidth =
+    NARROW_LINE_WIDTHS.find(
+      (width) => width >= longestWordWidth && countLines(words, width) <= 2,
+    ) ?? MAX_LINE_WIDTH;
+  // The extra em allows for a system font that is wider than the estimate.
+  const lineWidth = Math.min(wrapWidth, estimateTextWidth(label) + LABEL_FONT_SIZE);
   const lineCount = Math.min(countLines(words, lineWidth), MAX_LABEL_LINE_COUNT);
   return { width: lineWidth + PADDING.width, height: lineCount * LINE_HEIGHT + PADDING.height };
 }

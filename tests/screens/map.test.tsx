@@ -4,6 +4,7 @@ import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
 import { PALACE_POINT } from "@/dev/api/fixtures/geo";
 import { BEACH, MARKET, PALACE, TOWER } from "@/dev/api/fixtures/places";
 import { getMarkerBox } from "@/lib/map/marker-layout";
+import { projectToScreen, unprojectFromScreen } from "@/lib/map/projection";
 import { updatePreferences } from "@/stores/preferences";
 import { layOutMap, MAP_SIZE } from "@/tests/support/map";
 import { pressControl, renderApp } from "@/tests/support/render-app";
@@ -157,6 +158,16 @@ describe("long press", () => {
     await longPressMap({ routes: [replyWithPoint({ isNear: true, distanceMeters: 338 })] });
 
     expect(await screen.findByText(/^Near Gyeongbokgung Palace, 340\sm$/)).toBeOnTheScreen();
+  });
+
+  test("a pin under the sheet moves above it", async () => {
+    const { getSurface } = await renderMap();
+    const getViewport = () => ({ camera: getSurface().initialCamera, size: MAP_SIZE });
+    const position = unprojectFromScreen({ x: 200, y: 700 }, getViewport());
+
+    act(() => getSurface().onLongPress(position));
+
+    expect(projectToScreen(position, getViewport()).y).toBeLessThan(MAP_SIZE.height / 2);
   });
 
   test("directions lead to the pressed point", async () => {

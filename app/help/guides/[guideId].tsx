@@ -26,7 +26,7 @@ export default function GuideScreen() {
           <Card key={stepId} accessible className="gap-2">
             <View className="flex-row items-center gap-3">
               <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-soft">
-                <Text variant="label" className="text-primary">
+                <Text variant="label" maxFontSizeMultiplier={1.4} className="text-primary">
                   {index + 1}
                 </Text>
               </View>
