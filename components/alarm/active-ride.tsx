@@ -25,7 +25,7 @@ function StatusNotice({ ride, status }: { ride: Ride; status: RideStatus }) {
   const isWaiting = status.phase === "waiting";
   if (status.warning) {
     const { title, body } = getWarningText(t, ride, status.warning, !isWaiting);
-    // RideHeading shows the title of the wrong-way warning.
+    // RideHeading shows the title of the wrong-way warning until the alarm fires.
     if (status.warning === "wrongWay") return <Notice icon={Undo2} message={body} />;
     return <Notice tone="warning" icon={LocateOff} message={`${title}\n${body}`} />;
   }

@@ -16,7 +16,10 @@ async function findDelayedAlerts(
   return alerts.filter(({ kind }) => scheduledIds.includes(getNotificationId(kind)));
 }
 
-/** Presents the latest due alert, and makes the scheduled notifications match `tracker`. */
+/**
+ * Presents the latest due alert, preferring a get-off alert to a warning, and makes the scheduled
+ * notifications match `tracker`.
+ */
 export async function deliverAlerts(
   notifications: NotificationsAdapter,
   ride: Ride,
@@ -25,7 +28,9 @@ export async function deliverAlerts(
   const createNotification = (alert: Alert): LocalNotification =>
     createAlertNotification(i18n.t, ride, tracker.progress, alert);
   const delayedAlerts = await findDelayedAlerts(notifications, elapsedAlerts);
-  const dueAlert = [...delayedAlerts, ...triggeredAlerts].at(-1);
+  const dueAlerts = [...delayedAlerts, ...triggeredAlerts];
+  const stopAlerts = dueAlerts.filter(({ kind }) => kind === "getOff" || kind === "nextStop");
+  const dueAlert = stopAlerts.at(-1) ?? dueAlerts.at(-1);
   const scheduledAlerts = getScheduledAlerts(ride, tracker);
 
   for (const kind of ALERT_KINDS) {

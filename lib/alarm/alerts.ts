@@ -49,8 +49,9 @@ export function planAlerts(path: RidePath, progress: Progress, alertLog: AlertLo
       isEstimated: true,
     });
   }
-  if (isWrongWay(progress.directionCheck)) {
-    alerts.push({ kind: "wrongWay", atMs: progress.confirmedAtMs, isEstimated: false });
+  const { directionCheck } = progress;
+  if (directionCheck && isWrongWay(directionCheck)) {
+    alerts.push({ kind: "wrongWay", atMs: directionCheck.baseline.atMs, isEstimated: false });
   }
   if (progress.hasDeparted) {
     alerts.push(

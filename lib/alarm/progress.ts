@@ -133,13 +133,15 @@ function trackAfterDeparture(path: RidePath, progress: Progress, fix: Fix): Prog
   return jump ? trackJump(path, progress, jump, fix) : progress;
 }
 
-/** Returns a rider who moves the wrong way to waiting, which stops the timetable's estimate. */
+/** Updates `directionCheck`. A satellite fix in the wrong direction also resets the departure. */
 function trackDirection(path: RidePath, progress: Progress, fix: Fix): Progress {
   if (getStopIndex(path, progress.offsetSeconds) > 0) {
     return { ...progress, directionCheck: undefined };
   }
   const directionCheck = updateDirectionCheck(path, progress.directionCheck, fix);
-  if (!isWrongWay(directionCheck)) return { ...progress, directionCheck };
+  // The reset cancels the get-off backups, which mislocated Wi-Fi fixes must not do.
+  const isSatelliteFix = fix.accuracyMeters <= SATELLITE_ACCURACY_METERS;
+  if (!isWrongWay(directionCheck) || !isSatelliteFix) return { ...progress, directionCheck };
   const { lastCoordinates } = progress;
   return { ...createProgress(fix.timestampMs), lastCoordinates, directionCheck };
 }

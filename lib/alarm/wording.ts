@@ -40,10 +40,10 @@ export function getInstruction(
   t: TFunction,
   { phase, isEstimated, warning }: RideStatus,
 ): string | undefined {
-  if (warning === "wrongWay") return t("alarm.wrongWay.title");
   if (phase === "nextStop" && isEstimated) return t("alarm.alerts.probablyNext");
   const hasFired = phase === "getReady" || phase === "nextStop" || phase === "arrived";
-  return hasFired ? t(`alarm.phases.${phase}`) : undefined;
+  if (hasFired) return t(`alarm.phases.${phase}`);
+  return warning === "wrongWay" ? t("alarm.wrongWay.title") : undefined;
 }
 
 export function getWarningText(

@@ -202,6 +202,16 @@ test.each(["/alarm", "/help"])("a rider who goes the wrong way is told so on %s"
   expect(screen.getByText(/You may be going the wrong way/)).toBeOnTheScreen();
 });
 
+test("the get-off instruction takes precedence over a wrong-way warning", async () => {
+  const { adapters } = await renderArmedApp();
+  await pressControl("I’m on board");
+  await emitWrongWayFixes(adapters);
+
+  await advanceTime(420_000);
+
+  expect(screen.getByText("Get ready to get off")).toBeOnTheScreen();
+});
+
 test("the wrong-way notification names the next stop of the right direction", async () => {
   const { adapters } = await renderArmedApp();
 

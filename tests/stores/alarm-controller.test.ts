@@ -65,6 +65,17 @@ test("an alert that the system holds back is presented when JavaScript runs", as
   expect(getTitles()).toEqual(["Get ready to get off"]);
 });
 
+test("a wrong-way warning does not replace a get-off alert that the system holds back", async () => {
+  const { getTitles, rideTracking } = await startRide();
+  const { lat, lng } = RIDE.stops[0];
+  await rideTracking.emitFix({ lat, lng: lng + 0.01 });
+  jest.setSystemTime(Date.now() + 460_000);
+
+  await rideTracking.emitFix({ lat, lng: lng + 0.04 });
+
+  expect(getTitles()).toEqual(["Get ready to get off"]);
+});
+
 test("a background start fires the stored alarm, with the stop's Korean name and a haptic", async () => {
   const { storage } = startProcess();
   await armAlarm(RIDE);

@@ -9,6 +9,7 @@ import {
 
 const PATH = createStraightPath(6);
 const WRONG_WAY_METERS = [-500, -900];
+const SATELLITE_FIX = { accuracyMeters: 5 };
 
 /** Sends a fix at each distance east of the boarding stop, 30 seconds apart. */
 function sendFixes(ride, distances, overrides = {}) {
@@ -38,10 +39,21 @@ test("the warning is delivered once per ride", () => {
   expect(countWarnings(ride)).toBe(1);
 });
 
-test("going the wrong way cancels the get-off backup", () => {
-  const ride = sendFixes(boardVehicle(PATH), WRONG_WAY_METERS);
+test("satellite fixes in the wrong direction cancel the get-off backup", () => {
+  const ride = sendFixes(boardVehicle(PATH), WRONG_WAY_METERS, SATELLITE_FIX);
 
   expect(ride.getScheduledSeconds().getOff).toBeUndefined();
+});
+
+test("a warning from less accurate fixes leaves the scheduled alerts unchanged", () => {
+  const ride = sendFixes(boardVehicle(PATH), WRONG_WAY_METERS);
+
+  expect(getWarning(ride)).toBe("wrongWay");
+  expect(ride.getScheduledSeconds()).toEqual(boardVehicle(PATH).getScheduledSeconds());
+});
+
+test("a warning after the on-board tap has the time of its fix", () => {
+  expect(sendFixes(boardVehicle(PATH), WRONG_WAY_METERS).alerts).toEqual([["wrongWay", 60]]);
 });
 
 test("turning back clears the warning", () => {
@@ -54,7 +66,8 @@ test("turning back clears the warning", () => {
 });
 
 test("a short ride that fired on boarding the wrong way fires again on the right way", () => {
-  const ride = sendFixes(boardVehicle(createStraightPath(2)), [...WRONG_WAY_METERS, -500, 0, 400]);
+  const distances = [...WRONG_WAY_METERS, -500, 0, 400];
+  const ride = sendFixes(boardVehicle(createStraightPath(2)), distances, SATELLITE_FIX);
 
   expect(ride.alerts.map(([kind]) => kind)).toEqual(["getOff", "wrongWay", "getOff"]);
 });
