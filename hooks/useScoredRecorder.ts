@@ -5,6 +5,10 @@ import { getServerRejection } from "@/lib/recording/rejections";
 import { useApiClient } from "./useApiClient";
 import { type Recorder, useRecorder } from "./useRecorder";
 
+// Releases the recording soon after use. A pending mutation without observers reschedules its
+// removal at this interval, so 0 would poll continuously during an upload that outlives its screen.
+const MUTATION_GC_TIME_MS = 1_000;
+
 export interface ScoredRecorder extends Recorder {
   isScoring: boolean;
   /** The scores of `recording`, in the order of `phraseIds`. */
@@ -24,7 +28,7 @@ export function useScoredRecorder(
     mutationFn: (recording: Recording) =>
       Promise.all(phraseIds.map((phraseId) => scoreRecording(api, phraseId, recording))),
     onSuccess: onScored,
-    gcTime: 0,
+    gcTime: MUTATION_GC_TIME_MS,
   });
   const recorder = useRecorder(mutation.mutate);
   const { recording } = recorder;

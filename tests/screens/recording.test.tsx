@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { createErrorResponse, defineRoute } from "@/dev/api/define-route";
@@ -221,6 +222,17 @@ describe("result", () => {
 
     expect(Object.keys(useProgressStore.getState().progress)).toEqual([PHRASE_ID]);
     expect(screen.queryByLabelText(/^Score:/)).not.toBeOnTheScreen();
+  });
+
+  test("an upload that outlives its screen does not poll continuously", async () => {
+    await renderApp({ url, routes: [createSlowScoreRoute()] });
+    await recordForDuration(1_000);
+    await pressControl("Next");
+    const scheduleTimeout = jest.spyOn(timeoutManager, "setTimeout");
+
+    await advanceTime(1_000);
+
+    expect(scheduleTimeout.mock.calls.length).toBeLessThan(10);
   });
 
   test("Stop ends the comparison during the original", async () => {
