@@ -9,7 +9,6 @@ export type LessonUnit = Schemas["LessonUnit"];
 export type Letter = Schemas["Letter"];
 export type ReadingLesson = Schemas["ReadingLesson"];
 export type ReadingStep = Schemas["ReadingStep"];
-export type ReadingQuestion = Schemas["ReadingQuestion"];
 export type WordGroup = Schemas["WordGroup"];
 export type Phrase = Schemas["PhraseRecord"] & { situationId: string };
 export type Situation = Omit<Schemas["Situation"], "phrases"> & { phrases: Phrase[] };
