@@ -49,7 +49,12 @@ export function SheetLayout({ title, onClose, footer, children }: SheetLayoutPro
       >
         <View className="h-1 w-10 self-center rounded-full bg-border" />
         <View className="flex-row items-center gap-2">
-          <Text role="heading" variant="section" maxFontSizeMultiplier={1.3} className="flex-1">
+          <Text
+            role="heading"
+            variant="section"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 py-1"
+          >
             {title}
           </Text>
           <IconButton
