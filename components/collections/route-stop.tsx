@@ -33,7 +33,9 @@ function StopCard({ place, art }: CoveredPlace<PlaceSummary>) {
         <PlaceImage art={art} photoUrl={place.coverPhotoUrl} className="h-16 w-16" />
       )}
       <View className="flex-1">
-        <Text variant="label">{place.name}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.7}>
+          {place.name}
+        </Text>
         {place.name !== place.nameKo && (
           <KoreanText variant="caption" className="text-muted-foreground">
             {place.nameKo}

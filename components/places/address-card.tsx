@@ -36,7 +36,7 @@ export function AddressCard({ place: { id, address, addressKo } }: AddressCardPr
     <Card
       className={mergeClasses(
         "flex-row items-center gap-3 py-3 pl-3 pr-1",
-        isSingleColumn && "flex-wrap",
+        isSingleColumn && "flex-wrap pr-3",
       )}
     >
       {isSingleColumn && addressLines}

@@ -28,7 +28,7 @@ test("a row shows the name, Korean name, region, open state and both ratings", a
 test("typed text is sent as the question", async () => {
   const { adapters } = await renderApp({ url: "/explore" });
 
-  await enterText("Search or ask a question", " rainy day & tea ");
+  await enterText("Search or ask", " rainy day & tea ");
 
   expect(await getLastQuery(adapters)).toMatchObject({ q: "rainy day & tea", lang: "en" });
 });
@@ -77,7 +77,7 @@ test("a suggestion in the empty state starts that search", async () => {
 
 test("the map opens on the best match of a search", async () => {
   await renderApp({ url: "/explore", routes: [replyWithPlaces([MARKET])] });
-  await enterText("Search or ask a question", "market");
+  await enterText("Search or ask", "market");
 
   await pressControl("Map");
 

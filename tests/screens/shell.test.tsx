@@ -104,9 +104,9 @@ test("the keyboard shrinks the screen instead of covering it", async () => {
   act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 544, height: 300 } }));
   await advanceTime(0);
 
-  expect(
-    listInheritedStyles(screen.getByLabelText("Search or ask a question"), "paddingBottom"),
-  ).toContain(300);
+  expect(listInheritedStyles(screen.getByLabelText("Search or ask"), "paddingBottom")).toContain(
+    300,
+  );
 });
 
 test("Retry on the error boundary reopens the app after a crash", async () => {
