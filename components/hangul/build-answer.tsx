@@ -34,7 +34,7 @@ export function BuildAnswer({ question, onAnswer }: BuildAnswerProps) {
   return (
     <>
       <Card className="max-h-56 grow justify-center p-2">
-        <SyllableBlock parts={parts} />
+        <SyllableBlock parts={parts} hasFinalSlot={expectedParts.final !== ""} />
       </Card>
       <View className="gap-2">
         {slots.map(({ position, options }) => (

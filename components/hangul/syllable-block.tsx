@@ -18,6 +18,7 @@ interface SlotProps {
 function Slot({ jamo, className, textClassName }: SlotProps) {
   return (
     <View
+      testID="syllable-slot"
       className={mergeClasses(
         "items-center justify-center rounded-xl border-2 border-card",
         className,
@@ -32,10 +33,12 @@ function Slot({ jamo, className, textClassName }: SlotProps) {
 
 interface SyllableBlockProps {
   parts: SyllableParts;
+  /** By default, true when `parts.final` is not empty. */
+  hasFinalSlot?: boolean;
 }
 
 /** Shows each letter in its position, beside the syllable that they compose. */
-export function SyllableBlock({ parts }: SyllableBlockProps) {
+export function SyllableBlock({ parts, hasFinalSlot = parts.final !== "" }: SyllableBlockProps) {
   const classes = LAYOUT_CLASSES[getVowelLayout(parts.vowel)];
   const syllable = composeSyllable(parts);
   return (
@@ -53,7 +56,7 @@ export function SyllableBlock({ parts }: SyllableBlockProps) {
             textClassName="text-primary-foreground"
           />
         </View>
-        {parts.final !== "" && (
+        {hasFinalSlot && (
           <Slot jamo={parts.final} className="flex-1 bg-muted" textClassName="text-foreground" />
         )}
       </View>
