@@ -59,23 +59,27 @@ export function StrokeCanvas({ strokes, size, color, children }: StrokeCanvasPro
   );
 }
 
-interface StrokeArrowProps {
+interface StrokeMarkProps {
   stroke: Stroke;
   color: string;
 }
 
-export function StrokeArrow({ stroke, color }: StrokeArrowProps) {
+interface StrokeArrowProps extends StrokeMarkProps {
+  widthUnits?: number;
+}
+
+export function StrokeArrow({ stroke, color, widthUnits = 1.1 }: StrokeArrowProps) {
   return (
     <Path
       {...STROKE_PROPS}
       d={stroke.path + drawArrowhead(stroke)}
       stroke={color}
-      strokeWidth={1.1}
+      strokeWidth={widthUnits}
     />
   );
 }
 
-export interface StrokeNumberProps extends StrokeArrowProps {
+export interface StrokeNumberProps extends StrokeMarkProps {
   textColor: string;
 }
 

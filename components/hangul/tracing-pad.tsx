@@ -14,6 +14,8 @@ import {
 
 // Closer points are the jitter of a resting finger, which would add length to the trace.
 const MIN_POINT_SPACING_UNITS = 1.5;
+// The outline keeps the arrow visible where it crosses a traced stroke.
+const ARROW_OUTLINE_WIDTH_UNITS = 2.4;
 
 interface TracingPadProps {
   label: string;
@@ -66,6 +68,11 @@ export function TracingPad({ label, strokes, tracedCount, size, onTrace }: Traci
           ))}
           {nextStroke && startPoint && (
             <>
+              <StrokeArrow
+                stroke={nextStroke}
+                color={colors.card}
+                widthUnits={ARROW_OUTLINE_WIDTH_UNITS}
+              />
               <StrokeArrow stroke={nextStroke} color={colors.foreground} />
               <Circle cx={startPoint.x} cy={startPoint.y} r={3.4} fill={colors.star} />
               <StrokeNumber
