@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Section } from "@/components/ui/section";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useLearningContent } from "@/hooks/useLearningContent";
 import { listConfusableLetters } from "@/lib/hangul/letter-quiz";
 import type { Letter } from "@/lib/learning/content";
@@ -31,9 +32,10 @@ export function NeighborLetters({ letter }: RelatedLettersProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { letters } = useLearningContent();
+  const { isSingleColumn } = useLayoutSize();
   const letterIndex = letters.findIndex(({ id }) => id === letter.id);
   return (
-    <View className="flex-row gap-2">
+    <View className={isSingleColumn ? "gap-2" : "flex-row gap-2"}>
       {NEIGHBORS.map(({ direction, offset }) => {
         const neighbor = letters[letterIndex + offset];
         return (
@@ -42,7 +44,7 @@ export function NeighborLetters({ letter }: RelatedLettersProps) {
               key={direction}
               variant="ghost"
               label={t(`hangul.letter.neighbors.${direction}`, { letter: neighbor.letter })}
-              layoutClassName="flex-1"
+              layoutClassName={isSingleColumn ? undefined : "flex-1"}
               className="border border-border bg-card"
               onPress={() => router.setParams({ letterId: neighbor.id })}
             />

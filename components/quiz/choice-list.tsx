@@ -10,11 +10,14 @@ import { CHOICE_STATUS_CLASSES, type ChoiceStatus, ChoiceStatusIcon } from "./ch
 type ChoiceLayout = "list" | "grid";
 
 const KOREAN_FONT_SIZES = { list: 19, grid: 34 };
+// Larger scales break a long romanized word, or three syllables in a grid, at a width of 320 pt.
+const MAX_FONT_SCALE = 1.7;
+const MAX_KOREAN_GRID_FONT_SCALE = 1.2;
 
-const getChoiceClasses = cva("flex-row items-center gap-3 rounded-card border-2 px-4 py-2", {
+const getChoiceClasses = cva("flex-row items-center gap-3 rounded-card border-2 py-2", {
   variants: {
     status: CHOICE_STATUS_CLASSES,
-    layout: { list: "min-h-14", grid: "min-h-[72px]" },
+    layout: { list: "min-h-14 px-4", grid: "min-h-[72px] px-2" },
   },
 });
 
@@ -46,7 +49,7 @@ function ChoiceButton({ choice, status, layout, isSelected, onPress }: ChoiceBut
           variant="label"
           language={isKorean ? "ko" : undefined}
           size={isKorean ? KOREAN_FONT_SIZES[layout] : latinFontSize}
-          maxFontSizeMultiplier={isGrid && isKorean ? 1.2 : 2}
+          maxFontSizeMultiplier={isGrid && isKorean ? MAX_KOREAN_GRID_FONT_SCALE : MAX_FONT_SCALE}
         >
           {label}
         </Text>
@@ -57,8 +60,8 @@ function ChoiceButton({ choice, status, layout, isSelected, onPress }: ChoiceBut
         ) : null}
       </View>
       {status !== "neutral" && (
-        <View className={isGrid ? "absolute right-2 top-2" : undefined}>
-          <ChoiceStatusIcon status={status} />
+        <View className={isGrid ? "absolute right-1 top-1" : undefined}>
+          <ChoiceStatusIcon status={status} size={isGrid ? 16 : undefined} />
         </View>
       )}
     </Touchable>
