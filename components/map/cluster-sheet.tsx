@@ -30,6 +30,7 @@ export function ClusterSheet({ places, onSelect, ...sheetProps }: ClusterSheetPr
             title={name}
             subtitle={name === nameKo ? undefined : nameKo}
             subtitleLanguage="ko"
+            trailing={null}
             onPress={() => selectPlace(id)}
           />
         ))}

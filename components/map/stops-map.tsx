@@ -35,7 +35,12 @@ function StopsCanvas({ stops, onSelectStop, size }: StopsMapProps & { size: Size
   const { t } = useTranslation();
   const colors = useThemeColors();
   const { viewport, canvasProps } = useMapViewport(size, () => fitCamera(stops, size));
-  const labels = layOutLabels(stops, viewport);
+  // Pins can overlap, so each label starts with the number of its stop.
+  const numberedStops = stops.map((stop, index) => ({
+    ...stop,
+    name: `${index + 1}. ${stop.name}`,
+  }));
+  const labels = layOutLabels(numberedStops, viewport);
   const markers = stops.map((stop, index): MapMarker => {
     const number = index + 1;
     const label = labels[index] ?? null;

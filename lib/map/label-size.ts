@@ -8,6 +8,8 @@ const PADDING: Size = { width: 14, height: 6 };
 const MAX_LINE_WIDTH = 150;
 // A label takes the narrowest width at which its words stay whole on two lines.
 const NARROW_LINE_WIDTHS = [108, 128];
+// Japanese and Chinese wrap at any character, so a narrow label would split a word.
+const KANA_OR_HAN_PATTERN = /[\u3040-\u30ff\u4e00-\u9fff]/;
 
 function estimateCharacterEms(character: string): number {
   if (/[ .,'’ijlI]/.test(character)) return 0.3;
@@ -35,10 +37,10 @@ function countLines(words: string[], lineWidth: number): number {
 export function estimateLabelSize(label: string): Size {
   const words = label.replaceAll("-", "- ").split(" ");
   const longestWordWidth = Math.max(...words.map(estimateTextWidth));
+  const narrowWidths = KANA_OR_HAN_PATTERN.test(label) ? [] : NARROW_LINE_WIDTHS;
   const wrapWidth =
-    NARROW_LINE_WIDTHS.find(
-      (width) => width >= longestWordWidth && countLines(words, width) <= 2,
-    ) ?? MAX_LINE_WIDTH;
+    narrowWidths.find((width) => width >= longestWordWidth && countLines(words, width) <= 2) ??
+    MAX_LINE_WIDTH;
   // The extra em allows for a system font that is wider than the estimate.
   const lineWidth = Math.min(wrapWidth, estimateTextWidth(label) + LABEL_FONT_SIZE);
   const lineCount = Math.min(countLines(words, lineWidth), MAX_LABEL_LINE_COUNT);

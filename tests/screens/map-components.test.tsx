@@ -113,6 +113,14 @@ describe("StopsMap", () => {
     expect(map.getSurfaceProps().line.points).toEqual(STOPS);
   });
 
+  test("a label starts with the number of its stop", async () => {
+    renderWithAdapters(<StopsMap stops={STOPS} />);
+
+    await layOutMap();
+
+    expect(screen.getByText(`2. ${MARKET.name}`)).toBeOnTheScreen();
+  });
+
   test("a numbered marker selects its stop", async () => {
     const onSelectStop = jest.fn();
     renderWithAdapters(<StopsMap stops={STOPS} onSelectStop={onSelectStop} />);

@@ -16,3 +16,9 @@ test("a name without spaces wraps", () => {
 
   expect(height).toBeGreaterThan(estimateLabelSize("景福宮").height);
 });
+
+test("a Japanese name that fits the maximum width takes one line", () => {
+  const { height } = estimateLabelSize("国立現代美術館 ソウル");
+
+  expect(height).toBe(estimateLabelSize("景福宮").height);
+});
