@@ -18,6 +18,7 @@ import { FieldError } from "@/components/ui/text-field";
 import { useAdapters } from "@/hooks/useAdapters";
 import { useAlarmAccess } from "@/hooks/useAlarmAccess";
 import { useIsAlarmRunning } from "@/hooks/useAlarmLifecycle";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { armAndOpenAlarm } from "@/hooks/useStartAlarm";
 import { requestAlarmAccess } from "@/lib/alarm/access";
 import type { Ride } from "@/lib/alarm/ride";
@@ -32,9 +33,10 @@ interface RequirementRowProps {
 
 function RequirementRow({ icon, permission, isGranted }: RequirementRowProps) {
   const { t } = useTranslation();
+  const { isSingleColumn } = useLayoutSize();
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
-      <IconBadge icon={icon} />
+      {!isSingleColumn && <IconBadge icon={icon} />}
       <View className="flex-1">
         <Text variant="label">{t(`alarm.access.${permission}.title`)}</Text>
         <Text variant="caption" className="text-muted-foreground">

@@ -6,6 +6,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { formatRouteName } from "@/lib/alarm/wording";
 import type { Schemas } from "@/lib/api/types";
 import { LineBadge } from "./line-badge";
@@ -20,16 +21,25 @@ interface RouteRowProps {
 export function RouteRow({ route, onPress }: RouteRowProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const { isSingleColumn } = useLayoutSize();
   const { label, color, description, nearestStopName, distanceMeters } = route;
+  const badge = <LineBadge label={label} color={color} />;
   return (
     <Touchable className="min-h-16 flex-row items-center gap-3 px-4 py-2.5" onPress={onPress}>
-      <View className="min-w-14 items-center">
-        <LineBadge label={label} color={color} />
-      </View>
+      {!isSingleColumn && <View className="min-w-14 items-center">{badge}</View>}
       <View className="flex-1">
-        <Text variant="label">{formatRouteName(t, route)}</Text>
+        <View className="flex-row items-center gap-2">
+          {isSingleColumn && badge}
+          <Text variant="label" className="shrink">
+            {formatRouteName(t, route)}
+          </Text>
+        </View>
         {description ? (
-          <Text variant="caption" numberOfLines={2} className="text-muted-foreground">
+          <Text
+            variant="caption"
+            numberOfLines={isSingleColumn ? undefined : 2}
+            className="text-muted-foreground"
+          >
             {description}
           </Text>
         ) : null}
@@ -39,7 +49,7 @@ export function RouteRow({ route, onPress }: RouteRowProps) {
           </Text>
         ) : null}
       </View>
-      <Icon icon={ChevronRight} color="mutedForeground" size={18} />
+      {!isSingleColumn && <Icon icon={ChevronRight} color="mutedForeground" size={18} />}
     </Touchable>
   );
 }
@@ -48,7 +58,7 @@ export function RouteListSkeleton() {
   return (
     <SkeletonGroup className="gap-7 p-4">
       {SKELETON_ROW_KEYS.map((key) => (
-        <View key={key} className="flex-row items-center gap-6 pl-3">
+        <View key={key} className="flex-row items-center gap-7 pl-4">
           <Skeleton className="h-6 w-6 rounded-full" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-2/5" />
