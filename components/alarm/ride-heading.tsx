@@ -31,7 +31,7 @@ export function RideHeading({ ride, status }: RideHeadingProps) {
     : t("alarm.stopCount", { count: status.remainingStopCount });
   const instruction = getInstruction(t, status);
   const details = [t("alarm.ride.about", { duration })];
-  if (status.phase === "riding") details.push(t("alarm.ride.canLock"));
+  if (status.phase === "riding" && !instruction) details.push(t("alarm.ride.canLock"));
   if (status.phase === "approaching") details.push(t("alarm.ride.approaching"));
   useAnnouncement(instruction ?? headline);
 

@@ -212,6 +212,16 @@ test("the get-off instruction takes precedence over a wrong-way warning", async 
   expect(screen.getByText("Get ready to get off")).toBeOnTheScreen();
 });
 
+test("a wrong-way warning hides the hint to lock the phone", async () => {
+  const { adapters } = await renderArmedApp();
+  await pressControl("I’m on board");
+  expect(screen.getByText(/You can lock your phone/)).toBeOnTheScreen();
+
+  await emitWrongWayFixes(adapters);
+
+  expect(screen.queryByText(/You can lock your phone/)).toBeNull();
+});
+
 test("the wrong-way notification names the next stop of the right direction", async () => {
   const { adapters } = await renderArmedApp();
 
