@@ -18,7 +18,8 @@ class Settings(EnvironmentSettings):
     """Environment variables shared by the API, the worker and the command line."""
 
     database_url: str = Field(repr=False)
-    database_pool_size: int = Field(default=8, ge=1, le=32)
+    # More threads add no throughput under the GIL, and take its time from plans and scores.
+    database_pool_size: int = Field(default=4, ge=1, le=32)
     content_directory: Path = DEFAULT_CONTENT_DIRECTORY
 
     @field_validator("database_url")
